@@ -1,0 +1,1 @@
+// Stand-ins that native libraries publish for Jest.
