@@ -1,0 +1,166 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetHeader, SheetHeaderContext } from './sheet-header';
+import { createThemedStyles } from './theme';
+import { MAX_CONTENT_WIDTH, RADII } from './tokens';
+import { useBackButton } from './use-back-button';
+
+const SLIDE_ANIMATION = { duration: 240 };
+const TOP_GAP = 12;
+const BACKDROP_OPACITY = 0.45;
+
+export interface SheetProps {
+  readonly isOpen: boolean;
+  readonly title: string;
+  /** Must set `isOpen` to false. Called for Close, the backdrop, a swipe down and Android's Back. */
+  readonly onClose: () => void;
+  /** Replaces the Close button. */
+  readonly headerActions?: ReactNode;
+  /** `clear` keeps what is behind the sheet visible, for a sheet that edits it. */
+  readonly backdrop?: 'dim' | 'clear';
+  /** False while the sheet holds typed text or running work: only its buttons and Back close it. */
+  readonly isDismissible?: boolean;
+  /** The largest share of the available height, in 0..1. */
+  readonly maxHeightRatio?: number;
+  /**
+   * A `SheetBody` and an optional `SheetFooter`. They mount on each opening. The state of a text
+   * field belongs in a component among them: the portal delays props by one render, which would
+   * move the caret.
+   */
+  readonly children: ReactNode;
+}
+
+/** Renders the sheets of its descendants above them. Sheets see the contexts around their host. */
+export function SheetHost({ children }: { readonly children: ReactNode }) {
+  return <PortalProvider>{children}</PortalProvider>;
+}
+
+/** A bottom sheet as tall as its content, which stays above the keyboard. */
+export function Sheet(props: SheetProps) {
+  // The props of the last open render stay on screen while the sheet slides out.
+  const [shown, setShown] = useState<{ props: SheetProps; openingCount: number; isOpen: boolean } | null>(null);
+  if (props.isOpen && (shown?.props !== props || !shown.isOpen)) {
+    const openingCount = (shown?.openingCount ?? 0) + (shown?.isOpen ? 0 : 1);
+    setShown({ props, openingCount, isOpen: true });
+  } else if (!props.isOpen && shown?.isOpen) {
+    setShown({ ...shown, isOpen: false });
+  }
+
+  const isClosing = shown?.isOpen === false;
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(() => setShown(null), SLIDE_ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  if (!shown) return null;
+  return (
+    <Portal>
+      <SheetOverlay key={shown.openingCount} {...shown.props} isOpen={shown.isOpen} />
+    </Portal>
+  );
+}
+
+function SheetOverlay({
+  isOpen,
+  title,
+  onClose,
+  headerActions,
+  backdrop = 'dim',
+  isDismissible = true,
+  maxHeightRatio = 1,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const sheetRef = useRef<BottomSheet>(null);
+  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  // -1 while closed and 0 while open.
+  const openingIndex = useSharedValue(-1);
+  const backdropOpacity = useAnimatedStyle(() => ({
+    opacity: interpolate(openingIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
+  }));
+
+  useBackButton(isOpen, onClose);
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  const heightRatio = keyboardHeight > 0 ? 1 : maxHeightRatio;
+  const availableHeight = (area.height - insets.top - TOP_GAP) * heightRatio - headerHeight;
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      onLayout={(event) => setArea(event.nativeEvent.layout)}
+      style={[StyleSheet.absoluteFill, { bottom: keyboardHeight, pointerEvents: isOpen ? 'auto' : 'none' }]}
+    >
+      {backdrop === 'dim' && <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />}
+      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={isDismissible ? onClose : Keyboard.dismiss} style={StyleSheet.absoluteFill} />
+      <SheetHeaderContext value={{ title, onClose, actions: headerActions, onHeightChange: setHeaderHeight }}>
+        {area.height > 0 && (
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE_ANIMATION}
+            enablePanDownToClose={isDismissible}
+            enableContentPanningGesture={false}
+            onClose={isOpen ? onClose : undefined}
+            handleComponent={SheetHeader}
+            backgroundComponent={null}
+            animatedIndex={openingIndex}
+            style={[styles.sheet, { marginHorizontal: Math.max(0, area.width - MAX_CONTENT_WIDTH) / 2 }]}
+          >
+            <BottomSheetView style={{ maxHeight: availableHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom }}>
+              {children}
+            </BottomSheetView>
+          </BottomSheet>
+        )}
+      </SheetHeaderContext>
+    </View>
+  );
+}
+
+/** The scrolling content of a sheet. */
+export function SheetBody({ children }: { readonly children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The actions of a sheet, fixed below its body. */
+export function SheetFooter({ children }: { readonly children: ReactNode }) {
+  const styles = useStyles();
+  return <View style={styles.footer}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: 'black' },
+  sheet: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    boxShadow: '0 -4px 24px rgba(12, 12, 17, 0.14)',
+  },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  body: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 12, gap: 12 },
+  footer: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12, gap: 8 },
+}));
