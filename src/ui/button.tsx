@@ -58,7 +58,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
       {!isBusy && Icon && <Icon size={size === 'large' ? 20 : 18} color={colors[content]} />}
-      <Text variant={size === 'large' ? 'headline' : 'label'} color={content} isCentered style={styles.label}>
+      <Text
+        variant={size === 'large' ? 'headline' : 'label'}
+        color={content}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

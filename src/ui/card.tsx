@@ -47,7 +47,12 @@ export function Section({ title, action, children }: SectionProps) {
   return (
     <View>
       <View style={[styles.sectionHeader, action ? styles.sectionHeaderWithAction : null]}>
-        <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.sectionTitle}>
+        <Text
+          role="heading"
+          variant="captionStrong"
+          color="textSecondary"
+          style={styles.sectionTitle}
+        >
           {title}
         </Text>
         {action}
@@ -58,7 +63,12 @@ export function Section({ title, action, children }: SectionProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { backgroundColor: colors.surface, borderRadius: RADII.card, padding: 16, overflow: 'hidden' },
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: RADII.card,
+    padding: 16,
+    overflow: 'hidden',
+  },
   rowCard: { paddingVertical: 2 },
   separator: { height: 1, backgroundColor: colors.fill },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', minHeight: 32, paddingLeft: 4 },

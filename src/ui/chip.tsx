@@ -16,7 +16,13 @@ interface ChipProps {
   readonly ground?: ColorName;
 }
 
-export function Chip({ label, onPress, isSelected = false, role = 'button', ground = 'surface' }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  role = 'button',
+  ground = 'surface',
+}: ChipProps) {
   const colors = useColors();
   return (
     <Touchable
@@ -27,7 +33,11 @@ export function Chip({ label, onPress, isSelected = false, role = 'button', grou
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'textPrimary' : ground] }]}>
-        <Text color={isSelected ? 'background' : 'textPrimary'} numberOfLines={1} style={styles.label}>
+        <Text
+          color={isSelected ? 'background' : 'textPrimary'}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -51,8 +61,18 @@ export function ChipRow({ children }: { readonly children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: 280, justifyContent: 'center' },
-  chip: { borderRadius: RADII.full, paddingHorizontal: 14, paddingVertical: 7, alignItems: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 280,
+    justifyContent: 'center',
+  },
+  chip: {
+    borderRadius: RADII.full,
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    alignItems: 'center',
+  },
   label: { fontSize: 14, fontWeight: '500' },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: 6, paddingHorizontal: SCREEN_MARGIN },

@@ -14,7 +14,15 @@ interface ConfirmSheetProps {
 }
 
 /** Confirming calls `onClose` and then `onConfirm`. */
-export function ConfirmSheet({ isOpen, title, message, confirmLabel, isDestructive = true, onConfirm, onClose }: ConfirmSheetProps) {
+export function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  isDestructive = true,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <SheetBody>

@@ -16,7 +16,13 @@ interface EmptyStateProps {
 }
 
 /** An empty or failed state, centered in the free space of its parent. */
-export function EmptyState({ icon: Icon, title, message, tone = 'neutral', children }: EmptyStateProps) {
+export function EmptyState({
+  icon: Icon,
+  title,
+  message,
+  tone = 'neutral',
+  children,
+}: EmptyStateProps) {
   const colors = useColors();
   const styles = useStyles();
   const isError = tone === 'error';
@@ -37,7 +43,15 @@ export function EmptyState({ icon: Icon, title, message, tone = 'neutral', child
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 380, justifyContent: 'center', gap: 8, padding: 24 },
+  container: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 380,
+    justifyContent: 'center',
+    gap: 8,
+    padding: 24,
+  },
   badge: {
     alignSelf: 'center',
     width: 68,

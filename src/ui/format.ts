@@ -18,5 +18,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Formats `a`, `a and b`, or `a, b and c`. */
 export function formatList(items: readonly string[]): string {
-  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
 }

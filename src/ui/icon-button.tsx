@@ -14,7 +14,14 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   readonly isOn?: boolean;
 }
 
-export function IconButton({ icon: Icon, color = 'textPrimary', ground, isOn, style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon: Icon,
+  color = 'textPrimary',
+  ground,
+  isOn,
+  style,
+  ...props
+}: IconButtonProps) {
   const colors = useColors();
   const visibleGround = isOn ? 'accentSubtle' : ground;
   return (

@@ -9,7 +9,15 @@ import { UserError } from '@/core/runtime/user-error';
 
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { DARK_COLORS, FLOATING_SHADOW, ICON_SIZE, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from './tokens';
+import {
+  DARK_COLORS,
+  FLOATING_SHADOW,
+  ICON_SIZE,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SCREEN_MARGIN,
+} from './tokens';
 import { Touchable } from './touchable';
 
 /** The bar is dark in both schemes, so its icons take the dark scheme's colors. */
@@ -61,7 +69,11 @@ function MessageBar({ title, detail, tone = 'info', action }: Message) {
     <View style={styles.margin}>
       <View role="alert" style={styles.bar}>
         <Icon size={ICON_SIZE} color={color} />
-        <Touchable accessibilityLabel={`Dismiss message: ${title}`} onPress={hideMessage} style={styles.texts}>
+        <Touchable
+          accessibilityLabel={`Dismiss message: ${title}`}
+          onPress={hideMessage}
+          style={styles.texts}
+        >
           <Text variant="label" color="onToolbar">
             {title}
           </Text>
@@ -91,7 +103,8 @@ function MessageBar({ title, detail, tone = 'info', action }: Message) {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  message: ({ props, isVisible }: ToastConfigParams<Message>) => isVisible && <MessageBar {...props} />,
+  message: ({ props, isVisible }: ToastConfigParams<Message>) =>
+    isVisible && <MessageBar {...props} />,
 };
 
 export function MessageBarHost() {
@@ -111,6 +124,11 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   texts: { flex: 1, minHeight: 52, justifyContent: 'center', paddingVertical: 12, gap: 2 },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center', alignItems: 'flex-end' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+  },
   actionLabel: { color: DARK_COLORS.accent },
 }));

@@ -16,7 +16,14 @@ export interface NumberInputProps {
 }
 
 /** A whole number that can be typed over. */
-export function NumberInput({ accessibilityLabel, value, min, max, onChange, style }: NumberInputProps) {
+export function NumberInput({
+  accessibilityLabel,
+  value,
+  min,
+  max,
+  onChange,
+  style,
+}: NumberInputProps) {
   const [draft, setDraft] = useState<{ text: string; baseValue: number } | null>(null);
   // A change from elsewhere, such as a stepper or Undo, replaces the typed text.
   if (draft && draft.baseValue !== value) setDraft(null);
@@ -46,5 +53,11 @@ export function NumberInput({ accessibilityLabel, value, min, max, onChange, sty
 }
 
 const styles = StyleSheet.create({
-  input: { width: 56, height: MIN_TOUCH_SIZE, textAlign: 'center', fontWeight: '600', fontVariant: ['tabular-nums'] },
+  input: {
+    width: 56,
+    height: MIN_TOUCH_SIZE,
+    textAlign: 'center',
+    fontWeight: '600',
+    fontVariant: ['tabular-nums'],
+  },
 });

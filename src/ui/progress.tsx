@@ -44,7 +44,13 @@ export function ProgressBar(props: ProgressProps) {
 export function ProgressRing(props: ProgressProps) {
   const colors = useColors();
   const styles = useStyles();
-  const circle = { cx: RING_SIZE / 2, cy: RING_SIZE / 2, r: RING_RADIUS, fill: 'none', strokeWidth: RING_STROKE_WIDTH };
+  const circle = {
+    cx: RING_SIZE / 2,
+    cy: RING_SIZE / 2,
+    r: RING_RADIUS,
+    fill: 'none',
+    strokeWidth: RING_STROKE_WIDTH,
+  };
   return (
     <View {...getProgressRoleProps(props)} style={styles.ring}>
       <Svg width={RING_SIZE} height={RING_SIZE}>

@@ -20,7 +20,15 @@ interface RowContentProps {
   readonly trailing?: ReactNode;
 }
 
-function RowContent({ title, subtitle, titleColor, icon: Icon, iconColor, leading, trailing }: RowContentProps) {
+function RowContent({
+  title,
+  subtitle,
+  titleColor,
+  icon: Icon,
+  iconColor,
+  leading,
+  trailing,
+}: RowContentProps) {
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -99,7 +107,9 @@ export function CheckedRow({ role, isChecked, onChange, isDisabled, ...content }
       {role === 'switch' ? (
         <ToggleIndicator isOn={isChecked} />
       ) : (
-        <View style={[styles.box, role === 'radio' && styles.roundBox, isChecked && styles.checkedBox]}>
+        <View
+          style={[styles.box, role === 'radio' && styles.roundBox, isChecked && styles.checkedBox]}
+        >
           {isChecked && <Check size={17} strokeWidth={3} color={colors.onAccent} />}
         </View>
       )}

@@ -52,11 +52,21 @@ export function Header({ title, subtitle, onBack, children }: HeaderProps) {
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />
       <View style={styles.titles}>
-        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

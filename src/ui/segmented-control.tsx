@@ -16,7 +16,12 @@ interface SegmentedControlProps<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value>({ accessibilityLabel, options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const segmentWidth = width / options.length;
@@ -38,7 +43,12 @@ export function SegmentedControl<Value>({ accessibilityLabel, options, value, on
           onPress={() => onChange(option.value)}
           style={styles.segment}
         >
-          <Text variant="label" isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+          <Text
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
             {option.label}
           </Text>
         </Touchable>

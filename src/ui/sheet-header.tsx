@@ -26,17 +26,45 @@ export function SheetHeader() {
     <View onLayout={(event) => content.onHeightChange(event.nativeEvent.layout.height)}>
       <View style={styles.grabber} />
       <View style={styles.bar}>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {content.title}
         </Text>
-        {content.actions ?? <IconButton icon={X} color="textSecondary" accessibilityLabel="Close" onPress={content.onClose} />}
+        {content.actions ?? (
+          <IconButton
+            icon={X}
+            color="textSecondary"
+            accessibilityLabel="Close"
+            onPress={content.onClose}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  grabber: { alignSelf: 'center', width: 36, height: 5, marginTop: 8, borderRadius: RADII.full, backgroundColor: colors.placeholder },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 60, paddingLeft: 20, paddingRight: 12, paddingVertical: 6 },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: 8,
+    borderRadius: RADII.full,
+    backgroundColor: colors.placeholder,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 60,
+    paddingLeft: 20,
+    paddingRight: 12,
+    paddingVertical: 6,
+  },
   title: { flex: 1 },
 }));

@@ -45,7 +45,11 @@ export function SheetHost({ children }: { readonly children: ReactNode }) {
 /** A bottom sheet as tall as its content, which stays above the keyboard. */
 export function Sheet(props: SheetProps) {
   // The props of the last open render stay on screen while the sheet slides out.
-  const [shown, setShown] = useState<{ props: SheetProps; openingCount: number; isOpen: boolean } | null>(null);
+  const [shown, setShown] = useState<{
+    props: SheetProps;
+    openingCount: number;
+    isOpen: boolean;
+  } | null>(null);
   if (props.isOpen && (shown?.props !== props || !shown.isOpen)) {
     const openingCount = (shown?.openingCount ?? 0) + (shown?.isOpen ? 0 : 1);
     setShown({ props, openingCount, isOpen: true });
@@ -106,11 +110,24 @@ function SheetOverlay({
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
       onLayout={(event) => setArea(event.nativeEvent.layout)}
-      style={[StyleSheet.absoluteFill, { bottom: keyboardHeight, pointerEvents: isOpen ? 'auto' : 'none' }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { bottom: keyboardHeight, pointerEvents: isOpen ? 'auto' : 'none' },
+      ]}
     >
-      {backdrop === 'dim' && <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />}
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={isDismissible ? onClose : Keyboard.dismiss} style={StyleSheet.absoluteFill} />
-      <SheetHeaderContext value={{ title, onClose, actions: headerActions, onHeightChange: setHeaderHeight }}>
+      {backdrop === 'dim' && (
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />
+      )}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={isDismissible ? onClose : Keyboard.dismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <SheetHeaderContext
+        value={{ title, onClose, actions: headerActions, onHeightChange: setHeaderHeight }}
+      >
         {area.height > 0 && (
           <BottomSheet
             ref={sheetRef}
@@ -124,9 +141,17 @@ function SheetOverlay({
             handleComponent={SheetHeader}
             backgroundComponent={null}
             animatedIndex={openingIndex}
-            style={[styles.sheet, { marginHorizontal: Math.max(0, area.width - MAX_CONTENT_WIDTH) / 2 }]}
+            style={[
+              styles.sheet,
+              { marginHorizontal: Math.max(0, area.width - MAX_CONTENT_WIDTH) / 2 },
+            ]}
           >
-            <BottomSheetView style={{ maxHeight: availableHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom }}>
+            <BottomSheetView
+              style={{
+                maxHeight: availableHeight,
+                paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+              }}
+            >
               {children}
             </BottomSheetView>
           </BottomSheet>
@@ -140,7 +165,11 @@ function SheetOverlay({
 export function SheetBody({ children }: { readonly children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.body}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.body}
+    >
       {children}
     </ScrollView>
   );

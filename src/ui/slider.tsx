@@ -20,7 +20,17 @@ interface SliderProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function Slider({ label, value, valueText, min, max, step = 1, onChange, onCommit, style }: SliderProps) {
+export function Slider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  onChange,
+  onCommit,
+  style,
+}: SliderProps) {
   const colors = useColors();
   return (
     <View style={style}>

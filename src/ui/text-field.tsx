@@ -14,13 +14,29 @@ interface TextFieldProps extends Omit<TextInputProps, 'accessibilityLabel' | 'st
 }
 
 /** A framed input for sheets, with its label inside and its error below. */
-export function TextField({ label, error, hint, style, onFocus, onBlur, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={style}>
-      <View style={[styles.frame, isFocused && styles.focusedFrame, error ? styles.invalidFrame : null]}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} aria-hidden style={styles.label}>
+      <View
+        style={[styles.frame, isFocused && styles.focusedFrame, error ? styles.invalidFrame : null]}
+      >
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          aria-hidden
+          style={styles.label}
+        >
           {label}
         </Text>
         <TextInput
@@ -47,7 +63,13 @@ export function TextField({ label, error, hint, style, onFocus, onBlur, ...props
   );
 }
 
-export function FieldError({ message, style }: { readonly message: string; readonly style?: TextInputProps['style'] }) {
+export function FieldError({
+  message,
+  style,
+}: {
+  readonly message: string;
+  readonly style?: TextInputProps['style'];
+}) {
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="negative" style={style}>
       {message}
@@ -56,12 +78,23 @@ export function FieldError({ message, style }: { readonly message: string; reado
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { backgroundColor: colors.background, borderRadius: 14, borderWidth: 1.5, borderColor: colors.background },
+  frame: {
+    backgroundColor: colors.background,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: colors.background,
+  },
   focusedFrame: { borderColor: colors.accent },
   invalidFrame: { borderColor: colors.negative },
   label: { paddingHorizontal: 12, paddingTop: 6, fontSize: 12 },
   // The input reaches up under the label, so that a tap anywhere in the frame focuses it.
-  input: { minHeight: MIN_TOUCH_SIZE + 10, marginTop: -24, paddingTop: 23, paddingBottom: 7, paddingHorizontal: 12 },
+  input: {
+    minHeight: MIN_TOUCH_SIZE + 10,
+    marginTop: -24,
+    paddingTop: 23,
+    paddingBottom: 7,
+    paddingHorizontal: 12,
+  },
   multilineInput: { minHeight: 112, textAlignVertical: 'top' },
   note: { marginTop: 6, marginHorizontal: 4 },
 }));

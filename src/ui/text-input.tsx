@@ -1,5 +1,5 @@
-import type { Ref } from 'react';
-import { Platform, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 
 import { useColors } from './theme';
 import { MAX_FONT_SCALE } from './tokens';
@@ -7,9 +7,8 @@ import { MAX_FONT_SCALE } from './tokens';
 /** The numeric keypads of iOS have no minus key. */
 export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export interface TextInputProps extends NativeTextInputProps {
+export interface TextInputProps extends ComponentProps<typeof NativeTextInput> {
   readonly accessibilityLabel: string;
-  readonly ref?: Ref<NativeTextInput>;
 }
 
 /** A themed text input without a frame. */
@@ -23,7 +22,14 @@ export function TextInput({ accessibilityLabel, style, ...props }: TextInputProp
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       style={[
-        { color: colors.textPrimary, fontSize: 17, padding: 0, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
+        {
+          color: colors.textPrimary,
+          fontSize: 17,
+          padding: 0,
+          minWidth: 0,
+          outlineWidth: 0,
+          outlineStyle: 'solid',
+        },
         style,
       ]}
       {...props}

@@ -9,12 +9,23 @@ export interface TextProps extends NativeTextProps {
   readonly isCentered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'textPrimary', isCentered, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  isCentered,
+  style,
+  ...props
+}: TextProps) {
   const colors = useColors();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TYPOGRAPHY[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );

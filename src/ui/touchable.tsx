@@ -10,7 +10,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled
 }
 
 /** The base of every control: it has a label, a role, and pressed and disabled appearances. */
-export function Touchable({ accessibilityLabel, isDisabled = false, style, ...props }: TouchableProps) {
+export function Touchable({
+  accessibilityLabel,
+  isDisabled = false,
+  style,
+  ...props
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
