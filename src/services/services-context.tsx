@@ -1,0 +1,20 @@
+import { createContext, use, type ReactNode } from 'react';
+
+import type { Services } from './services';
+
+const ServicesContext = createContext<Services | null>(null);
+
+interface ServicesProviderProps {
+  readonly services: Services;
+  readonly children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices must be called inside a ServicesProvider');
+  return services;
+}
