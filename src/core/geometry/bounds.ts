@@ -39,7 +39,7 @@ export function findExtremumParameters({ start, control1, control2, end }: Cubic
   );
 }
 
-function isOutsideBounds({ x, y }: Point, bounds: Bounds): boolean {
+export function isOutsideBounds({ x, y }: Point, bounds: Bounds): boolean {
   return x < bounds.xMin || x > bounds.xMax || y < bounds.yMin || y > bounds.yMax;
 }
 

@@ -1,0 +1,127 @@
+/** Turns clipped polygons back into parts of the source curves. Nothing is refitted. */
+import { getSignedArea } from './area';
+import { GRID_RESOLUTION, MIN_CONTOUR_WIDTH, type GridPolygon } from './clipping';
+import { getDistance } from './points';
+import { getPolygonPerimeter } from './polygon';
+import { listRingEdges, traceRuns, wrapIndex, type Run } from './ring-runs';
+import type { Ring } from './rings';
+import {
+  createContour,
+  createCubic,
+  createLine,
+  evaluateSegment,
+  reverseContour,
+  sliceSegment,
+  type Segment,
+} from './segments';
+import type { Contour, Point } from './types';
+
+/** Per 1000 em. A junction this close to a source node moves onto it, leaving no tiny segment. */
+const WELD_DISTANCE = 0.05;
+/** Per 1000 em. Runs that end and start farther apart than this are joined by a line. */
+const MAX_JUNCTION_GAP = 0.25;
+
+/** The segments of one run. A node is set when the run starts or ends on a source node. */
+interface Chain {
+  readonly segments: Segment[];
+  readonly startVertex: Point;
+  readonly startNode: Point | null;
+  readonly endNode: Point | null;
+}
+
+/** Converts a run's position to an unwrapped segment index plus `t`, welded to a nearby node. */
+function getCurvePosition(ring: Ring, position: number, weldDistance: number): number {
+  const edgeCount = ring.pieces.length;
+  const edgeIndex = Math.floor(position);
+  const wrappedIndex = wrapIndex(edgeIndex, edgeCount);
+  const { startT, endT } = ring.pieces[wrappedIndex]!;
+  const t = startT + (endT - startT) * (position - edgeIndex);
+  const segmentIndex = ring.segmentIndexes[wrappedIndex]!;
+  const segment = ring.segments[segmentIndex]!;
+  const nearestNode = t < 0.5 ? segment.start : segment.end;
+  const isWelded = getDistance(evaluateSegment(segment, t), nearestNode) <= weldDistance;
+  const lapCount = Math.floor(edgeIndex / edgeCount);
+  return lapCount * ring.segments.length + segmentIndex + (isWelded ? Math.round(t) : t);
+}
+
+function createChain(run: Run, unitScale: number): Chain {
+  const { ring, direction } = run;
+  const start = getCurvePosition(ring, run.startPosition, WELD_DISTANCE * unitScale);
+  const end = getCurvePosition(ring, run.endPosition, WELD_DISTANCE * unitScale);
+  const segments: Segment[] = [];
+  for (let position = start; (end - position) * direction > 0;) {
+    const index = direction > 0 ? Math.floor(position) : Math.ceil(position) - 1;
+    const next = direction > 0 ? Math.min(index + 1, end) : Math.max(index, end);
+    const segment = ring.segments[wrapIndex(index, ring.segments.length)]!;
+    segments.push(sliceSegment(segment, position - index, next - index));
+    position = next;
+  }
+  const scale = unitScale / GRID_RESOLUTION;
+  return {
+    segments,
+    startVertex: { x: run.startVertex.x * scale, y: run.startVertex.y * scale },
+    startNode: Number.isInteger(start) ? (segments[0]?.start ?? null) : null,
+    endNode: Number.isInteger(end) ? (segments[segments.length - 1]?.end ?? null) : null,
+  };
+}
+
+function moveHandle(handle: Point, oldNode: Point, newNode: Point): Point {
+  return { x: handle.x + (newNode.x - oldNode.x), y: handle.y + (newNode.y - oldNode.y) };
+}
+
+function moveSegmentEnds(segment: Segment, start: Point, end: Point): Segment {
+  if (segment.kind === 'line') return createLine(start, end);
+  const control1 = moveHandle(segment.control1, segment.start, start);
+  return createCubic(start, control1, moveHandle(segment.control2, segment.end, end), end);
+}
+
+/** Makes `before` end where `after` starts, at a corner node. */
+function joinChains(before: Chain, after: Chain, unitScale: number): void {
+  const lastIndex = before.segments.length - 1;
+  const last = before.segments[lastIndex]!;
+  if (getDistance(last.end, after.segments[0]!.start) > MAX_JUNCTION_GAP * unitScale) {
+    before.segments.push(createLine(last.end, after.segments[0]!.start));
+    return;
+  }
+  const { x, y } = before.endNode ?? after.startNode ?? after.startVertex;
+  const junction = { x, y };
+  before.segments[lastIndex] = moveSegmentEnds(last, last.start, junction);
+  const first = after.segments[0]!;
+  after.segments[0] = moveSegmentEnds(first, junction, first.end);
+}
+
+function isWholeRing(run: Run): boolean {
+  return Math.abs(run.endPosition - run.startPosition) > run.ring.polygon.length - 1;
+}
+
+function assembleContour(runs: readonly Run[], unitScale: number): Contour {
+  if (runs.length === 1 && isWholeRing(runs[0]!)) {
+    const { ring, direction } = runs[0]!;
+    return direction > 0 ? ring.contour : reverseContour(ring.contour);
+  }
+  const chains = runs
+    .map((run) => createChain(run, unitScale))
+    .filter((chain) => chain.segments.length > 0);
+  chains.forEach((chain, index) => joinChains(chain, chains[index + 1] ?? chains[0]!, unitScale));
+  return createContour(
+    chains.flatMap((chain) => chain.segments),
+    true,
+  );
+}
+
+/** Recovers a contour from each polygon that Clipper made of `rings`, and drops slivers. */
+export function recoverContours(
+  polygons: readonly GridPolygon[],
+  rings: readonly Ring[],
+  unitScale: number,
+): Contour[] {
+  const edgeLists = listRingEdges(rings);
+  const contours: Contour[] = [];
+  for (const polygon of polygons) {
+    const contour = assembleContour(traceRuns(polygon, edgeLists), unitScale);
+    const perimeter = (getPolygonPerimeter(polygon) * unitScale) / GRID_RESOLUTION;
+    const meanWidth = (2 * Math.abs(getSignedArea(contour))) / perimeter;
+    if (meanWidth >= MIN_CONTOUR_WIDTH * unitScale) contours.push(contour);
+  }
+  return contours;
+}
