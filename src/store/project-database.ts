@@ -1,5 +1,6 @@
 /** The SQL of the one database that holds all projects. */
 import type { ProjectId } from '@/core/font/types';
+import { splitIntoBatches } from '@/core/runtime/batches';
 import type { SqlDatabase, SqlStatement } from '@/services/sql-database';
 
 import type { ProjectPreview } from './project-preview';
@@ -81,19 +82,13 @@ export function buildProjectDeletes(projectId: ProjectId): SqlStatement[] {
   ];
 }
 
-function splitIntoBatches<Row>(rows: readonly Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    rows.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
-  );
-}
-
 export function buildRowWrites(projectId: ProjectId, changes: RowChanges): SqlStatement[] {
-  const deletes = splitIntoBatches(changes.deletedRows).map((rows) => ({
+  const deletes = splitIntoBatches(changes.deletedRows, ROWS_PER_STATEMENT).map((rows) => ({
     sql: `DELETE FROM project_rows
       WHERE project_id = ? AND (table_id, row_id) IN (VALUES ${rows.map(() => '(?, ?)').join()})`,
     parameters: [projectId, ...rows.flatMap((row) => [row.tableId, row.rowId])],
   }));
-  const upserts = splitIntoBatches(changes.writtenRows).map((rows) => ({
+  const upserts = splitIntoBatches(changes.writtenRows, ROWS_PER_STATEMENT).map((rows) => ({
     sql: `INSERT INTO project_rows VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}
       ON CONFLICT DO UPDATE SET json = excluded.json, outline = excluded.outline`,
     parameters: rows.flatMap((row) => [projectId, row.tableId, row.rowId, row.json, row.outline]),

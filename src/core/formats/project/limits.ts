@@ -1,0 +1,15 @@
+/** Limits of a project file, each far above what a real family needs. */
+import type { ZipLimits } from '../zip';
+
+export const MAX_PROJECT_FILE_BYTE_COUNT = 64 * 2 ** 20;
+export const MAX_STYLE_COUNT = 256;
+/** OpenType glyph IDs have 16 bits. */
+export const MAX_GLYPH_COUNT = 65_535;
+export const MAX_JSON_DEPTH = 32;
+export const MAX_COORDINATE = 1_000_000;
+
+export const PROJECT_ZIP_LIMITS: ZipLimits = {
+  maxEntryCount: 60_000,
+  maxEntryByteCount: 32 * 2 ** 20,
+  maxTotalByteCount: 256 * 2 ** 20,
+};

@@ -1,0 +1,17 @@
+import { UserError } from '../../runtime/user-error';
+
+const REFUSAL_ADVICE = {
+  damaged: 'The file is damaged or incomplete. Share the project again and open the new file.',
+  unknownVersion: 'It was saved by a different version of the app. Update the app and try again.',
+  tooLarge: 'It is larger or more deeply nested than the app can open.',
+};
+
+/** `detail` names the technical cause, for tests and bug reports. */
+export class ProjectFileError extends UserError {
+  readonly detail: string;
+
+  constructor(reason: keyof typeof REFUSAL_ADVICE, detail: string) {
+    super("Can't open this project", REFUSAL_ADVICE[reason]);
+    this.detail = detail;
+  }
+}
