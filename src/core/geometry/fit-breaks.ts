@@ -16,9 +16,13 @@ const LINE_TO_NEIGHBOR_RATIO = 4;
 const EXTREMUM_DEPTH_RATIO = 6;
 /** An extremum this close to a corner or to the end of a line gets no node of its own. */
 const EXTREMUM_CLEARANCE_RATIO = 20;
+/** An extremum's node lies at most this far outside the polyline. */
+const MAX_EXTREMUM_RISE_RATIO = 0.15;
 
 export interface FitBreak {
   readonly index: number;
+  /** The vertex, or at an extremum the nearby point where the curve turns back. */
+  readonly point: Point;
   /** Unit tangents in the direction of travel; the same object at a smooth node. */
   readonly incoming: Point;
   readonly outgoing: Point;
@@ -70,7 +74,35 @@ function findExtremumIndexes(values: readonly number[], closed: boolean, depth: 
   return indexes;
 }
 
-function findCornersAndLineEnds(edges: readonly Edge[], closed: boolean, tolerance: number) {
+/** The extremum on `axis` of the parabola through the points, unless it is far from the polyline. */
+function refineExtremum(
+  before: Point,
+  vertex: Point,
+  after: Point,
+  axis: 'x' | 'y',
+  tolerance: number,
+): Point {
+  const otherAxis = axis === 'x' ? 'y' : 'x';
+  const stepBefore = vertex[otherAxis] - before[otherAxis];
+  const stepAfter = after[otherAxis] - vertex[otherAxis];
+  const slopeBefore = (vertex[axis] - before[axis]) / stepBefore;
+  const slopeAfter = (after[axis] - vertex[axis]) / stepAfter;
+  const quadraticTerm = (slopeAfter - slopeBefore) / (stepBefore + stepAfter);
+  const slope = slopeBefore + quadraticTerm * stepBefore;
+  const shift = -slope / (2 * quadraticTerm);
+  const rise = (slope * shift) / 2;
+  if (!(Math.abs(rise) <= MAX_EXTREMUM_RISE_RATIO * tolerance)) return vertex;
+  return axis === 'x'
+    ? { x: vertex.x + rise, y: vertex.y + shift }
+    : { x: vertex.x + shift, y: vertex.y + rise };
+}
+
+function findCornersAndLineEnds(
+  vertices: readonly Point[],
+  edges: readonly Edge[],
+  closed: boolean,
+  tolerance: number,
+): FitBreak[] {
   const count = edges.length;
   const getPreviousIndex = (index: number) => (index === 0 ? count : index) - 1;
   const corners = edges.map(
@@ -94,10 +126,16 @@ function findCornersAndLineEnds(edges: readonly Edge[], closed: boolean, toleran
     const incoming = edges[getPreviousIndex(index)]!.direction;
     const outgoing = edges[index]!.direction;
     if (corners[index] || (endsLine && startsLine)) {
-      breaks.push({ index, incoming, outgoing, startsLine });
+      breaks.push({ index, point: vertices[index]!, incoming, outgoing, startsLine });
     } else if (endsLine || startsLine) {
       const tangent = endsLine ? incoming : outgoing;
-      breaks.push({ index, incoming: tangent, outgoing: tangent, startsLine });
+      breaks.push({
+        index,
+        point: vertices[index]!,
+        incoming: tangent,
+        outgoing: tangent,
+        startsLine,
+      });
     }
   }
   return breaks;
@@ -117,29 +155,35 @@ export function findFitBreaks(
     const next = vertices[index + 1] ?? vertices[0]!;
     return { direction: getDirection(vertex, next), length: getDistance(vertex, next) };
   });
-  const fixedBreaks = findCornersAndLineEnds(edges, closed, tolerance);
+  const fixedBreaks = findCornersAndLineEnds(vertices, edges, closed, tolerance);
   const breaks = new Map(fixedBreaks.map((fitBreak) => [fitBreak.index, fitBreak]));
-  const addSmoothBreak = (index: number, tangent: Point) =>
-    breaks.set(index, { index, incoming: tangent, outgoing: tangent, startsLine: false });
+  const addSmoothBreak = (index: number, point: Point, tangent: Point) =>
+    breaks.set(index, { index, point, incoming: tangent, outgoing: tangent, startsLine: false });
 
   for (const axis of ['x', 'y'] as const) {
     const values = vertices.map((vertex) => vertex[axis]);
     for (const index of findExtremumIndexes(values, closed, EXTREMUM_DEPTH_RATIO * tolerance)) {
       const isNearFixedBreak = fixedBreaks.some(
         (fitBreak) =>
-          getDistance(vertices[fitBreak.index]!, vertices[index]!) <
-          EXTREMUM_CLEARANCE_RATIO * tolerance,
+          getDistance(fitBreak.point, vertices[index]!) < EXTREMUM_CLEARANCE_RATIO * tolerance,
       );
       if (isNearFixedBreak) continue;
       const { x, y } = edges[index]!.direction;
+      const before = vertices[(index + count - 1) % count]!;
+      const after = vertices[(index + 1) % count]!;
       addSmoothBreak(
         index,
+        refineExtremum(before, vertices[index]!, after, axis, tolerance),
         axis === 'x' ? { x: 0, y: y < 0 ? -1 : 1 } : { x: x < 0 ? -1 : 1, y: 0 },
       );
     }
   }
   if (breaks.size === 0) {
-    addSmoothBreak(0, estimateTangent(vertices[count - 1]!, vertices[0]!, vertices[1]!));
+    addSmoothBreak(
+      0,
+      vertices[0]!,
+      estimateTangent(vertices[count - 1]!, vertices[0]!, vertices[1]!),
+    );
   }
   return Array.from(breaks.values()).sort((first, second) => first.index - second.index);
 }

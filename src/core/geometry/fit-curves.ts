@@ -23,6 +23,8 @@ export const FITTING_TOLERANCE = 0.38;
 // The following lengths are multiples of the fitting tolerance.
 /** A shorter edge has no reliable direction. */
 const MIN_EDGE_RATIO = 0.1;
+/** A vertex this close to the line between its neighbors is left over from clipping. */
+const COLLINEAR_RATIO = 0.005;
 /** A longer edge gets extra samples, so that the fit follows all of it. */
 const MAX_EDGE_RATIO = 80;
 /** The flattening error that simplification adds to its fitting error. */
@@ -30,27 +32,41 @@ const SIMPLIFY_FLATNESS_RATIO = 0.05;
 
 /** The search for the longest cubic stops when it is within this fraction of the longest. */
 const SEARCH_PRECISION = 0.12;
+const SHORT_REMAINDER_RATIO = 0.35;
 const MERGE_SAMPLES_PER_SEGMENT = 16;
 
-function dropShortEdges(vertices: readonly Point[], closed: boolean, minLength: number): Point[] {
-  const kept = vertices.slice(0, 1);
-  for (let index = 1; index < vertices.length; index++) {
-    const vertex = vertices[index]!;
-    if (getDistance(kept[kept.length - 1]!, vertex) >= minLength) kept.push(vertex);
+/** Drops the vertices that end a very short edge or lie on the line between their neighbors. */
+function cleanPolyline(polyline: readonly Point[], closed: boolean, tolerance: number): Point[] {
+  const minLength = MIN_EDGE_RATIO * tolerance;
+  const kept: Point[] = [];
+  const isRedundant = (before: Point, vertex: Point, after: Point) =>
+    getDistance(before, vertex) < minLength ||
+    getDistanceToLine(vertex, before, after) < COLLINEAR_RATIO * tolerance;
+  for (let index = 0; index < polyline.length; index++) {
+    const vertex = polyline[index]!;
+    const before = kept[kept.length - 1];
+    const after = polyline[index + 1];
+    if (
+      !before ||
+      (after ? !isRedundant(before, vertex, after) : getDistance(before, vertex) > 0)
+    ) {
+      kept.push(vertex);
+    }
   }
-  while (closed && kept.length > 1 && getDistance(kept[kept.length - 1]!, kept[0]!) < minLength) {
-    kept.pop();
-  }
+  if (!closed) return kept;
+  const getFromEnd = (offset: number) => kept[kept.length - offset]!;
+  while (kept.length > 2 && isRedundant(getFromEnd(2), getFromEnd(1), kept[0]!)) kept.pop();
+  if (kept.length > 2 && isRedundant(getFromEnd(1), kept[0]!, kept[1]!)) kept.shift();
   return kept;
 }
 
 /** The vertices from one break to the next, which may pass the start of a closed polyline. */
 function sampleSpan(vertices: readonly Point[], start: FitBreak, end: FitBreak, maxLength: number) {
   const endIndex = end.index > start.index ? end.index : end.index + vertices.length;
-  let previous = vertices[start.index]!;
+  let previous = start.point;
   const samples = [previous];
   for (let index = start.index + 1; index <= endIndex; index++) {
-    const vertex = vertices[index % vertices.length]!;
+    const vertex = index === endIndex ? end.point : vertices[index % vertices.length]!;
     const stepCount = Math.ceil(getDistance(previous, vertex) / maxLength);
     for (let step = 1; step < stepCount; step++) {
       samples.push(interpolatePoints(previous, vertex, step / stepCount));
@@ -99,6 +115,14 @@ function fitSpan(
       failedIndex - fittedIndex >
       Math.max(1, SEARCH_PRECISION * (fittedIndex - startIndex))
     );
+    // Two cubics of similar length are easier to edit than a long one and a tiny one.
+    const middleIndex = (startIndex + lastIndex) >> 1;
+    const remainingCount = lastIndex - fittedIndex;
+    if (remainingCount > 0 && remainingCount < SHORT_REMAINDER_RATIO * (fittedIndex - startIndex)) {
+      const secondHalf = tryFit(middleIndex, lastIndex);
+      const firstHalf = secondHalf && tryFit(startIndex, middleIndex);
+      if (firstHalf) return [...segments, firstHalf, secondHalf];
+    }
     segments.push(segment ?? createLine(samples[startIndex]!, samples[startIndex + 1]!));
     startIndex = segment ? fittedIndex : startIndex + 1;
   }
@@ -119,7 +143,7 @@ function markStartSmooth(segment: Segment): Segment {
  * extrema. A closed polyline does not repeat its first vertex.
  */
 export function fitContour(polyline: readonly Point[], tolerance: number, closed = true): Contour {
-  const vertices = dropShortEdges(polyline, closed, MIN_EDGE_RATIO * tolerance);
+  const vertices = cleanPolyline(polyline, closed, tolerance);
   if (vertices.length < 3) {
     return { closed, points: vertices.map(({ x, y }) => ({ x, y, type: 'on' })) };
   }
@@ -131,7 +155,7 @@ export function fitContour(polyline: readonly Point[], tolerance: number, closed
     const samples = sampleSpan(vertices, start, end, MAX_EDGE_RATIO * tolerance);
     const spanSegments =
       start.startsLine || (isBetweenCorners && isStraight(samples, tolerance))
-        ? [createLine(vertices[start.index]!, vertices[end.index]!)]
+        ? [createLine(start.point, end.point)]
         : fitSpan(samples, start.outgoing, end.incoming, tolerance);
     return spanSegments.map((segment, segmentIndex) => {
       const isSmooth =

@@ -10,8 +10,7 @@ import {
   isMonotonicAlongChord,
   type CurvePiece,
 } from './curve-pieces';
-import { arePointsEqual } from './points';
-import { listSegments, type Segment } from './segments';
+import { hasLength, listSegments, type Segment } from './segments';
 import type { Contour, Outline } from './types';
 
 /** Per 1000 em: the largest distance between a curve and its chords near a contact. */
@@ -48,17 +47,6 @@ interface SweepItem {
 interface Tolerances {
   readonly squaredFlatness: number;
   readonly contactDistance: number;
-}
-
-function hasLength(segment: Segment): boolean {
-  if (!arePointsEqual(segment.start, segment.end)) return true;
-  return (
-    segment.kind === 'cubic' &&
-    !(
-      arePointsEqual(segment.start, segment.control1) &&
-      arePointsEqual(segment.end, segment.control2)
-    )
-  );
 }
 
 /** Subdivides both pieces until their parts are separated or flat; returns whether they touch. */

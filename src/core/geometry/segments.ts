@@ -95,6 +95,18 @@ export function reverseSegment(segment: Segment): Segment {
     : createCubic(segment.end, segment.control2, segment.control1, segment.start);
 }
 
+/** False when all of the segment's points coincide. */
+export function hasLength(segment: Segment): boolean {
+  if (!arePointsEqual(segment.start, segment.end)) return true;
+  return (
+    segment.kind === 'cubic' &&
+    !(
+      arePointsEqual(segment.start, segment.control1) &&
+      arePointsEqual(segment.end, segment.control2)
+    )
+  );
+}
+
 export function evaluateSegment(segment: Segment, t: number): Point {
   if (segment.kind === 'line') return interpolatePoints(segment.start, segment.end, t);
   const { start, control1, control2, end } = segment;
