@@ -1,0 +1,68 @@
+/** The mapping between font units (y up) and canvas points (y down). */
+import type { Bounds, Point } from '../geometry/types';
+
+export interface Viewport {
+  /** Screen points per font unit. */
+  readonly zoom: number;
+  /** The canvas position of the glyph origin. */
+  readonly originX: number;
+  readonly originY: number;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Insets {
+  readonly top: number;
+  readonly bottom: number;
+  readonly horizontal: number;
+}
+
+/** The limits of the em's size on the screen, in points. At the maximum, a unit is 12 points. */
+const MIN_EM_SIZE = 80;
+const MAX_EM_SIZE = 12_000;
+
+export function convertToFontUnits(viewport: Viewport, point: Point): Point {
+  'worklet';
+  return {
+    x: (point.x - viewport.originX) / viewport.zoom,
+    y: (viewport.originY - point.y) / viewport.zoom,
+  };
+}
+
+export function convertToCanvas(viewport: Viewport, point: Point): Point {
+  'worklet';
+  return {
+    x: viewport.originX + point.x * viewport.zoom,
+    y: viewport.originY - point.y * viewport.zoom,
+  };
+}
+
+/** Centers `bounds` at the largest zoom at which it fits inside `insets`. */
+export function fitViewport(bounds: Bounds, size: Size, insets: Insets): Viewport {
+  const width = Math.max(1, size.width - 2 * insets.horizontal);
+  const height = Math.max(1, size.height - insets.top - insets.bottom);
+  const zoom = Math.min(width / (bounds.xMax - bounds.xMin), height / (bounds.yMax - bounds.yMin));
+  return {
+    zoom,
+    originX: size.width / 2 - (zoom * (bounds.xMin + bounds.xMax)) / 2,
+    originY: insets.top + height / 2 + (zoom * (bounds.yMin + bounds.yMax)) / 2,
+  };
+}
+
+/** Zooms by `factor` and pans so that the position under `from` ends under `to`. */
+export function pinchViewport(
+  viewport: Viewport,
+  from: Point,
+  to: Point,
+  factor: number,
+  unitsPerEm: number,
+): Viewport {
+  'worklet';
+  const emSize = viewport.zoom * unitsPerEm * factor;
+  const zoom = Math.min(MAX_EM_SIZE, Math.max(MIN_EM_SIZE, emSize)) / unitsPerEm;
+  const focus = convertToFontUnits(viewport, from);
+  return { zoom, originX: to.x - focus.x * zoom, originY: to.y + focus.y * zoom };
+}
