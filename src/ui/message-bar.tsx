@@ -109,7 +109,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function MessageBarHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
+  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

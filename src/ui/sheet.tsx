@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -86,7 +86,7 @@ function SheetOverlay({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const sheetRef = useRef<BottomSheet>(null);
-  const [area, setArea] = useState({ width: 0, height: 0 });
+  const [area, setArea] = useState<{ width: number; height: number }>(useWindowDimensions());
   const [headerHeight, setHeaderHeight] = useState(0);
 
   // -1 while closed and 0 while open.
@@ -128,34 +128,32 @@ function SheetOverlay({
       <SheetHeaderContext
         value={{ title, onClose, actions: headerActions, onHeightChange: setHeaderHeight }}
       >
-        {area.height > 0 && (
-          <BottomSheet
-            ref={sheetRef}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE_ANIMATION}
-            enablePanDownToClose={isDismissible}
-            enableContentPanningGesture={false}
-            onClose={isOpen ? onClose : undefined}
-            handleComponent={SheetHeader}
-            backgroundComponent={null}
-            animatedIndex={openingIndex}
-            style={[
-              styles.sheet,
-              { marginHorizontal: Math.max(0, area.width - MAX_CONTENT_WIDTH) / 2 },
-            ]}
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE_ANIMATION}
+          enablePanDownToClose={isDismissible}
+          enableContentPanningGesture={false}
+          onClose={isOpen ? onClose : undefined}
+          handleComponent={SheetHeader}
+          backgroundComponent={null}
+          animatedIndex={openingIndex}
+          style={[
+            styles.sheet,
+            { marginHorizontal: Math.max(0, area.width - MAX_CONTENT_WIDTH) / 2 },
+          ]}
+        >
+          <BottomSheetView
+            style={{
+              maxHeight: availableHeight,
+              paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+            }}
           >
-            <BottomSheetView
-              style={{
-                maxHeight: availableHeight,
-                paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
-              }}
-            >
-              {children}
-            </BottomSheetView>
-          </BottomSheet>
-        )}
+            {children}
+          </BottomSheetView>
+        </BottomSheet>
       </SheetHeaderContext>
     </View>
   );

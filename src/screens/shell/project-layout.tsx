@@ -1,0 +1,64 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+
+import { returnToProjects } from '@/screens/shared/navigation';
+import { NotFoundScreen } from '@/screens/shared/not-found-screen';
+import { useOpenProject } from '@/store/library-context';
+import { ProjectSessionProvider } from '@/store/session-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { LoadingState } from '@/ui/progress';
+import { Screen, ScreenBody } from '@/ui/screen';
+import { SheetHost } from '@/ui/sheet';
+
+/** Opens the project of the route, and keeps it open for all screens below it. */
+export function ProjectLayout() {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const project = useOpenProject(projectId);
+
+  switch (project.status) {
+    case 'loading':
+      return (
+        <Screen>
+          <LoadingState label="Opening your font…" />
+        </Screen>
+      );
+    case 'missing':
+      return (
+        <NotFoundScreen
+          title="This font isn’t here"
+          message="It may have been deleted from this device."
+          backLabel="Back to your fonts"
+          onBack={returnToProjects}
+        />
+      );
+    case 'failed':
+      return <LoadFailure onRetry={project.retry} />;
+    case 'ready':
+      return (
+        <ProjectSessionProvider session={project.session}>
+          <SheetHost>
+            <Stack screenOptions={{ headerShown: false }} />
+          </SheetHost>
+        </ProjectSessionProvider>
+      );
+  }
+}
+
+function LoadFailure({ onRetry }: { readonly onRetry: () => void }) {
+  return (
+    <Screen>
+      <ScreenBody>
+        <EmptyState
+          icon={CircleAlert}
+          tone="error"
+          title="Couldn’t open this font"
+          message="It could not be read from storage. Nothing was changed or deleted."
+        >
+          <Button label="Try again" onPress={onRetry} />
+          <Button label="Back to your fonts" variant="plain" onPress={returnToProjects} />
+        </EmptyState>
+      </ScreenBody>
+    </Screen>
+  );
+}

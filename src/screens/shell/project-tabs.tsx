@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/tabs';
+
+import { PROJECT_TABS, TabBar } from './tab-bar';
+
+export function ProjectTabs() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {PROJECT_TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}
