@@ -1,0 +1,87 @@
+/** Kerning by glyph index, in the two levels that GPOS has: glyph pairs over class pairs. */
+import type { Kerning, KerningKey, KerningRow, KerningSide } from '../../font/types';
+import type { Task } from '../../runtime/task';
+import type { GlyphIndices } from './glyph-indices';
+
+/** The glyph indices of a class. Classes are compared by identity. */
+export type GlyphClass = readonly number[];
+
+export interface ClassRow {
+  readonly leftClass: GlyphClass;
+  /** No value is 0. */
+  readonly values: ReadonlyMap<GlyphClass, number>;
+}
+
+export interface IndexedKerning {
+  /** Values by left and right glyph, which override `classRows`. A value may be 0. */
+  readonly glyphRows: ReadonlyMap<number, ReadonlyMap<number, number>>;
+  readonly classRows: readonly ClassRow[];
+}
+
+type GlyphClasses = ReadonlyMap<KerningKey, GlyphClass>;
+
+function indexClasses(kerning: Kerning, side: KerningSide, indices: GlyphIndices): GlyphClasses {
+  const classes = new Map<KerningKey, GlyphClass>();
+  for (const { id, side: classSide, glyphIds } of kerning.classes) {
+    if (classSide !== side) continue;
+    const members = glyphIds.flatMap((glyphId) => indices.get(glyphId) ?? []);
+    if (members.length > 0) classes.set(id, members);
+  }
+  return classes;
+}
+
+/** Splits a row into its values for right glyphs and for right classes. */
+function indexRow(row: KerningRow, rightClasses: GlyphClasses, indices: GlyphIndices) {
+  const glyphValues = new Map<number, number>();
+  const classValues = new Map<GlyphClass, number>();
+  for (const rightKey in row) {
+    const { value } = row[rightKey]!;
+    const rightIndex = indices.get(rightKey);
+    if (rightIndex !== undefined) glyphValues.set(rightIndex, value);
+    else if (rightClasses.has(rightKey)) classValues.set(rightClasses.get(rightKey)!, value);
+  }
+  return { glyphValues, classValues };
+}
+
+/** Adds the values for the right glyphs that `row` has no value for yet. */
+function fillFromClasses(
+  row: Map<number, number>,
+  classValues: ReadonlyMap<GlyphClass, number>,
+): void {
+  classValues.forEach((value, rightClass) => {
+    for (const rightIndex of rightClass) if (!row.has(rightIndex)) row.set(rightIndex, value);
+  });
+}
+
+/**
+ * Glyph-class and class-glyph pairs become glyph pairs, in order of precedence. Glyphs that
+ * `indices` lacks are dropped.
+ */
+export function* indexKerning(kerning: Kerning, indices: GlyphIndices): Task<IndexedKerning> {
+  const leftClasses = indexClasses(kerning, 'left', indices);
+  const rightClasses = indexClasses(kerning, 'right', indices);
+  const glyphRows = new Map<number, Map<number, number>>();
+  const classRows: ClassRow[] = [];
+  for (const leftKey of Object.keys(kerning.pairs)) {
+    const leftIndex = indices.get(leftKey);
+    if (leftIndex === undefined) continue;
+    const { glyphValues, classValues } = indexRow(kerning.pairs[leftKey]!, rightClasses, indices);
+    fillFromClasses(glyphValues, classValues);
+    if (glyphValues.size > 0) glyphRows.set(leftIndex, glyphValues);
+    yield 0;
+  }
+  for (const [leftKey, leftClass] of leftClasses) {
+    const { glyphValues, classValues } = indexRow(
+      kerning.pairs[leftKey] ?? {},
+      rightClasses,
+      indices,
+    );
+    for (const leftIndex of glyphValues.size > 0 ? leftClass : []) {
+      glyphRows.set(leftIndex, new Map([...glyphValues, ...(glyphRows.get(leftIndex) ?? [])]));
+    }
+    classValues.forEach((value, rightClass) => value === 0 && classValues.delete(rightClass));
+    if (classValues.size > 0) classRows.push({ leftClass, values: classValues });
+    yield 1;
+  }
+  return { glyphRows, classRows };
+}

@@ -1,0 +1,21 @@
+import type { Bounds } from '../../geometry/types';
+import { UserError } from '../../runtime/user-error';
+import { MAX_INT16 } from '../binary/words';
+import type { ExportGlyph, GlyphMetrics } from '../types';
+
+function getLargestMagnitude({ xMin, yMin, xMax, yMax }: Bounds, advanceWidth: number): number {
+  return Math.max(-xMin, -yMin, xMax, yMax, xMax - xMin, yMax - yMin, advanceWidth - xMax);
+}
+
+/** Refuses a glyph whose coordinates, or the differences between them, exceed 16 bits. */
+export function createGlyphMetrics(glyph: ExportGlyph, bounds: Bounds | null): GlyphMetrics {
+  const { name, advanceWidth } = glyph;
+  const magnitude = bounds ? getLargestMagnitude(bounds, advanceWidth) : 0;
+  if (!(Math.max(magnitude, advanceWidth) <= MAX_INT16)) {
+    throw new UserError(
+      `The glyph “${name}” is too large for a font file`,
+      'Make it smaller, or remove the parts that lie far outside its guides.',
+    );
+  }
+  return { advanceWidth, bounds };
+}

@@ -1,0 +1,120 @@
+/** The tables that differ between CFF and TrueType outlines. */
+import type { Font } from '../../font/types';
+import { getUnitScale } from '../../font/units';
+import { getOutlineBounds, uniteBounds } from '../../geometry/bounds';
+import type { Bounds } from '../../geometry/types';
+import type { Task } from '../../runtime/task';
+import { transformGlyph, writeTransformedGlyf } from '../containers/woff2-glyf';
+import type { FontNames } from '../font-names';
+import { mapInSteps } from '../map-in-steps';
+import { writeCffTable } from '../tables/cff';
+import { writeGaspTable } from '../tables/gasp';
+import { encodeGlyph, writeGlyfTables } from '../tables/glyf';
+import { writeCffMaxpTable, writeTrueTypeMaxpTable } from '../tables/maxp';
+import { writePostTable } from '../tables/post';
+import type { ExportGlyph, FontTables, GlyphMetrics } from '../types';
+import { encodeCharstring } from './charstring';
+import { createGlyphMetrics } from './glyph-limits';
+import { convertToQuadratic } from './quadratic-outline';
+import { roundOutline } from './round-outline';
+
+/** The typical advance in units per 1000 em. Charstrings store their difference from it. */
+const NOMINAL_WIDTH = 560;
+
+export interface OutlineTables {
+  readonly tables: FontTables;
+  readonly glyphMetrics: readonly GlyphMetrics[];
+  /** Of all glyphs. */
+  readonly bounds: Bounds;
+  readonly hasLongOffsets: boolean;
+  /** What WOFF2 stores in place of `glyf` and `loca`. */
+  readonly transformedGlyf: Uint8Array | null;
+}
+
+function getFontBounds(glyphMetrics: readonly GlyphMetrics[]): Bounds {
+  const bounds = glyphMetrics.reduce<Bounds | null>(
+    (sum, glyph) => uniteBounds(sum, glyph.bounds),
+    null,
+  );
+  return bounds ?? { xMin: 0, yMin: 0, xMax: 0, yMax: 0 };
+}
+
+function roundOutward({ xMin, yMin, xMax, yMax }: Bounds): Bounds {
+  return {
+    xMin: Math.floor(xMin),
+    yMin: Math.floor(yMin),
+    xMax: Math.ceil(xMax),
+    yMax: Math.ceil(yMax),
+  };
+}
+
+export function* writeCffOutlines(
+  font: Font,
+  names: FontNames,
+  glyphs: readonly ExportGlyph[],
+): Task<OutlineTables> {
+  const nominalWidth = Math.round(NOMINAL_WIDTH * getUnitScale(font.metrics));
+  const glyphMetrics: GlyphMetrics[] = [];
+  const charstrings = yield* mapInSteps(glyphs, (glyph) => {
+    const outline = roundOutline(glyph.outline);
+    const bounds = getOutlineBounds(outline);
+    glyphMetrics.push(createGlyphMetrics(glyph, bounds && roundOutward(bounds)));
+    return encodeCharstring(outline, glyph.advanceWidth - nominalWidth);
+  });
+  const bounds = getFontBounds(glyphMetrics);
+  const glyphNames = glyphs.map((glyph) => glyph.name);
+  const tables = {
+    'CFF ': writeCffTable({ font, names, glyphNames, charstrings, nominalWidth, bounds }),
+    maxp: writeCffMaxpTable(glyphs.length),
+    post: writePostTable(font, null),
+  };
+  return { tables, glyphMetrics, bounds, hasLongOffsets: false, transformedGlyf: null };
+}
+
+export function* writeTrueTypeOutlines(
+  font: Font,
+  glyphs: readonly ExportGlyph[],
+  isTransformed: boolean,
+): Task<OutlineTables> {
+  const unitScale = getUnitScale(font.metrics);
+  let maxPointCount = 0;
+  let maxContourCount = 0;
+  const encodedGlyphs = yield* mapInSteps(glyphs, (glyph) => {
+    const outline = convertToQuadratic(glyph.outline, unitScale);
+    maxPointCount = Math.max(maxPointCount, outline.points.length);
+    maxContourCount = Math.max(maxContourCount, outline.contourEndIndices.length);
+    return {
+      metrics: createGlyphMetrics(glyph, outline.bounds),
+      data: encodeGlyph(outline),
+      transformed: isTransformed ? transformGlyph(outline) : [],
+    };
+  });
+  // A WOFF2 decoder pads glyphs as it likes, so short offsets might not reach them all.
+  const { glyf, loca, hasLongOffsets } = writeGlyfTables(
+    encodedGlyphs.map((glyph) => glyph.data),
+    isTransformed,
+  );
+  yield 1;
+  const transformedGlyf = isTransformed
+    ? writeTransformedGlyf(encodedGlyphs.flatMap((glyph) => glyph.transformed))
+    : null;
+  yield 1;
+  const tables = {
+    gasp: writeGaspTable(),
+    glyf,
+    loca,
+    maxp: writeTrueTypeMaxpTable(glyphs.length, maxPointCount, maxContourCount),
+    post: writePostTable(
+      font,
+      glyphs.map((glyph) => glyph.name),
+    ),
+  };
+  const glyphMetrics = encodedGlyphs.map((glyph) => glyph.metrics);
+  return {
+    tables,
+    glyphMetrics,
+    bounds: getFontBounds(glyphMetrics),
+    hasLongOffsets,
+    transformedGlyf,
+  };
+}
