@@ -1,7 +1,8 @@
 /** A project as TinyBase rows: one per glyph, per kerning left key, and per other font field. */
-import { createStore } from 'tinybase/store';
+import { createStore, type Row, type Store } from 'tinybase/store';
 
-import type { Font } from '@/core/font/types';
+import { findFlattenedOutline, primeFlattenedOutline } from '@/core/font/layer-resolution';
+import type { Font, Glyph } from '@/core/font/types';
 import type { Task } from '@/core/runtime/task';
 
 const TABLE_IDS = ['fields', 'glyphs', 'kerningPairs'] as const;
@@ -28,6 +29,9 @@ export interface RowChanges {
 export interface ProjectRows {
   /** Serializes each part of `font` that is not identical to the part staged before. */
   stageFont(font: Font): Task<void>;
+  /** Adds the outlines that were computed since their glyphs were staged. */
+  stageOutlines(): Task<void>;
+  hasChanges(): boolean;
   /** Returns the rows that changed since the last call. */
   takeChanges(): RowChanges;
   /** Marks the rows of `changes` as unsaved again, after their write failed. */
@@ -55,6 +59,18 @@ function createTableRecord<Value>(createValue: () => Value): Record<TableId, Val
   return { fields: createValue(), glyphs: createValue(), kerningPairs: createValue() };
 }
 
+/** Never computes the outline: overlap removal costs more than a whole autosave may. */
+function serializeOutline({ layers }: Glyph): string | undefined {
+  const outline = findFlattenedOutline(layers);
+  return outline?.length ? JSON.stringify(outline) : undefined;
+}
+
+function serializeGlyph(glyph: Glyph): Row {
+  const json = JSON.stringify(glyph);
+  const outline = serializeOutline(glyph);
+  return outline === undefined ? { json } : { json, outline };
+}
+
 export function createProjectRows(): ProjectRows {
   return createRowStore(
     createStore(),
@@ -68,18 +84,19 @@ export function* loadProjectRows(
   const store = createStore();
   const stagedValues = createTableRecord(() => new Map<string, unknown>());
   const tables = createTableRecord<Record<string, unknown>>(() => ({}));
-  for (const [index, { tableId, rowId, json }] of storedRows.entries()) {
+  for (const [index, { tableId, rowId, json, outline }] of storedRows.entries()) {
     const value: unknown = JSON.parse(json);
     tables[tableId][rowId] = value;
     stagedValues[tableId].set(rowId, value);
-    store.setRow(tableId, rowId, { json });
+    store.setRow(tableId, rowId, outline === null ? { json } : { json, outline });
+    if (outline !== null) primeFlattenedOutline((value as Glyph).layers, JSON.parse(outline));
     yield index / storedRows.length;
   }
   return { font: joinFont(tables), rows: createRowStore(store, stagedValues) };
 }
 
 function createRowStore(
-  store: ReturnType<typeof createStore>,
+  store: Store,
   stagedValues: Record<TableId, Map<string, unknown>>,
 ): ProjectRows {
   const dirtyRowIds = createTableRecord(() => new Set<string>());
@@ -98,7 +115,11 @@ function createRowStore(
       const value = table[rowId];
       if (staged.get(rowId) === value) continue;
       staged.set(rowId, value);
-      store.setRow(tableId, rowId, { json: JSON.stringify(value) });
+      store.setRow(
+        tableId,
+        rowId,
+        tableId === 'glyphs' ? serializeGlyph(value as Glyph) : { json: JSON.stringify(value) },
+      );
       yield 0;
     }
   }
@@ -108,6 +129,15 @@ function createRowStore(
       const tables = splitFont(font);
       for (const tableId of TABLE_IDS) yield* stageTable(tableId, tables[tableId]);
     },
+    *stageOutlines() {
+      for (const [rowId, glyph] of stagedValues.glyphs) {
+        if (store.hasCell('glyphs', rowId, 'outline')) continue;
+        const outline = serializeOutline(glyph as Glyph);
+        if (outline !== undefined) store.setCell('glyphs', rowId, 'outline', outline);
+        yield 0;
+      }
+    },
+    hasChanges: () => TABLE_IDS.some((tableId) => dirtyRowIds[tableId].size > 0),
     takeChanges() {
       const writtenRows: StoredRow[] = [];
       const deletedRows: RowKey[] = [];

@@ -17,7 +17,9 @@ export function createProjectSession(initialFont: Font, clock: Clock): ProjectSe
   const undoStates = new Map<UndoScope, UndoState>();
 
   function getHistory(scope: UndoScope): UndoHistory {
-    const history = histories.get(scope) ?? createUndoHistory();
+    // The grid offers Undo for one named action, such as a paste, and must revert no other.
+    const history =
+      histories.get(scope) ?? createUndoHistory({ skipsSupersededSteps: scope !== 'grid' });
     histories.set(scope, history);
     return history;
   }
@@ -31,19 +33,27 @@ export function createProjectSession(initialFont: Font, clock: Clock): ProjectSe
     listeners.notify();
   }
 
+  function setRevertedFont(revertedFont: Font): boolean {
+    const isChanged = revertedFont !== font;
+    setFont(revertedFont);
+    return isChanged;
+  }
+
   return {
     getFont: () => font,
     subscribe: listeners.subscribe,
     applyEdit(edit, undoScope) {
       const nextFont = edit(font);
       if (nextFont === font) return;
-      if (undoScope && hasContentChanges(font, nextFont)) {
+      // Steps hold coordinates in the old units, which no longer match any glyph.
+      if (nextFont.metrics.unitsPerEm !== font.metrics.unitsPerEm) histories.clear();
+      else if (undoScope && hasContentChanges(font, nextFont)) {
         getHistory(undoScope).addStep(font, nextFont);
       }
       setFont(nextFont);
     },
-    undo: (scope) => setFont(getHistory(scope).undo(font)),
-    redo: (scope) => setFont(getHistory(scope).redo(font)),
+    undo: (scope) => setRevertedFont(getHistory(scope).undo(font)),
+    redo: (scope) => setRevertedFont(getHistory(scope).redo(font)),
     getUndoState(scope) {
       const state = undoStates.get(scope) ?? getHistory(scope).getState(font);
       undoStates.set(scope, state);

@@ -17,8 +17,9 @@ export interface ProjectSession {
   subscribe(listener: () => void): () => void;
   /** With `undoScope`, the edit is one undo step of that scope. */
   applyEdit(edit: FontEdit, undoScope?: UndoScope): void;
-  undo(scope: UndoScope): void;
-  redo(scope: UndoScope): void;
+  /** Keeps what other scopes did since. Returns false when that leaves nothing to revert. */
+  undo(scope: UndoScope): boolean;
+  redo(scope: UndoScope): boolean;
   getUndoState(scope: UndoScope): UndoState;
 }
 

@@ -106,21 +106,12 @@ function checkFeatures({ glyphs, features }: Font, report: ReportProblem): void 
   }
 }
 
-function checkMarkOffsets({ glyphs }: Font, report: ReportProblem): void {
-  for (const { id, markOffsets } of Object.values(glyphs)) {
-    for (const markId of Object.keys(markOffsets)) {
-      if (!glyphs[markId]) report(`${id} shifts the missing mark ${markId}`, id, markId);
-    }
-  }
-}
-
 /** Lists each reference to something missing, each duplicate identity, and each component cycle. */
 export function listReferenceProblems(font: Font): ReferenceProblem[] {
   const problems: ReferenceProblem[] = [];
   const report: ReportProblem = (message, ...glyphIds) => problems.push({ message, glyphIds });
   checkGlyphIdentities(font, report);
   checkComponents(font, report);
-  checkMarkOffsets(font, report);
   checkKerning(font, report);
   checkFeatures(font, report);
   return problems;

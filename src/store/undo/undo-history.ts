@@ -9,9 +9,14 @@ import { canRevertChange, revertChange } from './revert-change';
 
 export const MAX_UNDO_STEP_COUNT = 100;
 
+export interface UndoHistoryOptions {
+  /** Whether Undo goes on to an earlier step when other scopes have superseded the latest one. */
+  readonly skipsSupersededSteps: boolean;
+}
+
 export interface UndoHistory {
   addStep(before: Font, after: Font): void;
-  /** Returns `font` without the latest step that still applies to it. */
+  /** Returns `font` with the latest step reverted, or `font` itself when nothing was reverted. */
   undo(font: Font): Font;
   redo(font: Font): Font;
   getState(font: Font): UndoState;
@@ -21,7 +26,7 @@ export interface UndoHistory {
  * The history of one undo scope. TinyBase checkpoints order and limit the steps. Their changes stay
  * outside the store, because a cell copies its value and the outline caches depend on identity.
  */
-export function createUndoHistory(): UndoHistory {
+export function createUndoHistory({ skipsSupersededSteps }: UndoHistoryOptions): UndoHistory {
   const store = createStore();
   const checkpoints = createCheckpoints(store).setSize(MAX_UNDO_STEP_COUNT);
   /** By checkpoint ID: the change that the next undo or redo of that step reverts. */
@@ -42,9 +47,12 @@ export function createUndoHistory(): UndoHistory {
     return checkpoints.getCheckpointIds()[2];
   }
 
-  /** Skips the steps that edits of other scopes have superseded. */
+  function listCandidateIds(checkpointIds: string[]): string[] {
+    return skipsSupersededSteps ? checkpointIds : checkpointIds.slice(0, 1);
+  }
+
   function revertFirstStep(font: Font, checkpointIds: string[], moveCheckpoint: () => void): Font {
-    for (const checkpointId of checkpointIds) {
+    for (const checkpointId of listCandidateIds(checkpointIds)) {
       const change = changes.get(checkpointId);
       const revertedFont = change ? revertChange(font, change) : font;
       moveCheckpoint();
@@ -58,7 +66,7 @@ export function createUndoHistory(): UndoHistory {
   }
 
   function hasRevertibleStep(font: Font, checkpointIds: string[]): boolean {
-    return checkpointIds.some((checkpointId) => {
+    return listCandidateIds(checkpointIds).some((checkpointId) => {
       const change = changes.get(checkpointId);
       return change !== undefined && canRevertChange(font, change);
     });
