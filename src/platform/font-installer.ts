@@ -2,26 +2,21 @@ import { Platform } from 'react-native';
 
 import type { FontInstaller } from '@/services/font-installer';
 
-import { type FontInstallerModule, requireFontInstallerModule } from '../../modules/font-installer';
+import { requireFontInstallerModule } from '../../modules/font-installer';
 
 export function createDeviceFontInstaller(
-  nativeModule: FontInstallerModule = requireFontInstallerModule(),
+  nativeModule = requireFontInstallerModule(),
 ): FontInstaller {
+  const method = Platform.OS === 'ios' ? 'profile' : 'file';
   return {
-    getInstallMethod: () => (Platform.OS === 'ios' ? 'profile' : 'file'),
+    getInstallMethod: () => method,
 
-    async install({ fileName, mimeType, bytes }) {
-      try {
-        const isSaved = await nativeModule.saveFile(fileName, mimeType, bytes);
-        return { type: isSaved ? 'ok' : 'cancelled' };
-      } catch (error) {
-        return { type: 'error', message: error instanceof Error ? error.message : String(error) };
-      }
-    },
+    install: ({ fileName, mimeType, bytes }) => nativeModule.saveFile(fileName, mimeType, bytes),
 
     async getInstallStatus({ postScriptName, uniqueId }) {
+      if (method === 'file') return 'notInstalled';
       const installedUniqueId = await nativeModule.getInstalledUniqueId(postScriptName);
-      if (installedUniqueId === null) return 'notInstalled';
+      if (typeof installedUniqueId !== 'string') return 'notInstalled';
       return installedUniqueId === uniqueId ? 'installed' : 'outdated';
     },
   };

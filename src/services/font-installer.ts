@@ -27,7 +27,7 @@ export type InstallStatus = 'notInstalled' | 'installed' | 'outdated';
 
 export interface FontInstaller {
   getInstallMethod(): InstallMethod;
-  /** Presents the system's save dialog for `file`. Never rejects. */
+  /** Presents the system's save dialog for `file`. */
   install(file: InstallFile): Promise<InstallResult>;
   /** Always `notInstalled` with the `file` method, because Android has no user-installed fonts. */
   getInstallStatus(identity: FontIdentity): Promise<InstallStatus>;
