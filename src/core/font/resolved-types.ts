@@ -7,7 +7,29 @@ export interface ColorLayer {
   readonly outline: Outline;
 }
 
-/** What the grid, the previews, spacing and the export all see of a glyph. */
+export type Anchors = Readonly<Record<string, Point>>;
+
+export interface GlyphPart {
+  readonly glyph: ResolvedGlyph;
+  /** The position of the part's origin in the built glyph. */
+  readonly offset: Point;
+}
+
+/** How a built glyph is made from other glyphs. */
+export type Construction =
+  /** The base, then each mark in attachment order. */
+  | { readonly kind: 'composite'; readonly parts: readonly GlyphPart[] }
+  | {
+      readonly kind: 'derived';
+      readonly sources: readonly ResolvedGlyph[];
+      /** Whether the glyph has the origin and the advance of its first source. */
+      readonly sharesSpacing: boolean;
+    };
+
+/**
+ * What the grid, the previews, spacing and the export all see of a glyph. `outline`, `colorLayers`
+ * and `anchors` are computed when they are first read.
+ */
 export interface ResolvedGlyph {
   readonly id: GlyphId;
   readonly name: string;
@@ -24,5 +46,7 @@ export interface ResolvedGlyph {
   /** `null` for an empty outline. */
   readonly bounds: Bounds | null;
   /** Default anchors, overridden by the stored ones. */
-  readonly anchors: Readonly<Record<string, Point>>;
+  readonly anchors: Anchors;
+  /** Set on a glyph that is built from other glyphs. */
+  readonly construction?: Construction | undefined;
 }

@@ -3,7 +3,7 @@
  * them, so neither makes a decision of its own.
  */
 import type { ResolvedGlyph } from '../font/resolved-types';
-import type { GlyphId, Kerning } from '../font/types';
+import type { FontMetrics, GlyphId, Kerning } from '../font/types';
 import type { Point } from '../geometry/types';
 
 /** GSUB lookup type 1. */
@@ -24,14 +24,13 @@ export interface AlternateLookup {
   readonly alternates: ReadonlyMap<GlyphId, readonly GlyphId[]>;
 }
 
-/** GSUB lookup type 4. Rules with the same first glyph are tried in array order. */
+/** GSUB lookup type 4, which skips no marks. Rules with the same first glyph are tried in array order. */
 export interface LigatureLookup {
   readonly type: 'ligature';
   readonly rules: readonly {
     readonly componentIds: readonly GlyphId[];
     readonly glyphId: GlyphId;
   }[];
-  readonly ignoresMarks: boolean;
 }
 
 /** Applies the lookup at `lookupIndex` to one input glyph when its context matches. */
@@ -72,6 +71,7 @@ export interface AttachmentLookup {
 }
 
 export interface LineMetrics {
+  /** The font's ascender and descender, extended to the tallest stack of marks. */
   readonly ascender: number;
   readonly descender: number;
   readonly lineGap: number;
@@ -83,6 +83,7 @@ export interface LineMetrics {
 export interface LayoutRules {
   /** In glyph order, generated glyphs included: `.notdef`, then the space, then the rest. */
   readonly glyphs: readonly ResolvedGlyph[];
+  readonly findGlyph: (glyphId: GlyphId) => ResolvedGlyph | undefined;
   readonly characterMap: ReadonlyMap<number, GlyphId>;
   /** OpenType script tags in use, such as `DFLT` and `latn`. */
   readonly scriptTags: readonly string[];
@@ -94,6 +95,7 @@ export interface LayoutRules {
   /** In application order; a later attachment of a mark replaces an earlier one. */
   readonly attachmentLookups: readonly AttachmentLookup[];
   readonly lineMetrics: LineMetrics;
+  readonly metrics: FontMetrics;
 }
 
 export interface ShapedGlyph {

@@ -1,0 +1,114 @@
+/** Glyphs that the exported font needs and the project does not hold. Each is kept by its sources. */
+import { buildComposite } from '../font/composition/build-composite';
+import { computeDefaultAnchors } from '../font/composition/default-anchors';
+import { createDotlessGlyph } from '../font/composition/derive-letters';
+import {
+  createOutlineGeometry,
+  createResolvedGlyph,
+  deriveSubstituteGeometry,
+} from '../font/composition/glyph-geometry';
+import { createTailRemover } from '../font/composition/remove-parts';
+import type { GlyphPart, ResolvedGlyph } from '../font/resolved-types';
+import type { FontMetrics, Glyph } from '../font/types';
+import { createPolygonContour, reverseContour } from '../geometry/segments';
+import { memoizeByIdentity } from '../runtime/memoize';
+
+export const NOTDEF_ID = '.notdef';
+
+/** Fractions of the em. */
+const NOTDEF_ADVANCE = 0.56;
+const NOTDEF_HEIGHT = 0.7;
+const NOTDEF_SIDE_BEARING = 0.07;
+const NOTDEF_STROKE_WIDTH = 0.05;
+
+/** A hollow box. */
+export const getNotdefGlyph = memoizeByIdentity(({ unitsPerEm }: FontMetrics) => {
+  const createBox = (inset: number) => {
+    const left = (NOTDEF_SIDE_BEARING + inset) * unitsPerEm;
+    const right = NOTDEF_ADVANCE * unitsPerEm - left;
+    const bottom = inset * unitsPerEm;
+    const top = (NOTDEF_HEIGHT - inset) * unitsPerEm;
+    return createPolygonContour([
+      { x: left, y: bottom },
+      { x: right, y: bottom },
+      { x: right, y: top },
+      { x: left, y: top },
+    ]);
+  };
+  const outline = [createBox(0), reverseContour(createBox(NOTDEF_STROKE_WIDTH))];
+  const identity = { id: NOTDEF_ID, name: '.notdef', codePoint: null, isMark: false };
+  return createResolvedGlyph(
+    identity,
+    'built',
+    createOutlineGeometry(outline, NOTDEF_ADVANCE * unitsPerEm),
+  );
+});
+
+/** Windows paints glyph 1 over color glyphs, so the space is exported without any drawing. */
+export const getBlankSpace = memoizeByIdentity((space: ResolvedGlyph) =>
+  createResolvedGlyph(space, 'empty', createOutlineGeometry([], Math.max(1, space.advanceWidth))),
+);
+
+/** A resolved glyph belongs to one set of metrics, so `letter` alone identifies the result. */
+function memoizeLetterForm(create: (letter: ResolvedGlyph, metrics: FontMetrics) => ResolvedGlyph) {
+  const forms = new WeakMap<ResolvedGlyph, ResolvedGlyph>();
+  return (letter: ResolvedGlyph, metrics: FontMetrics): ResolvedGlyph => {
+    if (!forms.has(letter)) forms.set(letter, create(letter, metrics));
+    return forms.get(letter)!;
+  };
+}
+
+export const getDotlessForm = memoizeLetterForm(createDotlessGlyph);
+
+export const getTaillessForm = memoizeLetterForm((consonant, metrics) => {
+  const { id, name, codePoint, outline } = consonant;
+  const geometry = deriveSubstituteGeometry(consonant, createTailRemover(outline, metrics));
+  const identity = {
+    id: `${id}.tailless`,
+    name: `${name}.tailless`,
+    codePoint: null,
+    isMark: false,
+  };
+  return createResolvedGlyph(identity, 'built', {
+    ...geometry,
+    getAnchors: () => {
+      const { bottom } = computeDefaultAnchors(geometry.getOutline(), codePoint, false, metrics);
+      return { ...consonant.anchors, ...(bottom && { bottom }) };
+    },
+  });
+});
+
+const getCompositeVariants = memoizeByIdentity(
+  (_composite: ResolvedGlyph) => new WeakMap<ResolvedGlyph, ResolvedGlyph>(),
+);
+
+/** The composite with the same marks on an alternate of its base: é on `e.alt1`. */
+export function getCompositeVariant(
+  composite: ResolvedGlyph,
+  [basePart, ...markParts]: readonly GlyphPart[],
+  alternate: ResolvedGlyph,
+  markOffsets: Glyph['markOffsets'],
+  metrics: FontMetrics,
+): ResolvedGlyph {
+  const variants = getCompositeVariants(composite);
+  if (!variants.has(alternate)) {
+    const suffix = alternate.name.slice(alternate.name.indexOf('.') + 1);
+    const identity = {
+      id: `${composite.id}.${alternate.id}`,
+      name: `${composite.name}.${suffix}`,
+      codePoint: null,
+      isMark: false,
+    };
+    // The only built base that has a drawn base of its own is a dotless letter.
+    const isDotless = basePart!.glyph.status === 'built';
+    const variant = markParts.reduce(
+      (base, { glyph: mark }, index) => {
+        const offsets = index === markParts.length - 1 ? markOffsets : {};
+        return createResolvedGlyph(identity, 'built', buildComposite(base, mark, offsets, metrics));
+      },
+      isDotless ? getDotlessForm(alternate, metrics) : alternate,
+    );
+    variants.set(alternate, variant);
+  }
+  return variants.get(alternate)!;
+}

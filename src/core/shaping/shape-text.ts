@@ -1,0 +1,125 @@
+import { memoizeByCodePoint } from '../characters/memoize-by-code-point';
+import { getCategory } from '../characters/properties';
+import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
+import { getDefaultAdvanceWidth } from '../font/create-glyph';
+import { getKerningValue } from '../font/kerning-lookup';
+import type { ResolvedGlyph } from '../font/resolved-types';
+import type { Point } from '../geometry/types';
+import { normalizeText } from './normalize-text';
+import { substituteGlyphs, type RunItem } from './substitute-glyphs';
+import type { AttachmentLookup, FeatureSwitches, LayoutRules, ShapedGlyph } from './types';
+
+type Run = readonly (ResolvedGlyph | null)[];
+
+interface MarkPosition {
+  readonly targetIndex: number;
+  readonly offset: Point;
+}
+
+const DEFAULT_FEATURE_TAGS = ['ccmp', 'liga', 'calt', 'kern', 'mark', 'mkmk'];
+const ZERO_WIDTH_NON_JOINER = 0x200c;
+/** The ID in a run of a character that the font does not map. No rule refers to it. */
+const UNMAPPED_ID = '';
+
+/** Soft hyphens, joiners, variation selectors and the like, which take no room. */
+const isInvisible = memoizeByCodePoint((codePoint) =>
+  /\p{Default_Ignorable_Code_Point}/u.test(String.fromCodePoint(codePoint)),
+);
+
+function isFeatureOn(tag: string, switches: FeatureSwitches): boolean {
+  return switches[tag] ?? DEFAULT_FEATURE_TAGS.includes(tag);
+}
+
+function mapCharacters({ characterMap }: LayoutRules, text: string): RunItem[] {
+  const items: RunItem[] = [];
+  let followsNonJoiner = false;
+  for (const { codePoint, cluster } of normalizeText(text, (candidate) =>
+    characterMap.has(candidate),
+  )) {
+    if (isInvisible(codePoint)) {
+      followsNonJoiner ||= codePoint === ZERO_WIDTH_NON_JOINER;
+      continue;
+    }
+    const glyphId = characterMap.get(codePoint) ?? UNMAPPED_ID;
+    items.push({ glyphId, text: String.fromCodePoint(codePoint), cluster, followsNonJoiner });
+    followsNonJoiner = false;
+  }
+  return items;
+}
+
+function listActiveLookupIndices(rules: LayoutRules, switches: FeatureSwitches): number[] {
+  const indices = rules.substitutionFeatures
+    .filter(({ tag }) => isFeatureOn(tag, switches))
+    .flatMap(({ lookupIndices }) => lookupIndices);
+  return [...new Set(indices)].sort((first, second) => first - second);
+}
+
+function findKerning(rules: LayoutRules, run: Run, index: number): number {
+  const left = run[index];
+  if (!left || left.isMark) return 0;
+  let rightIndex = index + 1;
+  while (run[rightIndex]?.isMark) rightIndex++;
+  const right = run[rightIndex];
+  return right ? getKerningValue(rules.kerning, left.id, right.id) : 0;
+}
+
+function findMarkPosition(lookup: AttachmentLookup, run: Run, index: number): MarkPosition | null {
+  const markAnchor = lookup.markAnchors.get(run[index]!.id);
+  if (!markAnchor) return null;
+  const isSkipped = (glyph: ResolvedGlyph | null | undefined) =>
+    glyph?.isMark && (lookup.feature === 'mark' || lookup.markFilter?.has(glyph.id) === false);
+  let targetIndex = index - 1;
+  while (isSkipped(run[targetIndex])) targetIndex--;
+  const target = run[targetIndex];
+  const targetAnchor = target && lookup.targetAnchors.get(target.id);
+  return targetAnchor ? { targetIndex, offset: subtractPoints(targetAnchor, markAnchor) } : null;
+}
+
+function attachMark(
+  rules: LayoutRules,
+  run: Run,
+  index: number,
+  switches: FeatureSwitches,
+): MarkPosition | null {
+  let position: MarkPosition | null = null;
+  for (const lookup of rules.attachmentLookups) {
+    if (isFeatureOn(lookup.feature, switches))
+      position = findMarkPosition(lookup, run, index) ?? position;
+  }
+  return position;
+}
+
+function getPlaceholderAdvance(rules: LayoutRules, text: string): number {
+  const codePoint = text.codePointAt(0)!;
+  return getCategory(codePoint) === 'mark' ? 0 : getDefaultAdvanceWidth(codePoint, rules.metrics);
+}
+
+/** Shapes one line as HarfBuzz shapes it with the compiled font. */
+export function shapeText(
+  rules: LayoutRules,
+  text: string,
+  switches: FeatureSwitches = {},
+): ShapedGlyph[] {
+  const items = mapCharacters(rules, text);
+  substituteGlyphs(items, listActiveLookupIndices(rules, switches), {
+    lookups: rules.substitutionLookups,
+    isMark: (glyphId) => rules.findGlyph(glyphId)?.isMark === true,
+  });
+
+  const run = items.map(({ glyphId }) => rules.findGlyph(glyphId) ?? null);
+  const isKerningOn = isFeatureOn('kern', switches);
+  const shapedGlyphs: ShapedGlyph[] = [];
+  let penX = 0;
+  run.forEach((glyph, index) => {
+    const { text: glyphText, cluster } = items[index]!;
+    const kerning = isKerningOn ? findKerning(rules, run, index) : 0;
+    const advance = glyph ? glyph.advanceWidth + kerning : getPlaceholderAdvance(rules, glyphText);
+    const position = glyph?.isMark ? attachMark(rules, run, index, switches) : null;
+    const { x, y } = position
+      ? addPoints(shapedGlyphs[position.targetIndex]!, position.offset)
+      : { x: penX, y: 0 };
+    shapedGlyphs.push({ glyph, text: glyphText, cluster, x, y, advance, kerning });
+    penX += advance;
+  });
+  return shapedGlyphs;
+}
