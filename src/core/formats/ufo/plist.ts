@@ -1,0 +1,83 @@
+/** XML property lists. Dates and data are read as their text. */
+import type { Task } from '../../runtime/task';
+import { UserError } from '../../runtime/user-error';
+import { createDictionary, requireNumber, SAVE_AGAIN_ADVICE } from '../sources/plist-values';
+import { escapeXml, type XmlElement } from '../xml';
+import { readSourceXml } from './plain-xml';
+
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
+
+const PLIST_DOCTYPE =
+  '<!DOCTYPE plist PUBLIC "-//Apple//DTD PLIST 1.0//EN" "http://www.apple.com/DTDs/PropertyList-1.0.dtd">';
+
+export type PlistValue =
+  | string
+  | number
+  | readonly PlistValue[]
+  /** Entries with the value `undefined` are not written. */
+  | ReadonlyMap<string, PlistValue | undefined>;
+
+function refusePlist(fileLabel: string): never {
+  throw new UserError(`${fileLabel} is not a valid property list`, SAVE_AGAIN_ADVICE);
+}
+
+export function convertPlistElement(element: XmlElement, fileLabel: string): unknown {
+  const { name, children, text } = element;
+  switch (name) {
+    case 'string':
+    case 'date':
+    case 'data':
+      return text;
+    case 'integer':
+    case 'real':
+      return requireNumber(text.trim(), fileLabel);
+    case 'true':
+    case 'false':
+      return name === 'true';
+    case 'array':
+      return children.map((child) => convertPlistElement(child, fileLabel));
+    case 'dict': {
+      const dictionary = createDictionary();
+      for (let index = 0; index < children.length; index += 2) {
+        const key = children[index]!;
+        const value = children[index + 1];
+        if (key.name !== 'key' || !value) refusePlist(fileLabel);
+        dictionary[key.text] = convertPlistElement(value, fileLabel);
+      }
+      return dictionary;
+    }
+    default:
+      return refusePlist(fileLabel);
+  }
+}
+
+export function* readPlist(source: string, fileLabel: string): Task<unknown> {
+  const root = yield* readSourceXml(source, fileLabel);
+  if (root.name !== 'plist' || !root.children[0]) refusePlist(fileLabel);
+  yield 1;
+  return convertPlistElement(root.children[0], fileLabel);
+}
+
+function formatValue(value: PlistValue, indent: string): string {
+  if (typeof value === 'string') return `${indent}<string>${escapeXml(value)}</string>\n`;
+  if (typeof value === 'number') {
+    const tag = Number.isInteger(value) ? 'integer' : 'real';
+    return `${indent}<${tag}>${value}</${tag}>\n`;
+  }
+  const childIndent = `${indent}  `;
+  if (!('get' in value)) {
+    const items = value.map((item) => formatValue(item, childIndent));
+    return `${indent}<array>\n${items.join('')}${indent}</array>\n`;
+  }
+  const entries: string[] = [];
+  value.forEach((item, key) => {
+    if (item === undefined) return;
+    entries.push(`${childIndent}<key>${escapeXml(key)}</key>\n${formatValue(item, childIndent)}`);
+  });
+  return `${indent}<dict>\n${entries.join('')}${indent}</dict>\n`;
+}
+
+export function writePlist(value: PlistValue): string {
+  const body = formatValue(value, '  ');
+  return `${XML_DECLARATION}\n${PLIST_DOCTYPE}\n<plist version="1.0">\n${body}</plist>\n`;
+}
