@@ -3,9 +3,8 @@ import type { Task } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
 import { createDictionary, requireNumber, SAVE_AGAIN_ADVICE } from '../sources/plist-values';
 import { escapeXml, type XmlElement } from '../xml';
+import { XML_DECLARATION } from './format-xml';
 import { readSourceXml } from './plain-xml';
-
-export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 
 const PLIST_DOCTYPE =
   '<!DOCTYPE plist PUBLIC "-//Apple//DTD PLIST 1.0//EN" "http://www.apple.com/DTDs/PropertyList-1.0.dtd">';
