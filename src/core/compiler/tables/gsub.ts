@@ -96,7 +96,7 @@ export function* writeGsubTable(rules: LayoutRules, indices: GlyphIndices): Task
     rules.substitutionLookups,
     (lookup) => ({
       type: LOOKUP_TYPES[lookup.type],
-      flags: 'ignoresMarks' in lookup && lookup.ignoresMarks ? IGNORE_MARKS : 0,
+      flags: lookup.type === 'context' && lookup.ignoresMarks ? IGNORE_MARKS : 0,
       subtables: packSubtables(lookup, indices),
     }),
   );
