@@ -10,6 +10,12 @@ export function getKerningLimit(metrics: FontMetrics): number {
   return Math.round(MAX_KERNING_MAGNITUDE * getUnitScale(metrics));
 }
 
+function clampKerningValue(value: number, metrics: FontMetrics): number {
+  const limit = getKerningLimit(metrics);
+  // `|| 0` replaces -0, which JSON does not round-trip.
+  return Math.min(limit, Math.max(-limit, Math.round(value))) || 0;
+}
+
 function putKerningPair(font: Font, left: KerningKey, right: KerningKey, pair: KerningPair): Font {
   const { pairs } = font.kerning;
   const row = { ...pairs[left], [right]: pair };
@@ -23,10 +29,8 @@ export function setKerningValue(
   right: KerningKey,
   value: number,
 ): Font {
-  const limit = getKerningLimit(font.metrics);
   return putKerningPair(font, left, right, {
-    // `|| 0` replaces -0, which JSON does not round-trip.
-    value: Math.min(limit, Math.max(-limit, Math.round(value))) || 0,
+    value: clampKerningValue(value, font.metrics),
     origin: 'manual',
     isLocked: font.kerning.pairs[left]?.[right]?.isLocked ?? false,
   });
