@@ -10,9 +10,9 @@ import { computeDefaultAnchors } from './composition/default-anchors';
 import { createDottedCircle } from './composition/derive-dotted-circle';
 import { createDrawnGeometry, type ResolvedComponent } from './composition/drawn-geometry';
 import { createResolvedGlyph, type GlyphGeometry } from './composition/glyph-geometry';
+import { getImplicitGlyph } from './composition/implicit-glyphs';
 import { DOTTED_CIRCLE, isCharacterDrawn } from './composition/missing-parts';
 import { listRecipes } from './composition/recipes';
-import { createGlyph, defineCharacterGlyph } from './create-glyph';
 import { findGlyphByCodePoint, getGlyph } from './glyph-lookup';
 import type { ResolvedGlyph } from './resolved-types';
 import type { Font, FontMetrics, Glyph, GlyphId } from './types';
@@ -32,17 +32,6 @@ type FontResolutions = Map<GlyphId, ResolvedGlyph | null>;
 
 const lastResolutions = new WeakMap<Glyph, Resolution>();
 const getFontResolutions = memoizeByIdentity((_font: Font): FontResolutions => new Map());
-const getImplicitGlyphs = memoizeByIdentity((_metrics: FontMetrics) => new Map<number, Glyph>());
-
-/** An empty glyph for a character that the font has no glyph for, such as the dotless i. */
-function getImplicitGlyph(codePoint: number, metrics: FontMetrics): Glyph {
-  const glyphs = getImplicitGlyphs(metrics);
-  if (!glyphs.has(codePoint)) {
-    const definition = defineCharacterGlyph(codePoint);
-    glyphs.set(codePoint, createGlyph(`generated.${definition.name}`, definition, metrics));
-  }
-  return glyphs.get(codePoint)!;
-}
 
 function findCharacterResolution(font: Font, codePoint: number): ResolvedGlyph | null {
   const glyph = findGlyphByCodePoint(font, codePoint) ?? getImplicitGlyph(codePoint, font.metrics);

@@ -49,4 +49,6 @@ export interface ResolvedGlyph {
   readonly anchors: Anchors;
   /** Set on a glyph that is built from other glyphs. */
   readonly construction?: Construction | undefined;
+  /** Set on a glyph that the layout rules generate: the project's glyph whose kerning it has. */
+  readonly generatedFromId?: GlyphId | undefined;
 }

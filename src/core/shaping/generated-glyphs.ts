@@ -66,6 +66,7 @@ export const getTaillessForm = memoizeLetterForm((consonant, metrics) => {
   const identity = {
     id: `${id}.tailless`,
     name: `${name}.tailless`,
+    generatedFromId: id,
     codePoint: null,
     isMark: false,
   };
@@ -96,6 +97,7 @@ export function getCompositeVariant(
     const identity = {
       id: `${composite.id}.${alternate.id}`,
       name: `${composite.name}.${suffix}`,
+      generatedFromId: composite.id,
       codePoint: null,
       isMark: false,
     };

@@ -109,8 +109,8 @@ function addCompositeVariants(
 export function createGlyphInventory(font: Font): GlyphInventory {
   const glyphsById = new Map<GlyphId, ResolvedGlyph>();
   const addGlyph = (glyph: ResolvedGlyph) => {
-    if (!glyphsById.has(glyph.id))
-      glyphsById.set(glyph.id, glyph.isMark ? positionMark(font, glyph) : glyph);
+    if (glyphsById.has(glyph.id)) return;
+    glyphsById.set(glyph.id, glyph.isMark ? positionMark(font, glyph) : glyph);
   };
   const builder: InventoryBuilder = { font, addGlyph, forms: [] };
 

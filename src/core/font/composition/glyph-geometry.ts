@@ -4,7 +4,10 @@ import type { Bounds, Outline, Point } from '../../geometry/types';
 import { computeOnce } from '../../runtime/compute-once';
 import type { Anchors, ColorLayer, Construction, ResolvedGlyph } from '../resolved-types';
 
-export type GlyphIdentity = Pick<ResolvedGlyph, 'id' | 'name' | 'codePoint' | 'isMark'>;
+export type GlyphIdentity = Pick<
+  ResolvedGlyph,
+  'id' | 'name' | 'codePoint' | 'isMark' | 'generatedFromId'
+>;
 
 /** The measurable part of a resolved glyph, with the costly values as functions. */
 export interface GlyphGeometry {
@@ -103,6 +106,7 @@ export function createResolvedGlyph(
     name: identity.name,
     codePoint: identity.codePoint,
     isMark: identity.isMark,
+    generatedFromId: identity.generatedFromId,
     status,
     advanceWidth: identity.isMark ? 0 : Math.max(0, Math.round(geometry.advanceWidth)),
     bounds: geometry.bounds,

@@ -1,0 +1,76 @@
+/** What the glyph editor shows of a glyph's parts and anchors. */
+import { findEquivalentCharacter } from '../../characters/normalization';
+import { getCategory } from '../../characters/properties';
+import { translateOutline, transformOutline } from '../../geometry/transform';
+import type { Outline, Point } from '../../geometry/types';
+import { memoizeByIdentity } from '../../runtime/memoize';
+import { findGlyphByCodePoint, getGlyph } from '../glyph-lookup';
+import { resolveGlyph } from '../resolve-glyph';
+import type { Font, GlyphId } from '../types';
+import { findMarkAnchorName } from './attachment';
+import { findBaseCodePoint } from './base-character';
+
+const CEDILLA = 0x0327;
+const LETTER_CATEGORIES = ['lowercase', 'uppercase', 'caselessLetter'];
+
+export interface PlacedPart {
+  readonly glyphId: GlyphId;
+  readonly isMark: boolean;
+  readonly outline: Outline;
+}
+
+export interface EditableAnchor {
+  readonly name: string;
+  readonly point: Point;
+  /** Whether it is stored in the glyph, so that `resetAnchor` has an effect. */
+  readonly isMoved: boolean;
+}
+
+/** The base and the marks of a composite, in position. Empty for any other glyph. */
+export function listPlacedParts(font: Font, glyphId: GlyphId): PlacedPart[] {
+  const { construction } = resolveGlyph(font, glyphId);
+  if (construction?.kind !== 'composite') return [];
+  return construction.parts.map(({ glyph, offset }) => ({
+    glyphId: glyph.id,
+    isMark: glyph.isMark,
+    outline: translateOutline(glyph.outline, offset.x, offset.y),
+  }));
+}
+
+/** The glyph's components in position, without its layers. Components may overlap. */
+export function getComponentOutline(font: Font, glyphId: GlyphId): Outline {
+  return getGlyph(font, glyphId).components.flatMap((component) =>
+    transformOutline(resolveGlyph(font, component.glyphId).outline, component.transform),
+  );
+}
+
+const listUsedAnchorNames = memoizeByIdentity((glyphs: Font['glyphs']) => {
+  const marks = Object.values(glyphs).filter(({ isMark }) => isMark);
+  return new Set<string | null>(
+    marks.map(({ codePoint }) => (codePoint === null ? null : findMarkAnchorName(codePoint))),
+  );
+});
+
+/**
+ * The anchors of a drawn glyph that are worth showing: the stored ones, and the default ones that
+ * one of the font's marks can use. Punctuation and digits show only stored anchors.
+ */
+export function listEditableAnchors(font: Font, glyphId: GlyphId): EditableAnchor[] {
+  const glyph = getGlyph(font, glyphId);
+  const { anchors, status } = resolveGlyph(font, glyphId);
+  if (status !== 'drawn') return [];
+  const codePoint = findBaseCodePoint(font, glyph);
+  const takesMarks =
+    glyph.isMark || codePoint === null || LETTER_CATEGORIES.includes(getCategory(codePoint));
+  const withCedilla = codePoint === null ? null : findEquivalentCharacter(codePoint, CEDILLA);
+  const takesCedilla =
+    withCedilla !== null && findGlyphByCodePoint(font, withCedilla) !== undefined;
+  const isUsed = (name: string) =>
+    name.startsWith('_') ||
+    (takesMarks &&
+      listUsedAnchorNames(font.glyphs).has(name) &&
+      (name !== 'cedilla' || takesCedilla));
+  return Object.entries(anchors)
+    .map(([name, point]) => ({ name, point, isMoved: glyph.anchors[name] !== undefined }))
+    .filter(({ name, isMoved }) => isMoved || isUsed(name));
+}
