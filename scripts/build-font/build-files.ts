@@ -1,0 +1,68 @@
+import { compileFont } from '@/core/compiler/compile-font';
+import { getFontNames } from '@/core/compiler/font-names';
+import { FONT_FORMATS } from '@/core/compiler/types';
+import type { Font } from '@/core/font/types';
+import { PROJECT_FILE_EXTENSION } from '@/core/formats/project/layout';
+import { writeProjectFile } from '@/core/formats/project/write-project-file';
+import type { ImportContext } from '@/core/formats/sources/open-source';
+import { completeTask } from '@/core/runtime/task';
+import { UserError } from '@/core/runtime/user-error';
+import { autoKernFont } from '@/core/spacing/auto-kern';
+import { autoSpaceFont } from '@/core/spacing/auto-space';
+
+export const DERIVED_STYLES = ['bold', 'italic'] as const;
+
+export interface BuildOptions {
+  readonly autoSpaces: boolean;
+  readonly autoKerns: boolean;
+  readonly derivedStyles: readonly (typeof DERIVED_STYLES)[number][];
+}
+
+export interface OutputFile {
+  readonly fileName: string;
+  readonly bytes: Uint8Array;
+}
+
+function applySpacing(font: Font, { autoSpaces, autoKerns }: BuildOptions): Font {
+  const spacedFont = autoSpaces ? completeTask(autoSpaceFont(font)) : font;
+  return autoKerns ? completeTask(autoKernFont(spacedFont)) : spacedFont;
+}
+
+/** Derived styles start from the Regular, or else from the first style. */
+function deriveStyles(fonts: readonly Font[], options: BuildOptions, context: ImportContext) {
+  if (options.derivedStyles.length > 0)
+    throw new UserError(
+      '--derive-style is not available yet',
+      String(fonts.length + context.timestamp),
+    );
+  return [];
+}
+
+function refuseRepeatedStyle(fonts: readonly Font[]): void {
+  const fullNames = fonts.map((font) => getFontNames(font).fullName);
+  const repeatedName = fullNames.find((name, index) => fullNames.indexOf(name) < index);
+  if (repeatedName) throw new UserError(`This family already has ${repeatedName}`);
+}
+
+/** Each style in all four formats, and one project file with all styles. */
+export function buildFiles(
+  inputFonts: readonly Font[],
+  options: BuildOptions,
+  context: ImportContext,
+): OutputFile[] {
+  const spacedFonts = inputFonts.map((font) => applySpacing(font, options));
+  const fonts = [...spacedFonts, ...deriveStyles(spacedFonts, options, context)];
+  refuseRepeatedStyle(fonts);
+  const { timestamp } = context;
+  const fontFiles = fonts.flatMap((font) =>
+    FONT_FORMATS.map((format) =>
+      completeTask(compileFont(font, { format, includesColor: true, timestamp })),
+    ),
+  );
+  const [familyPart] = getFontNames(fonts[0]!).postScriptName.split('-');
+  const projectFile = {
+    fileName: `${familyPart}.${PROJECT_FILE_EXTENSION}`,
+    bytes: completeTask(writeProjectFile(fonts)),
+  };
+  return [...fontFiles, projectFile];
+}
