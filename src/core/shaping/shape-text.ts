@@ -1,20 +1,11 @@
 import { memoizeByCodePoint } from '../characters/memoize-by-code-point';
 import { getCategory } from '../characters/properties';
-import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
 import { getDefaultAdvanceWidth } from '../font/create-glyph';
 import { getKerningValue } from '../font/kerning-lookup';
-import type { ResolvedGlyph } from '../font/resolved-types';
-import type { Point } from '../geometry/types';
+import { attachMarks, type GlyphRun } from './attach-marks';
 import { normalizeText } from './normalize-text';
 import { substituteGlyphs, type RunItem } from './substitute-glyphs';
-import type { AttachmentLookup, FeatureSwitches, LayoutRules, ShapedGlyph } from './types';
-
-type Run = readonly (ResolvedGlyph | null)[];
-
-interface MarkPosition {
-  readonly targetIndex: number;
-  readonly offset: Point;
-}
+import type { FeatureSwitches, LayoutRules, ShapedGlyph } from './types';
 
 const DEFAULT_FEATURE_TAGS = ['ccmp', 'liga', 'calt', 'kern', 'mark', 'mkmk'];
 const ZERO_WIDTH_NON_JOINER = 0x200c;
@@ -54,39 +45,13 @@ function listActiveLookupIndices(rules: LayoutRules, switches: FeatureSwitches):
   return [...new Set(indices)].sort((first, second) => first - second);
 }
 
-function findKerning(rules: LayoutRules, run: Run, index: number): number {
+function findKerning(rules: LayoutRules, run: GlyphRun, index: number): number {
   const left = run[index];
   if (!left || left.isMark) return 0;
   let rightIndex = index + 1;
   while (run[rightIndex]?.isMark) rightIndex++;
   const right = run[rightIndex];
   return right ? getKerningValue(rules.kerning, left.id, right.id) : 0;
-}
-
-function findMarkPosition(lookup: AttachmentLookup, run: Run, index: number): MarkPosition | null {
-  const markAnchor = lookup.markAnchors.get(run[index]!.id);
-  if (!markAnchor) return null;
-  const isSkipped = (glyph: ResolvedGlyph | null | undefined) =>
-    glyph?.isMark && (lookup.feature === 'mark' || lookup.markFilter?.has(glyph.id) === false);
-  let targetIndex = index - 1;
-  while (isSkipped(run[targetIndex])) targetIndex--;
-  const target = run[targetIndex];
-  const targetAnchor = target && lookup.targetAnchors.get(target.id);
-  return targetAnchor ? { targetIndex, offset: subtractPoints(targetAnchor, markAnchor) } : null;
-}
-
-function attachMark(
-  rules: LayoutRules,
-  run: Run,
-  index: number,
-  switches: FeatureSwitches,
-): MarkPosition | null {
-  let position: MarkPosition | null = null;
-  for (const lookup of rules.attachmentLookups) {
-    if (isFeatureOn(lookup.feature, switches))
-      position = findMarkPosition(lookup, run, index) ?? position;
-  }
-  return position;
 }
 
 function getPlaceholderAdvance(rules: LayoutRules, text: string): number {
@@ -107,6 +72,10 @@ export function shapeText(
   });
 
   const run = items.map(({ glyphId }) => rules.findGlyph(glyphId) ?? null);
+  const attachmentLookups = run.some((glyph) => glyph?.isMark)
+    ? rules.attachmentLookups.filter(({ feature }) => isFeatureOn(feature, switches))
+    : [];
+  const markPositions = attachMarks(attachmentLookups, run);
   const isKerningOn = isFeatureOn('kern', switches);
   const shapedGlyphs: ShapedGlyph[] = [];
   let penX = 0;
@@ -114,10 +83,9 @@ export function shapeText(
     const { text: glyphText, cluster } = items[index]!;
     const kerning = isKerningOn ? findKerning(rules, run, index) : 0;
     const advance = glyph ? glyph.advanceWidth + kerning : getPlaceholderAdvance(rules, glyphText);
-    const position = glyph?.isMark ? attachMark(rules, run, index, switches) : null;
-    const { x, y } = position
-      ? addPoints(shapedGlyphs[position.targetIndex]!, position.offset)
-      : { x: penX, y: 0 };
+    const position = markPositions.get(index);
+    const x = position ? shapedGlyphs[position.targetIndex]!.x + position.deltaX : penX;
+    const y = position?.y ?? 0;
     shapedGlyphs.push({ glyph, text: glyphText, cluster, x, y, advance, kerning });
     penX += advance;
   });
