@@ -1,10 +1,1 @@
-import { ProjectHeader } from '@/screens/shared/project-header';
-import { Screen } from '@/ui/screen';
-
-export default function GridRoute() {
-  return (
-    <Screen isAboveTabBar>
-      <ProjectHeader title="Glyphs" />
-    </Screen>
-  );
-}
+export { GridScreen as default } from '@/screens/grid/grid-screen';

@@ -1,0 +1,100 @@
+import { decomposeComponents } from './composition/decompose';
+import { listReplacedGlyphIds } from './feature-lookup';
+import { getGlyph } from './glyph-lookup';
+import { deleteKerningClass } from './kerning-classes';
+import { filterKerningPairs } from './kerning-edits';
+import type { Features, Font, Glyph, GlyphId, Ligature } from './types';
+
+/** What refers to a glyph, and so changes when it is deleted. */
+export interface GlyphDependents {
+  /** The ligature glyph of each rule that involves the glyph. */
+  readonly ligatureIds: readonly GlyphId[];
+  readonly isInAlternates: boolean;
+  readonly stylisticSetNumbers: readonly number[];
+  readonly kerningPairCount: number;
+  readonly kerningClassNames: readonly string[];
+  readonly componentUserIds: readonly GlyphId[];
+}
+
+function isInLigature(ligature: Ligature, glyphId: GlyphId): boolean {
+  return ligature.glyphId === glyphId || ligature.componentIds.includes(glyphId);
+}
+
+function listComponentUserIds(font: Font, glyphId: GlyphId): GlyphId[] {
+  return Object.values(font.glyphs)
+    .filter((glyph) => glyph.components.some((component) => component.glyphId === glyphId))
+    .map((glyph) => glyph.id);
+}
+
+function removeFromKerning(font: Font, glyphId: GlyphId): Font {
+  const { classes } = font.kerning;
+  const emptiedClasses = classes.filter(({ glyphIds }) => glyphIds.every((id) => id === glyphId));
+  const { kerning } = emptiedClasses.reduce((edited, { id }) => deleteKerningClass(edited, id), font);
+  return {
+    ...font,
+    kerning: {
+      classes: kerning.classes.map((kerningClass) =>
+        kerningClass.glyphIds.includes(glyphId)
+          ? { ...kerningClass, glyphIds: kerningClass.glyphIds.filter((id) => id !== glyphId) }
+          : kerningClass,
+      ),
+      pairs: filterKerningPairs(kerning.pairs, (left, right) => left !== glyphId && right !== glyphId),
+    },
+  };
+}
+
+function removeFromFeatures(features: Features, glyphId: GlyphId): Features {
+  return {
+    ...features,
+    ligatures: features.ligatures.filter((ligature) => !isInLigature(ligature, glyphId)),
+    alternates: features.alternates
+      .map((list) => ({ ...list, alternateIds: list.alternateIds.filter((id) => id !== glyphId) }))
+      .filter((list) => list.baseId !== glyphId && list.alternateIds.length > 0),
+    stylisticSets: features.stylisticSets.map((set) => ({
+      ...set,
+      substitutions: Object.fromEntries(Object.entries(set.substitutions).filter((rule) => !rule.includes(glyphId))),
+    })),
+  };
+}
+
+function removeMarkOffset(glyph: Glyph, markId: GlyphId): Glyph {
+  if (!glyph.markOffsets[markId]) return glyph;
+  const markOffsets = { ...glyph.markOffsets };
+  delete markOffsets[markId];
+  return { ...glyph, markOffsets };
+}
+
+function countKerningPairs(font: Font): number {
+  return Object.values(font.kerning.pairs).reduce((sum, row) => sum + Object.keys(row).length, 0);
+}
+
+export function listGlyphDependents(font: Font, glyphId: GlyphId): GlyphDependents {
+  const { ligatures, alternates, stylisticSets } = font.features;
+  return {
+    ligatureIds: ligatures.filter((rule) => isInLigature(rule, glyphId)).map((rule) => rule.glyphId),
+    isInAlternates: alternates.some((list) => list.baseId === glyphId || list.alternateIds.includes(glyphId)),
+    stylisticSetNumbers: stylisticSets
+      .filter((set) => Object.entries(set.substitutions).some((rule) => rule.includes(glyphId)))
+      .map((set) => set.number),
+    kerningPairCount: countKerningPairs(font) - countKerningPairs(removeFromKerning(font, glyphId)),
+    kerningClassNames: font.kerning.classes.filter(({ glyphIds }) => glyphIds.includes(glyphId)).map(({ name }) => name),
+    componentUserIds: listComponentUserIds(font, glyphId),
+  };
+}
+
+/** Deletes the glyph with its kerning and rules. Glyphs that use it as a component keep its outline. */
+export function deleteGlyph(font: Font, glyphId: GlyphId): Font {
+  const decomposedFont = listComponentUserIds(font, glyphId).reduce(decomposeComponents, font);
+  const glyphs: Record<GlyphId, Glyph> = {};
+  for (const glyph of Object.values(decomposedFont.glyphs)) {
+    if (glyph.id !== glyphId) glyphs[glyph.id] = removeMarkOffset(glyph, glyphId);
+  }
+  return { ...removeFromKerning(font, glyphId), glyphs, features: removeFromFeatures(font.features, glyphId) };
+}
+
+/** After a rule was removed: deletes each of `glyphIds` that no character or rule leads to. */
+export function deleteUnreachableGlyphs(font: Font, glyphIds: readonly GlyphId[]): Font {
+  return [...new Set(glyphIds)]
+    .filter((id) => getGlyph(font, id).codePoint === null && listReplacedGlyphIds(font.features, id).length === 0)
+    .reduce(deleteGlyph, font);
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { listCharacterSets } from '@/core/characters/character-sets';
+import type { CharacterSetId } from '@/core/characters/types';
+import { findGlyphByCodePoint } from '@/core/font/glyph-lookup';
+import type { Font } from '@/core/font/types';
+import { Button } from '@/ui/button';
+import { RowList, Section } from '@/ui/card';
+import { formatCount } from '@/ui/format';
+import { CheckedRow } from '@/ui/row';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Sheet, SheetBody, SheetFooter } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+
+import { parseNewCharacters, type CharacterInputMode } from './parse-new-characters';
+
+const MODES = [
+  { value: 'characters', label: 'Characters' },
+  { value: 'codePoints', label: 'Code points' },
+] as const;
+
+interface AddCharactersFormProps {
+  readonly font: Font;
+  readonly initialText: string;
+  readonly onAdd: (codePoints: readonly number[], setIds: readonly CharacterSetId[]) => void;
+}
+
+interface AddCharactersSheetProps extends AddCharactersFormProps {
+  readonly isOpen: boolean;
+  readonly onClose: () => void;
+}
+
+export function AddCharactersSheet({ isOpen, onClose, ...form }: AddCharactersSheetProps) {
+  return (
+    <Sheet isOpen={isOpen} title="Add characters" isDismissible={false} onClose={onClose}>
+      <AddCharactersForm {...form} />
+    </Sheet>
+  );
+}
+
+function describeInput(font: Font, codePoints: readonly number[], mode: CharacterInputMode): string {
+  if (codePoints.length === 0) {
+    return mode === 'characters' ? 'Type or paste any letters or symbols.' : 'Hex values or ranges, such as 00DF 0391-03A1.';
+  }
+  const newCount = codePoints.filter((codePoint) => !findGlyphByCodePoint(font, codePoint)).length;
+  return newCount === 0 ? 'Already in this font. Add takes you there.' : formatCount(newCount, 'new character');
+}
+
+function AddCharactersForm({ font, initialText, onAdd }: AddCharactersFormProps) {
+  const [mode, setMode] = useState<CharacterInputMode>('characters');
+  const [text, setText] = useState(initialText);
+  const [setIds, setSetIds] = useState<readonly CharacterSetId[]>([]);
+  const input = parseNewCharacters(text, mode);
+  const codePoints = input.error === undefined ? input.codePoints : [];
+  const canAdd = input.error === undefined && codePoints.length + setIds.length > 0;
+  const missingSets = listCharacterSets().filter((set) => !font.characterSets.includes(set.id));
+
+  function submitForm() {
+    if (canAdd) onAdd(codePoints, setIds);
+  }
+
+  return (
+    <>
+      <SheetBody>
+        <SegmentedControl accessibilityLabel="Input" options={MODES} value={mode} onChange={setMode} />
+        <TextField
+          label={mode === 'characters' ? 'Characters to add' : 'Code points to add'}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitForm}
+          autoCapitalize={mode === 'characters' ? 'none' : 'characters'}
+          returnKeyType="done"
+          error={input.error}
+          hint={describeInput(font, codePoints, mode)}
+        />
+        {missingSets.length > 0 && (
+          <Section title="Or a whole character set">
+            <View style={{ paddingHorizontal: 4 }}>
+              <RowList>
+                {missingSets.map(({ id, label, description, sample }) => (
+                  <CheckedRow
+                    key={id}
+                    role="checkbox"
+                    title={label}
+                    subtitle={description}
+                    trailing={<Text color="textSecondary">{sample}</Text>}
+                    isChecked={setIds.includes(id)}
+                    onChange={(isChecked) => setSetIds(isChecked ? [...setIds, id] : setIds.filter((other) => other !== id))}
+                  />
+                ))}
+              </RowList>
+            </View>
+          </Section>
+        )}
+      </SheetBody>
+      <SheetFooter>
+        <Button label="Add" isDisabled={!canAdd} onPress={submitForm} />
+      </SheetFooter>
+    </>
+  );
+}
