@@ -1,4 +1,4 @@
-import { decomposeComponents } from './composition/decompose';
+import { decomposeGlyph } from './composition/decompose';
 import { listReplacedGlyphIds } from './feature-lookup';
 import { getGlyph } from './glyph-lookup';
 import { deleteKerningClass } from './kerning-classes';
@@ -84,7 +84,7 @@ export function listGlyphDependents(font: Font, glyphId: GlyphId): GlyphDependen
 
 /** Deletes the glyph with its kerning and rules. Glyphs that use it as a component keep its outline. */
 export function deleteGlyph(font: Font, glyphId: GlyphId): Font {
-  const decomposedFont = listComponentUserIds(font, glyphId).reduce(decomposeComponents, font);
+  const decomposedFont = listComponentUserIds(font, glyphId).reduce(decomposeGlyph, font);
   const glyphs: Record<GlyphId, Glyph> = {};
   for (const glyph of Object.values(decomposedFont.glyphs)) {
     if (glyph.id !== glyphId) glyphs[glyph.id] = removeMarkOffset(glyph, glyphId);
@@ -92,9 +92,11 @@ export function deleteGlyph(font: Font, glyphId: GlyphId): Font {
   return { ...removeFromKerning(font, glyphId), glyphs, features: removeFromFeatures(font.features, glyphId) };
 }
 
-/** After a rule was removed: deletes each of `glyphIds` that no character or rule leads to. */
+/** Those of `glyphIds` that no character and no rule leads to. */
+export function listUnreachableGlyphIds(font: Font, glyphIds: readonly GlyphId[]): GlyphId[] {
+  return [...new Set(glyphIds)].filter((id) => getGlyph(font, id).codePoint === null && listReplacedGlyphIds(font.features, id).length === 0);
+}
+
 export function deleteUnreachableGlyphs(font: Font, glyphIds: readonly GlyphId[]): Font {
-  return [...new Set(glyphIds)]
-    .filter((id) => getGlyph(font, id).codePoint === null && listReplacedGlyphIds(font.features, id).length === 0)
-    .reduce(deleteGlyph, font);
+  return listUnreachableGlyphIds(font, glyphIds).reduce(deleteGlyph, font);
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
@@ -9,7 +8,8 @@ import { addCharacters, addCharacterSets } from '@/core/font/glyph-edits';
 import { filterGlyphs, type GlyphFilter } from '@/core/font/glyph-filter';
 import { findGlyphByCodePoint } from '@/core/font/glyph-lookup';
 import type { GlyphId } from '@/core/font/types';
-import { getProjectPath, returnToProjects } from '@/screens/shared/navigation';
+import { returnToProjects } from '@/screens/shared/navigation';
+import { useOpenGlyph } from '@/screens/shared/use-open-glyph';
 import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { IconButton } from '@/ui/icon-button';
@@ -28,7 +28,7 @@ export function GridScreen() {
   const { haptics } = useServices();
   const session = useProjectSession();
   const font = useFont();
-  const projectId = font.id;
+  const openGlyph = useOpenGlyph();
   const [filter, setFilter] = useState<GlyphFilter>('all');
   /** `null` while the search bar is closed. */
   const [query, setQuery] = useState<string | null>(null);
@@ -41,10 +41,6 @@ export function GridScreen() {
     const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_MS);
     return () => clearTimeout(timer);
   }, [highlightedId]);
-
-  function openGlyph(glyphId: GlyphId) {
-    router.navigate(getProjectPath(projectId, `glyph/${glyphId}`));
-  }
 
   function showGlyphActions(glyphId: GlyphId) {
     haptics.playFeedback('impact');

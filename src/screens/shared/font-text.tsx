@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import type { Font } from '@/core/font/types';
-import { buildLayoutRules } from '@/core/shaping/build-layout-rules';
+import { buildLayoutRules } from '@/core/shaping/layout-rules';
 import { layoutParagraph } from '@/core/shaping/layout-paragraph';
 import type { FeatureSwitches, ShapedGlyph } from '@/core/shaping/types';
 import { useColors } from '@/ui/theme';

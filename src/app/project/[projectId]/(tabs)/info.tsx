@@ -1,0 +1,1 @@
+export { FontInfoScreen as default } from '@/screens/font-info/font-info-screen';

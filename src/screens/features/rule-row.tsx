@@ -1,0 +1,59 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import { getGlyphStatus } from '@/core/font/composition/missing-parts';
+import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
+import type { Font, GlyphId } from '@/core/font/types';
+import { GlyphTile } from '@/screens/shared/glyph-tile';
+import { formatList } from '@/ui/format';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+export function getLabel(font: Font, glyphId: GlyphId): string {
+  return getGlyphLabel(getGlyph(font, glyphId));
+}
+
+/** Formats `f and i`. */
+export function formatGlyphLabels(font: Font, glyphIds: readonly GlyphId[]): string {
+  return formatList(glyphIds.map((id) => getLabel(font, id)));
+}
+
+interface RuleRowProps {
+  readonly font: Font;
+  readonly inputIds: readonly GlyphId[];
+  readonly outputIds: readonly GlyphId[];
+  readonly detail?: string;
+  readonly accessibilityLabel: string;
+  readonly onPress: () => void;
+}
+
+/** A substitution as pictures: its input glyphs, an arrow, and its output glyphs. */
+export function RuleRow({ font, inputIds, outputIds, detail, accessibilityLabel, onPress }: RuleRowProps) {
+  const colors = useColors();
+  const isUndrawn = outputIds.some((id) => getGlyphStatus(font, id) === 'empty');
+  return (
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.row}>
+      <View style={styles.tiles}>
+        {inputIds.map((id, index) => (
+          <GlyphTile key={index} font={font} glyphId={id} />
+        ))}
+        <ArrowRight size={18} color={colors.textSecondary} />
+        {outputIds.map((id) => (
+          <GlyphTile key={id} font={font} glyphId={id} />
+        ))}
+      </View>
+      <Text variant="caption" color={isUndrawn ? 'warning' : 'textSecondary'} numberOfLines={2} style={styles.detail}>
+        {isUndrawn ? 'Not drawn' : detail}
+      </Text>
+      <ChevronRight size={18} color={colors.textSecondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 10 },
+  tiles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  detail: { maxWidth: 84, textAlign: 'right' },
+});
