@@ -10,6 +10,7 @@ const transformedPackages = [
   'tinybase',
   'clipper2-ts',
   'brotli-lib',
+  'fontkit',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${transformedPackages.join('|')})/)`];
 

@@ -8,3 +8,4 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+require('@shopify/flash-list/jestSetup');

@@ -1,3 +1,4 @@
+import { memoizeByCodePoint } from './memoize-by-code-point';
 import type { CharacterCategory, Script } from './types';
 
 const CATEGORY_PATTERNS: readonly (readonly [CharacterCategory, RegExp])[] = [
@@ -12,19 +13,19 @@ const CATEGORY_PATTERNS: readonly (readonly [CharacterCategory, RegExp])[] = [
 const DOTTED_CIRCLE = '\u25CC';
 
 /** `space` includes invisible format characters, and `punctuation` includes symbols. */
-export function getCategory(codePoint: number): CharacterCategory {
+export const getCategory = memoizeByCodePoint((codePoint): CharacterCategory => {
   const character = String.fromCodePoint(codePoint);
   return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(character))?.[0] ?? 'punctuation';
-}
+});
 
 /** CJK punctuation counts as `kana`, because it shares the square frame. */
-export function getScript(codePoint: number): Script {
+export const getScript = memoizeByCodePoint((codePoint): Script => {
   if (codePoint >= 0x0e01 && codePoint <= 0x0e5b) return 'thai';
   if (codePoint >= 0x3000 && codePoint <= 0x30ff) return 'kana';
   const character = String.fromCodePoint(codePoint);
   if (/\p{Script=Latin}/u.test(character)) return 'latin';
   return /[\p{Lu}\p{Ll}\p{Lo}]/u.test(character) ? 'other' : 'common';
-}
+});
 
 /** The character as shown on its own: a combining mark sits on a dotted circle. */
 export function getDisplayCharacter(codePoint: number): string {

@@ -1,4 +1,4 @@
-import { decomposeGlyph } from './composition/decompose';
+import { decomposeComponents } from './composition/decompose';
 import { listReplacedGlyphIds } from './feature-lookup';
 import { getGlyph } from './glyph-lookup';
 import { deleteKerningClass } from './kerning-classes';
@@ -29,7 +29,10 @@ function listComponentUserIds(font: Font, glyphId: GlyphId): GlyphId[] {
 function removeFromKerning(font: Font, glyphId: GlyphId): Font {
   const { classes } = font.kerning;
   const emptiedClasses = classes.filter(({ glyphIds }) => glyphIds.every((id) => id === glyphId));
-  const { kerning } = emptiedClasses.reduce((edited, { id }) => deleteKerningClass(edited, id), font);
+  const { kerning } = emptiedClasses.reduce(
+    (edited, { id }) => deleteKerningClass(edited, id),
+    font,
+  );
   return {
     ...font,
     kerning: {
@@ -38,7 +41,10 @@ function removeFromKerning(font: Font, glyphId: GlyphId): Font {
           ? { ...kerningClass, glyphIds: kerningClass.glyphIds.filter((id) => id !== glyphId) }
           : kerningClass,
       ),
-      pairs: filterKerningPairs(kerning.pairs, (left, right) => left !== glyphId && right !== glyphId),
+      pairs: filterKerningPairs(
+        kerning.pairs,
+        (left, right) => left !== glyphId && right !== glyphId,
+      ),
     },
   };
 }
@@ -52,7 +58,9 @@ function removeFromFeatures(features: Features, glyphId: GlyphId): Features {
       .filter((list) => list.baseId !== glyphId && list.alternateIds.length > 0),
     stylisticSets: features.stylisticSets.map((set) => ({
       ...set,
-      substitutions: Object.fromEntries(Object.entries(set.substitutions).filter((rule) => !rule.includes(glyphId))),
+      substitutions: Object.fromEntries(
+        Object.entries(set.substitutions).filter((rule) => !rule.includes(glyphId)),
+      ),
     })),
   };
 }
@@ -71,30 +79,47 @@ function countKerningPairs(font: Font): number {
 export function listGlyphDependents(font: Font, glyphId: GlyphId): GlyphDependents {
   const { ligatures, alternates, stylisticSets } = font.features;
   return {
-    ligatureIds: ligatures.filter((rule) => isInLigature(rule, glyphId)).map((rule) => rule.glyphId),
-    isInAlternates: alternates.some((list) => list.baseId === glyphId || list.alternateIds.includes(glyphId)),
+    ligatureIds: ligatures
+      .filter((rule) => isInLigature(rule, glyphId))
+      .map((rule) => rule.glyphId),
+    isInAlternates: alternates.some(
+      (list) => list.baseId === glyphId || list.alternateIds.includes(glyphId),
+    ),
     stylisticSetNumbers: stylisticSets
       .filter((set) => Object.entries(set.substitutions).some((rule) => rule.includes(glyphId)))
       .map((set) => set.number),
     kerningPairCount: countKerningPairs(font) - countKerningPairs(removeFromKerning(font, glyphId)),
-    kerningClassNames: font.kerning.classes.filter(({ glyphIds }) => glyphIds.includes(glyphId)).map(({ name }) => name),
+    kerningClassNames: font.kerning.classes
+      .filter(({ glyphIds }) => glyphIds.includes(glyphId))
+      .map(({ name }) => name),
     componentUserIds: listComponentUserIds(font, glyphId),
   };
 }
 
 /** Deletes the glyph with its kerning and rules. Glyphs that use it as a component keep its outline. */
 export function deleteGlyph(font: Font, glyphId: GlyphId): Font {
-  const decomposedFont = listComponentUserIds(font, glyphId).reduce(decomposeGlyph, font);
+  const decomposedFont = listComponentUserIds(font, glyphId).reduce(
+    (edited, userId) =>
+      decomposeComponents(edited, userId, (component) => component.glyphId === glyphId),
+    font,
+  );
   const glyphs: Record<GlyphId, Glyph> = {};
   for (const glyph of Object.values(decomposedFont.glyphs)) {
     if (glyph.id !== glyphId) glyphs[glyph.id] = removeMarkOffset(glyph, glyphId);
   }
-  return { ...removeFromKerning(font, glyphId), glyphs, features: removeFromFeatures(font.features, glyphId) };
+  return {
+    ...removeFromKerning(font, glyphId),
+    glyphs,
+    features: removeFromFeatures(font.features, glyphId),
+  };
 }
 
 /** Those of `glyphIds` that no character and no rule leads to. */
 export function listUnreachableGlyphIds(font: Font, glyphIds: readonly GlyphId[]): GlyphId[] {
-  return [...new Set(glyphIds)].filter((id) => getGlyph(font, id).codePoint === null && listReplacedGlyphIds(font.features, id).length === 0);
+  return [...new Set(glyphIds)].filter(
+    (id) =>
+      getGlyph(font, id).codePoint === null && listReplacedGlyphIds(font.features, id).length === 0,
+  );
 }
 
 export function deleteUnreachableGlyphs(font: Font, glyphIds: readonly GlyphId[]): Font {

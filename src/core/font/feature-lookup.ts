@@ -4,7 +4,8 @@ import type { Features, GlyphId } from './types';
 const indexReplacedGlyphs = memoizeByIdentity((features: Features) => {
   const index = new Map<GlyphId, readonly GlyphId[]>();
   for (const set of features.stylisticSets) {
-    for (const [baseId, replacementId] of Object.entries(set.substitutions)) index.set(replacementId, [baseId]);
+    for (const [baseId, replacementId] of Object.entries(set.substitutions))
+      index.set(replacementId, [baseId]);
   }
   for (const { baseId, alternateIds } of features.alternates) {
     for (const alternateId of alternateIds) index.set(alternateId, [baseId]);

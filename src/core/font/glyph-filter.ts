@@ -21,7 +21,10 @@ function matchFilter(font: Font, filter: GlyphFilter): (glyph: Glyph) => boolean
     case 'empty':
       return (glyph) => getGlyphStatus(font, glyph.id) === 'empty' && !isSpaceGlyph(glyph);
     case 'color':
-      return (glyph) => glyph.layers.some((layer) => layer.isVisible && layer.color !== null && layer.shapes.length > 0);
+      return (glyph) =>
+        glyph.layers.some(
+          (layer) => layer.isVisible && layer.color !== null && layer.shapes.length > 0,
+        );
     default: {
       const codePoints = new Set<number | null>(CHARACTER_SETS[filter].codePoints);
       return (glyph) => codePoints.has(glyph.codePoint);
@@ -35,13 +38,17 @@ function matchQuery(query: string): (glyph: Glyph) => boolean {
   if (text === '') return () => true;
   const isLong = text.length >= MIN_NAME_QUERY_LENGTH;
   const isCodePoint = /^(U\+|0x|uni)[0-9a-f]+$/i.test(text);
-  const codePoints = new Set<number | null>(isCodePoint ? [] : listCodePoints(text.replace(/\s/g, '')));
+  const codePoints = new Set<number | null>(
+    isCodePoint ? [] : listCodePoints(text.replace(/\s/g, '')),
+  );
   const hexCodePoint = isLong ? parseHexCodePoint(text) : null;
   if (hexCodePoint !== null) codePoints.add(hexCodePoint);
   const namePart = text.toLowerCase();
   return (glyph) =>
     codePoints.has(glyph.codePoint) ||
-    (isLong ? glyph.name.toLowerCase().includes(namePart) : glyph.name.split(/[._]/).includes(text));
+    (isLong
+      ? glyph.name.toLowerCase().includes(namePart)
+      : glyph.name.split(/[._]/).includes(text));
 }
 
 /** The glyphs that the grid shows, in grid order. */

@@ -27,7 +27,11 @@ export function formatGlyphSequence(font: Font, glyphIds: readonly GlyphId[]): s
     const glyph = getGlyph(font, glyphId);
     const character = glyph.codePoint === null ? '' : String.fromCodePoint(glyph.codePoint);
     // Written as characters, these would vanish, combine with their neighbor or start a name.
-    const needsName = ['', '/'].includes(character) || glyph.isMark || isSpaceGlyph(glyph) || character !== character.normalize('NFC');
+    const needsName =
+      ['', '/'].includes(character) ||
+      glyph.isMark ||
+      isSpaceGlyph(glyph) ||
+      character !== character.normalize('NFC');
     return needsName ? `/${glyph.name} ` : character;
   });
   return tokens.join('').trim();

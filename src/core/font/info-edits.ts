@@ -13,7 +13,11 @@ export function updateFontInfo(font: Font, changes: Partial<FontInfo>): Font {
 /** The weight class follows the name, unless it was set to something else. */
 export function renameStyle(font: Font, styleName: string): Font {
   const followsName = font.weightClass === inferWeightClass(font.styleName);
-  return { ...font, styleName, weightClass: followsName ? inferWeightClass(styleName) : font.weightClass };
+  return {
+    ...font,
+    styleName,
+    weightClass: followsName ? inferWeightClass(styleName) : font.weightClass,
+  };
 }
 
 /** Applies each change that is valid, alone or together with the others, and ignores the rest. */

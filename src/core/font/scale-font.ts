@@ -4,7 +4,10 @@ import type { Task } from '../runtime/task';
 import { transformLayers } from './glyph-transform';
 import type { Font, FontMetrics, Glyph, KerningRow } from './types';
 
-function mapValues<Value>(record: Readonly<Record<string, Value>>, mapValue: (value: Value) => Value): Record<string, Value> {
+function mapValues<Value>(
+  record: Readonly<Record<string, Value>>,
+  mapValue: (value: Value) => Value,
+): Record<string, Value> {
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
 }
 
@@ -28,7 +31,10 @@ function scaleMetrics(metrics: FontMetrics, unitsPerEm: number): FontMetrics {
 }
 
 function scaleGlyph(glyph: Glyph, factor: number): Glyph {
-  const scalePoint = ({ x, y }: Point) => ({ x: scaleLength(x, factor), y: scaleLength(y, factor) });
+  const scalePoint = ({ x, y }: Point) => ({
+    x: scaleLength(x, factor),
+    y: scaleLength(y, factor),
+  });
   return {
     ...glyph,
     advanceWidth: scaleLength(glyph.advanceWidth, factor),
@@ -60,5 +66,10 @@ export function* changeUnitsPerEm(font: Font, unitsPerEm: number): Task<Font> {
     pairs[left] = mapValues(row, (pair) => ({ ...pair, value: scaleLength(pair.value, factor) }));
     yield (glyphs.length + index) / stepCount;
   }
-  return { ...font, metrics: scaleMetrics(font.metrics, unitsPerEm), glyphs: scaledGlyphs, kerning: { ...font.kerning, pairs } };
+  return {
+    ...font,
+    metrics: scaleMetrics(font.metrics, unitsPerEm),
+    glyphs: scaledGlyphs,
+    kerning: { ...font.kerning, pairs },
+  };
 }

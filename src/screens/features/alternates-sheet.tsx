@@ -16,7 +16,11 @@ export function AlternatesSheet({ font, sheet, setSheet }: FeatureSheetProps) {
   const baseId = sheet?.type === 'alternates' ? sheet.baseId : null;
   const alternateIds = baseId ? listAlternateIds(font, baseId) : [];
   return (
-    <Sheet isOpen={baseId !== null} title={baseId ? `Alternates of ${getLabel(font, baseId)}` : ''} onClose={() => setSheet(null)}>
+    <Sheet
+      isOpen={baseId !== null}
+      title={baseId ? `Alternates of ${getLabel(font, baseId)}` : ''}
+      onClose={() => setSheet(null)}
+    >
       {baseId && (
         <>
           <SheetBody>
@@ -28,14 +32,25 @@ export function AlternatesSheet({ font, sheet, setSheet }: FeatureSheetProps) {
                     font={font}
                     setSheet={setSheet}
                     glyphId={glyphId}
-                    removeRule={(current) => setAlternateIds(current, baseId, alternateIds.filter((id) => id !== glyphId))}
+                    removeRule={(current) =>
+                      setAlternateIds(
+                        current,
+                        baseId,
+                        alternateIds.filter((id) => id !== glyphId),
+                      )
+                    }
                   />
                 ))}
               </RowList>
             </View>
           </SheetBody>
           <SheetFooter>
-            <Button label="Add another version" icon={Plus} variant="secondary" onPress={() => addRule((current) => addAlternate(current, baseId))} />
+            <Button
+              label="Add another version"
+              icon={Plus}
+              variant="secondary"
+              onPress={() => addRule((current) => addAlternate(current, baseId))}
+            />
           </SheetFooter>
         </>
       )}

@@ -29,12 +29,20 @@ export function DrawOfferSheet({ font, sheet, setSheet }: FeatureSheetProps) {
         icon: Copy,
         isDisabled: !hasSource,
         onPress() {
-          session.applyEdit((current) => startFromReplacedGlyphs(current, glyphId), `glyph:${glyphId}`);
+          session.applyEdit(
+            (current) => startFromReplacedGlyphs(current, glyphId),
+            `glyph:${glyphId}`,
+          );
           openGlyph(glyphId);
         },
       },
       { label: 'Start blank', icon: Brush, onPress: () => openGlyph(glyphId) },
-      { label: 'Later', description: 'The rule takes effect once its glyph is drawn', icon: Clock, onPress: () => undefined },
+      {
+        label: 'Later',
+        description: 'The rule takes effect once its glyph is drawn',
+        icon: Clock,
+        onPress: () => undefined,
+      },
     ];
   }
 

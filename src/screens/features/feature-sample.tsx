@@ -21,8 +21,18 @@ function listSwitches({ features }: Font) {
   return [
     { tag: 'liga', label: 'Ligatures', isOnByDefault: true, isUsed: features.ligatures.length > 0 },
     { tag: 'salt', label: 'Alternates', isOnByDefault: false, isUsed: hasAlternates },
-    ...features.stylisticSets.map(({ number, label }) => ({ tag: getStylisticSetTag(number), label, isOnByDefault: false, isUsed: true })),
-    { tag: 'calt', label: 'Vary letters', isOnByDefault: true, isUsed: hasAlternates && features.cyclesAlternates },
+    ...features.stylisticSets.map(({ number, label }) => ({
+      tag: getStylisticSetTag(number),
+      label,
+      isOnByDefault: false,
+      isUsed: true,
+    })),
+    {
+      tag: 'calt',
+      label: 'Vary letters',
+      isOnByDefault: true,
+      isUsed: hasAlternates && features.cyclesAlternates,
+    },
   ].filter(({ isUsed }) => isUsed);
 }
 
@@ -53,7 +63,13 @@ export function FeatureSample({ font }: { readonly font: Font }) {
     <Card style={styles.card}>
       <View style={styles.sampleRow}>
         <FontText font={font} text={text} fontSize={36} switches={switches} style={styles.sample} />
-        <IconButton icon={Keyboard} color="textSecondary" accessibilityLabel="Edit the sample" isOn={isEditing} onPress={() => setIsEditing(!isEditing)} />
+        <IconButton
+          icon={Keyboard}
+          color="textSecondary"
+          accessibilityLabel="Edit the sample"
+          isOn={isEditing}
+          onPress={() => setIsEditing(!isEditing)}
+        />
       </View>
       {isEditing && (
         <TextField
@@ -72,7 +88,14 @@ export function FeatureSample({ font }: { readonly font: Font }) {
           {featureSwitches.map(({ tag, label, isOnByDefault }) => {
             const isOn = switches[tag] ?? isOnByDefault;
             return (
-              <Chip key={tag} role="checkbox" label={label || tag} ground="background" isSelected={isOn} onPress={() => setSwitches({ ...switches, [tag]: !isOn })} />
+              <Chip
+                key={tag}
+                role="checkbox"
+                label={label || tag}
+                ground="background"
+                isSelected={isOn}
+                onPress={() => setSwitches({ ...switches, [tag]: !isOn })}
+              />
             );
           })}
         </View>

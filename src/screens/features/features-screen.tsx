@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { findUnusedStylisticSetNumber, getStylisticSetTag, putStylisticSet, updateFeatures } from '@/core/font/feature-edits';
+import {
+  findUnusedStylisticSetNumber,
+  getStylisticSetTag,
+  putStylisticSet,
+  updateFeatures,
+} from '@/core/font/feature-edits';
 import { ProjectHeader } from '@/screens/shared/project-header';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { RowCard } from '@/ui/card';
@@ -33,7 +38,11 @@ export function FeaturesScreen() {
 
   function addStylisticSet() {
     if (unusedSetNumber === null) return;
-    const set = { number: unusedSetNumber, label: getDefaultSetLabel(unusedSetNumber), substitutions: {} };
+    const set = {
+      number: unusedSetNumber,
+      label: getDefaultSetLabel(unusedSetNumber),
+      substitutions: {},
+    };
     session.applyEdit((current) => putStylisticSet(current, set));
     setSheet({ type: 'stylisticSet', number: unusedSetNumber });
   }
@@ -87,7 +96,9 @@ export function FeaturesScreen() {
               title="Vary letters"
               subtitle="The versions take turns, as in real handwriting"
               isChecked={cyclesAlternates}
-              onChange={(isOn) => session.applyEdit((current) => updateFeatures(current, { cyclesAlternates: isOn }))}
+              onChange={(isOn) =>
+                session.applyEdit((current) => updateFeatures(current, { cyclesAlternates: isOn }))
+              }
             />
           </RowCard>
         )}
@@ -132,5 +143,10 @@ export function FeaturesScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  tag: { paddingHorizontal: 9, paddingVertical: 4, borderRadius: 8, backgroundColor: colors.accentSubtle },
+  tag: {
+    paddingHorizontal: 9,
+    paddingVertical: 4,
+    borderRadius: 8,
+    backgroundColor: colors.accentSubtle,
+  },
 }));

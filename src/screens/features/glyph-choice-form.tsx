@@ -20,7 +20,16 @@ interface GlyphChoiceFormProps {
 }
 
 /** The content of a sheet that asks for the input glyphs of a rule. */
-export function GlyphChoiceForm({ font, label, hint, submitLabel, initialIds = [], validate, onSubmit, children }: GlyphChoiceFormProps) {
+export function GlyphChoiceForm({
+  font,
+  label,
+  hint,
+  submitLabel,
+  initialIds = [],
+  validate,
+  onSubmit,
+  children,
+}: GlyphChoiceFormProps) {
   const [text, setText] = useState(() => formatGlyphSequence(font, initialIds));
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { glyphIds, unknownTokens } = parseGlyphSequence(font, text);
@@ -34,7 +43,15 @@ export function GlyphChoiceForm({ font, label, hint, submitLabel, initialIds = [
   return (
     <>
       <SheetBody>
-        <GlyphSequenceField font={font} label={label} hint={hint} value={text} onChangeText={setText} error={wasSubmitted ? error : null} autoFocus={initialIds.length === 0} />
+        <GlyphSequenceField
+          font={font}
+          label={label}
+          hint={hint}
+          value={text}
+          onChangeText={setText}
+          error={wasSubmitted ? error : null}
+          autoFocus={initialIds.length === 0}
+        />
         {children}
       </SheetBody>
       <SheetFooter>

@@ -26,7 +26,12 @@ export function LigatureSheet({ font, sheet, setSheet }: FeatureSheetProps) {
             setSheet(null);
           }}
         >
-          <OutputGlyphRow font={font} setSheet={setSheet} glyphId={ligature.glyphId} removeRule={(current) => removeLigature(current, index)} />
+          <OutputGlyphRow
+            font={font}
+            setSheet={setSheet}
+            glyphId={ligature.glyphId}
+            removeRule={(current) => removeLigature(current, index)}
+          />
         </GlyphChoiceForm>
       )}
     </Sheet>

@@ -1,4 +1,10 @@
-import { addAlternate, addLigature, addStylisticAlternate, getStylisticSet, type GlyphAddition } from '@/core/font/feature-edits';
+import {
+  addAlternate,
+  addLigature,
+  addStylisticAlternate,
+  getStylisticSet,
+  type GlyphAddition,
+} from '@/core/font/feature-edits';
 import type { Font, GlyphId } from '@/core/font/types';
 import { useProjectSession } from '@/store/session-context';
 import { Sheet } from '@/ui/sheet';
@@ -24,7 +30,9 @@ export function NewRuleSheets({ font, sheet, setSheet }: FeatureSheetProps) {
 
   function validateSetLetter(number: number, glyphIds: readonly GlyphId[]): string | null {
     const { substitutions } = getStylisticSet(font, number);
-    return glyphIds.some((id) => substitutions[id]) ? 'This set already changes that letter.' : validateSingleGlyph(glyphIds);
+    return glyphIds.some((id) => substitutions[id])
+      ? 'This set already changes that letter.'
+      : validateSingleGlyph(glyphIds);
   }
 
   return (
@@ -57,7 +65,9 @@ export function NewRuleSheets({ font, sheet, setSheet }: FeatureSheetProps) {
             hint="The letter that looks different while the set is on."
             submitLabel="Add to set"
             validate={(ids) => validateSetLetter(setNumber, ids)}
-            onSubmit={(ids) => addRule((current) => addStylisticAlternate(current, setNumber, ids[0] as GlyphId))}
+            onSubmit={(ids) =>
+              addRule((current) => addStylisticAlternate(current, setNumber, ids[0] as GlyphId))
+            }
           />
         )}
       </Sheet>

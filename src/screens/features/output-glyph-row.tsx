@@ -18,7 +18,13 @@ interface OutputGlyphRowProps extends Omit<FeatureSheetProps, 'sheet'> {
 }
 
 /** A glyph that a rule produces, with buttons to draw it and to remove it. */
-export function OutputGlyphRow({ font, setSheet, glyphId, description, removeRule }: OutputGlyphRowProps) {
+export function OutputGlyphRow({
+  font,
+  setSheet,
+  glyphId,
+  description,
+  removeRule,
+}: OutputGlyphRowProps) {
   const openGlyph = useOpenGlyph();
   const glyph = getGlyph(font, glyphId);
 
@@ -34,12 +40,22 @@ export function OutputGlyphRow({ font, setSheet, glyphId, description, removeRul
       subtitle={hasDrawing(glyph) ? description : 'Not drawn yet'}
       trailing={
         <View style={styles.buttons}>
-          <IconButton icon={Pencil} color="accent" accessibilityLabel={`Draw ${glyph.name}`} onPress={drawGlyph} />
+          <IconButton
+            icon={Pencil}
+            color="accent"
+            accessibilityLabel={`Draw ${glyph.name}`}
+            onPress={drawGlyph}
+          />
           <IconButton
             icon={Trash2}
             color="negative"
             accessibilityLabel={`Remove ${glyph.name}`}
-            onPress={() => setSheet({ type: 'removal', removal: { subject: glyph.name, removeRule, outputIds: [glyphId] } })}
+            onPress={() =>
+              setSheet({
+                type: 'removal',
+                removal: { subject: glyph.name, removeRule, outputIds: [glyphId] },
+              })
+            }
           />
         </View>
       }

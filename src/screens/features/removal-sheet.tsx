@@ -13,7 +13,8 @@ function describeRemoval(font: Font, { removeRule, outputIds }: RuleRemoval): st
     .filter(hasDrawing);
   const [firstGlyph] = drawnGlyphs;
   if (!firstGlyph) return 'No drawing is lost.';
-  const subject = drawnGlyphs.length === 1 ? firstGlyph.name : formatCount(drawnGlyphs.length, 'glyph');
+  const subject =
+    drawnGlyphs.length === 1 ? firstGlyph.name : formatCount(drawnGlyphs.length, 'glyph');
   return `This also deletes the drawing and kerning of ${subject}.`;
 }
 
@@ -22,7 +23,10 @@ export function RemovalSheet({ font, sheet, setSheet }: FeatureSheetProps) {
   const removal = sheet?.type === 'removal' ? sheet.removal : null;
 
   function applyRemoval({ subject, removeRule, outputIds }: RuleRemoval) {
-    applyUndoableEdit((current) => deleteUnreachableGlyphs(removeRule(current), outputIds), `Removed “${subject}”`);
+    applyUndoableEdit(
+      (current) => deleteUnreachableGlyphs(removeRule(current), outputIds),
+      `Removed “${subject}”`,
+    );
   }
 
   return (

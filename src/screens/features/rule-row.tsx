@@ -30,7 +30,14 @@ interface RuleRowProps {
 }
 
 /** A substitution as pictures: its input glyphs, an arrow, and its output glyphs. */
-export function RuleRow({ font, inputIds, outputIds, detail, accessibilityLabel, onPress }: RuleRowProps) {
+export function RuleRow({
+  font,
+  inputIds,
+  outputIds,
+  detail,
+  accessibilityLabel,
+  onPress,
+}: RuleRowProps) {
   const colors = useColors();
   const isUndrawn = outputIds.some((id) => getGlyphStatus(font, id) === 'empty');
   return (
@@ -44,7 +51,12 @@ export function RuleRow({ font, inputIds, outputIds, detail, accessibilityLabel,
           <GlyphTile key={id} font={font} glyphId={id} />
         ))}
       </View>
-      <Text variant="caption" color={isUndrawn ? 'warning' : 'textSecondary'} numberOfLines={2} style={styles.detail}>
+      <Text
+        variant="caption"
+        color={isUndrawn ? 'warning' : 'textSecondary'}
+        numberOfLines={2}
+        style={styles.detail}
+      >
         {isUndrawn ? 'Not drawn' : detail}
       </Text>
       <ChevronRight size={18} color={colors.textSecondary} />

@@ -19,7 +19,15 @@ export function usePagedRows<Item>({ items, renderItem }: RuleListProps<Item>): 
   const rows = items.slice(0, visibleCount).map(renderItem);
   if (items.length <= visibleCount) return rows;
   const title = `Show more (${items.length - visibleCount})`;
-  return [...rows, <Row key="more" title={title} titleColor="accent" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />];
+  return [
+    ...rows,
+    <Row
+      key="more"
+      title={title}
+      titleColor="accent"
+      onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+    />,
+  ];
 }
 
 interface RuleSectionProps<Item> extends RuleListProps<Item> {
@@ -31,12 +39,36 @@ interface RuleSectionProps<Item> extends RuleListProps<Item> {
   readonly isFull?: boolean;
 }
 
-export function RuleSection<Item>({ title, addLabel, emptyTitle, emptyMessage, onAdd, isFull, ...list }: RuleSectionProps<Item>) {
+export function RuleSection<Item>({
+  title,
+  addLabel,
+  emptyTitle,
+  emptyMessage,
+  onAdd,
+  isFull,
+  ...list
+}: RuleSectionProps<Item>) {
   const rows = usePagedRows(list);
-  const addButton = <Button label="Add" accessibilityLabel={addLabel} icon={Plus} variant="plain" size="medium" isDisabled={isFull} onPress={onAdd} />;
+  const addButton = (
+    <Button
+      label="Add"
+      accessibilityLabel={addLabel}
+      icon={Plus}
+      variant="plain"
+      size="medium"
+      isDisabled={isFull}
+      onPress={onAdd}
+    />
+  );
   return (
     <Section title={title} action={addButton}>
-      <RowCard>{rows.length > 0 ? rows : <Row title={emptyTitle} subtitle={emptyMessage} hasChevron onPress={onAdd} />}</RowCard>
+      <RowCard>
+        {rows.length > 0 ? (
+          rows
+        ) : (
+          <Row title={emptyTitle} subtitle={emptyMessage} hasChevron onPress={onAdd} />
+        )}
+      </RowCard>
     </Section>
   );
 }

@@ -1,7 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-import { getStylisticSet, getStylisticSetTag, putStylisticSet, removeStylisticSet, setStylisticSubstitution } from '@/core/font/feature-edits';
+import {
+  getStylisticSet,
+  getStylisticSetTag,
+  putStylisticSet,
+  removeStylisticSet,
+  setStylisticSubstitution,
+} from '@/core/font/feature-edits';
 import type { StylisticSet } from '@/core/font/types';
 import { MAX_NAME_LENGTH } from '@/core/font/validation';
 import { useProjectSession } from '@/store/session-context';
@@ -22,13 +28,21 @@ export function getDefaultSetLabel(number: number): string {
 export function StylisticSetSheet({ font, sheet, setSheet }: FeatureSheetProps) {
   const set = sheet?.type === 'stylisticSet' ? getStylisticSet(font, sheet.number) : null;
   return (
-    <Sheet isOpen={set !== null} title={set ? `Stylistic set ${getStylisticSetTag(set.number)}` : ''} onClose={() => setSheet(null)}>
+    <Sheet
+      isOpen={set !== null}
+      title={set ? `Stylistic set ${getStylisticSetTag(set.number)}` : ''}
+      onClose={() => setSheet(null)}
+    >
       {set && <StylisticSetForm font={font} setSheet={setSheet} set={set} />}
     </Sheet>
   );
 }
 
-function StylisticSetForm({ font, setSheet, set }: Omit<FeatureSheetProps, 'sheet'> & { readonly set: StylisticSet }) {
+function StylisticSetForm({
+  font,
+  setSheet,
+  set,
+}: Omit<FeatureSheetProps, 'sheet'> & { readonly set: StylisticSet }) {
   const session = useProjectSession();
   const { number } = set;
   const rows = usePagedRows({
@@ -47,13 +61,19 @@ function StylisticSetForm({ font, setSheet, set }: Omit<FeatureSheetProps, 'shee
 
   function renameSet(text: string) {
     const label = text.trim() || getDefaultSetLabel(number);
-    session.applyEdit((current) => putStylisticSet(current, { ...getStylisticSet(current, number), label }));
+    session.applyEdit((current) =>
+      putStylisticSet(current, { ...getStylisticSet(current, number), label }),
+    );
   }
 
   function requestRemoval() {
     setSheet({
       type: 'removal',
-      removal: { subject: set.label, removeRule: (current) => removeStylisticSet(current, number), outputIds: Object.values(set.substitutions) },
+      removal: {
+        subject: set.label,
+        removeRule: (current) => removeStylisticSet(current, number),
+        outputIds: Object.values(set.substitutions),
+      },
     });
   }
 
@@ -74,8 +94,17 @@ function StylisticSetForm({ font, setSheet, set }: Omit<FeatureSheetProps, 'shee
         </View>
       </SheetBody>
       <SheetFooter>
-        <Button label="Add a letter" icon={Plus} onPress={() => setSheet({ type: 'newSetLetter', number })} />
-        <Button label="Remove this set" variant="plainDestructive" size="medium" onPress={requestRemoval} />
+        <Button
+          label="Add a letter"
+          icon={Plus}
+          onPress={() => setSheet({ type: 'newSetLetter', number })}
+        />
+        <Button
+          label="Remove this set"
+          variant="plainDestructive"
+          size="medium"
+          onPress={requestRemoval}
+        />
       </SheetFooter>
     </>
   );

@@ -22,7 +22,10 @@ export function FieldRow({ label, error, ...input }: FieldRowProps) {
         <TextInput
           accessibilityLabel={label}
           returnKeyType={input.multiline ? 'default' : 'done'}
-          style={[input.multiline ? styles.multilineInput : styles.input, error ? { color: colors.negative } : null]}
+          style={[
+            input.multiline ? styles.multilineInput : styles.input,
+            error ? { color: colors.negative } : null,
+          ]}
           {...input}
         />
       </View>
@@ -35,7 +38,20 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   stack: { paddingTop: 14 },
   label: { flexShrink: 1 },
-  input: { flex: 1, minWidth: 96, minHeight: 48, fontSize: 15, fontWeight: '500', textAlign: 'right' },
-  multilineInput: { minHeight: 72, maxHeight: 180, paddingVertical: 8, fontSize: 15, textAlignVertical: 'top' },
+  input: {
+    flex: 1,
+    minWidth: 96,
+    minHeight: 48,
+    fontSize: 15,
+    fontWeight: '500',
+    textAlign: 'right',
+  },
+  multilineInput: {
+    minHeight: 72,
+    maxHeight: 180,
+    paddingVertical: 8,
+    fontSize: 15,
+    textAlignVertical: 'top',
+  },
   error: { marginTop: -4, paddingBottom: 10 },
 });

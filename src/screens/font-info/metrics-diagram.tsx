@@ -35,7 +35,9 @@ export function MetricsDiagram({ font, metrics }: MetricsDiagramProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const { ascender, capHeight, xHeight, descender } = metrics;
-  const heights = [...new Set([ascender, capHeight, xHeight, 0, descender])].sort((first, second) => second - first);
+  const heights = [...new Set([ascender, capHeight, xHeight, 0, descender])].sort(
+    (first, second) => second - first,
+  );
   const top = Math.max(ascender, capHeight);
 
   const glyphs = shapeText(buildLayoutRules(font), getSampleText(font));
@@ -56,15 +58,38 @@ export function MetricsDiagram({ font, metrics }: MetricsDiagramProps) {
       {lineWidth > 0 && (
         <Svg width={width} height={HEIGHT}>
           {linePositions.map((y, index) => (
-            <Line key={index} x1={0} x2={lineWidth} y1={y} y2={y} stroke={colors.guide} strokeWidth={heights[index] === 0 ? 1.5 : 1} />
+            <Line
+              key={index}
+              x1={0}
+              x2={lineWidth}
+              y1={y}
+              y2={y}
+              stroke={colors.guide}
+              strokeWidth={heights[index] === 0 ? 1.5 : 1}
+            />
           ))}
           {separateLabels(linePositions).map((y, index) => (
-            <SvgText key={index} x={width} y={y + 4} textAnchor="end" fontFamily="sans-serif" fontSize={11} fill={colors.textSecondary}>
+            <SvgText
+              key={index}
+              x={width}
+              y={y + 4}
+              textAnchor="end"
+              fontFamily="sans-serif"
+              fontSize={11}
+              fill={colors.textSecondary}
+            >
               {formatNumber(heights[index] ?? 0)}
             </SvgText>
           ))}
-          <G transform={`matrix(${scale} 0 0 ${scale} ${(lineWidth - textWidth * scale) / 2} ${baseline})`}>
-            <ShapedGlyphs glyphs={glyphs} unitsPerEm={metrics.unitsPerEm} color={colors.textPrimary} placeholderColor={colors.placeholder} />
+          <G
+            transform={`matrix(${scale} 0 0 ${scale} ${(lineWidth - textWidth * scale) / 2} ${baseline})`}
+          >
+            <ShapedGlyphs
+              glyphs={glyphs}
+              unitsPerEm={metrics.unitsPerEm}
+              color={colors.textPrimary}
+              placeholderColor={colors.placeholder}
+            />
           </G>
         </Svg>
       )}

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 
-import { applyValidMetrics, type VerticalMetricChanges, type VerticalMetricKey } from '@/core/font/info-edits';
+import {
+  applyValidMetrics,
+  type VerticalMetricChanges,
+  type VerticalMetricKey,
+} from '@/core/font/info-edits';
 import type { Font } from '@/core/font/types';
 import { validateMetric } from '@/core/font/validation';
 import { useProjectSession } from '@/store/session-context';
@@ -37,7 +41,11 @@ export function MetricsSection({ font }: { readonly font: Font }) {
 
   function commitDrafts() {
     session.applyEdit((current) => applyValidMetrics(current, changes));
-    setDrafts(Object.fromEntries(Object.entries(drafts).filter(([key]) => getError(key as VerticalMetricKey))));
+    setDrafts(
+      Object.fromEntries(
+        Object.entries(drafts).filter(([key]) => getError(key as VerticalMetricKey)),
+      ),
+    );
   }
   useScreenBlur(commitDrafts);
 

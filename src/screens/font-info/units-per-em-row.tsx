@@ -29,7 +29,10 @@ export function UnitsPerEmRow({ metrics }: { readonly metrics: FontMetrics }) {
 
   async function scaleFont(unitsPerEm: number) {
     const task = changeUnitsPerEm(session.getFont(), unitsPerEm);
-    const scaledFont = await runner.run((options) => runTask(task, options), 'Couldn’t scale the font');
+    const scaledFont = await runner.run(
+      (options) => runTask(task, options),
+      'Couldn’t scale the font',
+    );
     setRequestedValue(null);
     if (scaledFont) applyUndoableEdit(() => scaledFont, `Scaled to ${unitsPerEm} units per em`);
   }
@@ -41,19 +44,28 @@ export function UnitsPerEmRow({ metrics }: { readonly metrics: FontMetrics }) {
         value={String(requestedValue ?? metrics.unitsPerEm)}
         keyboardType="number-pad"
         selectTextOnFocus
-        validate={(text) => validateMetric({ ...metrics, unitsPerEm: parseInteger(text) ?? NaN }, 'unitsPerEm')}
+        validate={(text) =>
+          validateMetric({ ...metrics, unitsPerEm: parseInteger(text) ?? NaN }, 'unitsPerEm')
+        }
         onCommit={(text) => setRequestedValue(parseInteger(text))}
       />
-      <Sheet isOpen={requestedValue !== null} title={`Scale to ${requestedValue} units?`} onClose={closeSheet}>
+      <Sheet
+        isOpen={requestedValue !== null}
+        title={`Scale to ${requestedValue} units?`}
+        onClose={closeSheet}
+      >
         <SheetBody>
           <Text color="textSecondary">
-            Outlines, metrics and kerning are all scaled from {metrics.unitsPerEm} units per em, so your text looks the same.
-            Widths and kerning are rounded to whole units.
+            Outlines, metrics and kerning are all scaled from {metrics.unitsPerEm} units per em, so
+            your text looks the same. Widths and kerning are rounded to whole units.
           </Text>
         </SheetBody>
         <SheetFooter>
           {runner.progress === null ? (
-            <Button label="Scale the font" onPress={() => requestedValue !== null && void scaleFont(requestedValue)} />
+            <Button
+              label="Scale the font"
+              onPress={() => requestedValue !== null && void scaleFont(requestedValue)}
+            />
           ) : (
             <TaskProgress label="Scaling…" progress={runner.progress} onCancel={closeSheet} />
           )}

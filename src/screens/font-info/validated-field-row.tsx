@@ -22,5 +22,13 @@ export function ValidatedFieldRow({ value, validate, onCommit, ...field }: Valid
   }
   useScreenBlur(commitDraft);
 
-  return <FieldRow value={draft ?? value} error={error} onChangeText={setDraft} onBlur={commitDraft} {...field} />;
+  return (
+    <FieldRow
+      value={draft ?? value}
+      error={error}
+      onChangeText={setDraft}
+      onBlur={commitDraft}
+      {...field}
+    />
+  );
 }

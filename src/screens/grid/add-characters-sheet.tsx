@@ -40,12 +40,20 @@ export function AddCharactersSheet({ isOpen, onClose, ...form }: AddCharactersSh
   );
 }
 
-function describeInput(font: Font, codePoints: readonly number[], mode: CharacterInputMode): string {
+function describeInput(
+  font: Font,
+  codePoints: readonly number[],
+  mode: CharacterInputMode,
+): string {
   if (codePoints.length === 0) {
-    return mode === 'characters' ? 'Type or paste any letters or symbols.' : 'Hex values or ranges, such as 00DF 0391-03A1.';
+    return mode === 'characters'
+      ? 'Type or paste any letters or symbols.'
+      : 'Hex values or ranges, such as 00DF 0391-03A1.';
   }
   const newCount = codePoints.filter((codePoint) => !findGlyphByCodePoint(font, codePoint)).length;
-  return newCount === 0 ? 'Already in this font. Add takes you there.' : formatCount(newCount, 'new character');
+  return newCount === 0
+    ? 'Already in this font. Add takes you there.'
+    : formatCount(newCount, 'new character');
 }
 
 function AddCharactersForm({ font, initialText, onAdd }: AddCharactersFormProps) {
@@ -64,7 +72,12 @@ function AddCharactersForm({ font, initialText, onAdd }: AddCharactersFormProps)
   return (
     <>
       <SheetBody>
-        <SegmentedControl accessibilityLabel="Input" options={MODES} value={mode} onChange={setMode} />
+        <SegmentedControl
+          accessibilityLabel="Input"
+          options={MODES}
+          value={mode}
+          onChange={setMode}
+        />
         <TextField
           label={mode === 'characters' ? 'Characters to add' : 'Code points to add'}
           value={text}
@@ -87,7 +100,11 @@ function AddCharactersForm({ font, initialText, onAdd }: AddCharactersFormProps)
                     subtitle={description}
                     trailing={<Text color="textSecondary">{sample}</Text>}
                     isChecked={setIds.includes(id)}
-                    onChange={(isChecked) => setSetIds(isChecked ? [...setIds, id] : setIds.filter((other) => other !== id))}
+                    onChange={(isChecked) =>
+                      setSetIds(
+                        isChecked ? [...setIds, id] : setIds.filter((other) => other !== id),
+                      )
+                    }
                   />
                 ))}
               </RowList>

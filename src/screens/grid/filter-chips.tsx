@@ -21,7 +21,13 @@ export function FilterChips({ characterSets, filter, onChange }: FilterChipsProp
   return (
     <ChipRow>
       {filters.map(({ id, label }) => (
-        <Chip key={id} role="radio" label={label} isSelected={id === filter} onPress={() => onChange(id)} />
+        <Chip
+          key={id}
+          role="radio"
+          label={label}
+          isSelected={id === filter}
+          onPress={() => onChange(id)}
+        />
       ))}
     </ChipRow>
   );

@@ -36,15 +36,29 @@ export function GlyphActions({ font, glyphId, onOpen, onClose }: GlyphActionsPro
         description: 'Keeps the glyph, its kerning and its features',
         icon: Eraser,
         isDisabled: !hasDrawing(target),
-        onPress: () => applyUndoableEdit((current) => clearGlyph(current, target.id), `Cleared “${getGlyphLabel(target)}”`),
+        onPress: () =>
+          applyUndoableEdit(
+            (current) => clearGlyph(current, target.id),
+            `Cleared “${getGlyphLabel(target)}”`,
+          ),
       },
-      { label: 'Delete…', icon: Trash2, isDestructive: true, onPress: () => setDeletedGlyphId(target.id) },
+      {
+        label: 'Delete…',
+        icon: Trash2,
+        isDestructive: true,
+        onPress: () => setDeletedGlyphId(target.id),
+      },
     ];
   }
 
   return (
     <>
-      <ActionSheet isOpen={glyph !== undefined} title="Glyph" actions={glyph ? listActions(glyph) : []} onClose={onClose}>
+      <ActionSheet
+        isOpen={glyph !== undefined}
+        title="Glyph"
+        actions={glyph ? listActions(glyph) : []}
+        onClose={onClose}
+      >
         {glyph && (
           <Row
             leading={<GlyphTile font={font} glyphId={glyph.id} />}
@@ -56,7 +70,12 @@ export function GlyphActions({ font, glyphId, onOpen, onClose }: GlyphActionsPro
       <DeleteGlyphSheet
         font={font}
         glyphId={deletedGlyphId}
-        onConfirm={(id) => applyUndoableEdit((current) => deleteGlyph(current, id), `Deleted “${getGlyphLabel(getGlyph(font, id))}”`)}
+        onConfirm={(id) =>
+          applyUndoableEdit(
+            (current) => deleteGlyph(current, id),
+            `Deleted “${getGlyphLabel(getGlyph(font, id))}”`,
+          )
+        }
         onClose={() => setDeletedGlyphId(null)}
       />
     </>

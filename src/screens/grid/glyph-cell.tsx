@@ -37,8 +37,12 @@ export function GlyphCell({ glyphId, isHighlighted, onOpen, onShowActions }: Gly
   const styles = useStyles();
   // The glyph is gone for one render after its deletion, until the list drops this cell.
   const glyph = useFontSelector((font) => font.glyphs[glyphId] && resolveGlyph(font, glyphId));
-  const templateText = useFontSelector((font) => font.glyphs[glyphId] && getTemplateText(font, glyphId));
-  const missingPart = useFontSelector((font) => font.glyphs[glyphId] && getMissingPartLabel(font, glyphId));
+  const templateText = useFontSelector(
+    (font) => font.glyphs[glyphId] && getTemplateText(font, glyphId),
+  );
+  const missingPart = useFontSelector(
+    (font) => font.glyphs[glyphId] && getMissingPartLabel(font, glyphId),
+  );
   const metrics = useFontSelector((font) => font.metrics);
   if (!glyph) return null;
 
@@ -54,12 +58,29 @@ export function GlyphCell({ glyphId, isHighlighted, onOpen, onShowActions }: Gly
       onLongPress={() => onShowActions(glyphId)}
       style={[styles.cell, isEmpty && styles.emptyCell, isHighlighted && styles.highlightedCell]}
     >
-      <GlyphThumbnail glyph={glyph} metrics={metrics} size={THUMBNAIL_SIZE} templateText={templateText} />
-      <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+      <GlyphThumbnail
+        glyph={glyph}
+        metrics={metrics}
+        size={THUMBNAIL_SIZE}
+        templateText={templateText}
+      />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
       {isEmpty && missingPart ? (
-        <Text variant="tiny" color="accent" numberOfLines={1} allowFontScaling={false} style={styles.missingPart}>
+        <Text
+          variant="tiny"
+          color="accent"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.missingPart}
+        >
           Draw {missingPart}
         </Text>
       ) : null}

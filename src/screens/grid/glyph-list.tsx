@@ -21,12 +21,19 @@ interface GlyphListProps {
   readonly onShowActions: (glyphId: GlyphId) => void;
 }
 
-export function GlyphList({ glyphIds, highlightedId, emptyState, onOpen, onShowActions }: GlyphListProps) {
+export function GlyphList({
+  glyphIds,
+  highlightedId,
+  emptyState,
+  onOpen,
+  onShowActions,
+}: GlyphListProps) {
   const listRef = useRef<FlashListRef<GlyphId>>(null);
   const { width } = useWindowDimensions();
   const highlightedIndex = highlightedId === null ? -1 : glyphIds.indexOf(highlightedId);
   useEffect(() => {
-    if (highlightedIndex >= 0) void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.4 });
+    if (highlightedIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.4 });
   }, [highlightedIndex]);
 
   return (
@@ -36,7 +43,12 @@ export function GlyphList({ glyphIds, highlightedId, emptyState, onOpen, onShowA
       keyExtractor={(glyphId) => glyphId}
       numColumns={Math.floor((width - 2 * LIST_PADDING) / MIN_COLUMN_WIDTH)}
       renderItem={({ item }) => (
-        <GlyphCell glyphId={item} isHighlighted={item === highlightedId} onOpen={onOpen} onShowActions={onShowActions} />
+        <GlyphCell
+          glyphId={item}
+          isHighlighted={item === highlightedId}
+          onOpen={onOpen}
+          onShowActions={onShowActions}
+        />
       )}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -47,4 +59,6 @@ export function GlyphList({ glyphIds, highlightedId, emptyState, onOpen, onShowA
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: LIST_PADDING, paddingBottom: BOTTOM_PADDING } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: LIST_PADDING, paddingBottom: BOTTOM_PADDING },
+});

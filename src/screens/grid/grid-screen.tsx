@@ -55,10 +55,13 @@ export function GridScreen() {
 
   function addAndReveal(codePoints: readonly number[], setIds: readonly CharacterSetId[]) {
     const requested = [...codePoints, ...setIds.flatMap((id) => CHARACTER_SETS[id].codePoints)];
-    const revealed = requested.find((codePoint) => !findGlyphByCodePoint(font, codePoint)) ?? requested[0];
+    const revealed =
+      requested.find((codePoint) => !findGlyphByCodePoint(font, codePoint)) ?? requested[0];
     session.applyEdit((current) => addCharacters(addCharacterSets(current, setIds), codePoints));
     setIsAdding(false);
-    revealGlyph(revealed === undefined ? undefined : findGlyphByCodePoint(session.getFont(), revealed)?.id);
+    revealGlyph(
+      revealed === undefined ? undefined : findGlyphByCodePoint(session.getFont(), revealed)?.id,
+    );
   }
 
   const drawnCount = filterGlyphs(font, 'drawn').length;
@@ -66,9 +69,17 @@ export function GridScreen() {
   return (
     <Screen isAboveTabBar>
       {query === null ? (
-        <Header title={font.familyName} subtitle={`${font.styleName} · ${drawnCount} of ${drawableCount} drawn`} onBack={returnToProjects}>
+        <Header
+          title={font.familyName}
+          subtitle={`${font.styleName} · ${drawnCount} of ${drawableCount} drawn`}
+          onBack={returnToProjects}
+        >
           <IconButton icon={Search} accessibilityLabel="Search" onPress={() => setQuery('')} />
-          <IconButton icon={Plus} accessibilityLabel="Add characters" onPress={() => setIsAdding(true)} />
+          <IconButton
+            icon={Plus}
+            accessibilityLabel="Add characters"
+            onPress={() => setIsAdding(true)}
+          />
         </Header>
       ) : (
         <SearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
@@ -80,13 +91,29 @@ export function GridScreen() {
         glyphIds={filterGlyphs(font, filter, query ?? '').map((glyph) => glyph.id)}
         highlightedId={highlightedId}
         emptyState={
-          <GridEmptyState filter={filter} isSearching={Boolean(query)} onShowAll={() => setFilter('all')} onAddCharacters={() => setIsAdding(true)} />
+          <GridEmptyState
+            filter={filter}
+            isSearching={Boolean(query)}
+            onShowAll={() => setFilter('all')}
+            onAddCharacters={() => setIsAdding(true)}
+          />
         }
         onOpen={openGlyph}
         onShowActions={showGlyphActions}
       />
-      <AddCharactersSheet isOpen={isAdding} font={font} initialText={query ?? ''} onAdd={addAndReveal} onClose={() => setIsAdding(false)} />
-      <GlyphActions font={font} glyphId={menuGlyphId} onOpen={openGlyph} onClose={() => setMenuGlyphId(null)} />
+      <AddCharactersSheet
+        isOpen={isAdding}
+        font={font}
+        initialText={query ?? ''}
+        onAdd={addAndReveal}
+        onClose={() => setIsAdding(false)}
+      />
+      <GlyphActions
+        font={font}
+        glyphId={menuGlyphId}
+        onOpen={openGlyph}
+        onClose={() => setMenuGlyphId(null)}
+      />
     </Screen>
   );
 }

@@ -32,13 +32,33 @@ export function SearchBar({ query, onChange, onClose }: SearchBarProps) {
           style={styles.input}
         />
       </View>
-      <Button label="Cancel" accessibilityLabel="Cancel search" variant="plain" size="medium" onPress={onClose} />
+      <Button
+        label="Cancel"
+        accessibilityLabel="Cancel search"
+        variant="plain"
+        size="medium"
+        onPress={onClose}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 56, paddingHorizontal: SCREEN_MARGIN },
-  field: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 14, borderRadius: RADII.full, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 56,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    borderRadius: RADII.full,
+    backgroundColor: colors.surface,
+  },
   input: { flex: 1, height: MIN_TOUCH_SIZE, fontSize: 16 },
 }));

@@ -8,25 +8,37 @@ import { formatCount, formatList } from '@/ui/format';
 const MAX_NAMED_GLYPH_COUNT = 5;
 
 function describeGlyphs(font: Font, glyphIds: readonly GlyphId[]): string {
-  const labels = glyphIds.slice(0, MAX_NAMED_GLYPH_COUNT).map((id) => getGlyphLabel(getGlyph(font, id)));
+  const labels = glyphIds
+    .slice(0, MAX_NAMED_GLYPH_COUNT)
+    .map((id) => getGlyphLabel(getGlyph(font, id)));
   const otherCount = glyphIds.length - labels.length;
   return formatList(otherCount > 0 ? [...labels, `${otherCount} more`] : labels);
 }
 
 export function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
-  const { ligatureIds, isInAlternates, stylisticSetNumbers, kerningPairCount, kerningClassNames, componentUserIds } =
-    listGlyphDependents(font, glyphId);
+  const {
+    ligatureIds,
+    isInAlternates,
+    stylisticSetNumbers,
+    kerningPairCount,
+    kerningClassNames,
+    componentUserIds,
+  } = listGlyphDependents(font, glyphId);
   const losses = [
     hasDrawing(getGlyph(font, glyphId)) && 'its drawing',
     kerningPairCount > 0 && formatCount(kerningPairCount, 'kerning pair'),
     ligatureIds.length > 0 && `the ligature rule for ${describeGlyphs(font, ligatureIds)}`,
     isInAlternates && 'its alternates rule',
-    stylisticSetNumbers.length > 0 && `its rule in ${formatList(stylisticSetNumbers.map(getStylisticSetTag))}`,
+    stylisticSetNumbers.length > 0 &&
+      `its rule in ${formatList(stylisticSetNumbers.map(getStylisticSetTag))}`,
   ].filter((loss) => loss !== false);
   const sentences = [
-    losses.length > 0 ? `This deletes the glyph with ${formatList(losses)}.` : 'This removes the empty glyph from the font.',
+    losses.length > 0
+      ? `This deletes the glyph with ${formatList(losses)}.`
+      : 'This removes the empty glyph from the font.',
     kerningClassNames.length > 0 && `It leaves the kerning class ${formatList(kerningClassNames)}.`,
-    componentUserIds.length > 0 && `A copy of its outline stays in ${describeGlyphs(font, componentUserIds)}.`,
+    componentUserIds.length > 0 &&
+      `A copy of its outline stays in ${describeGlyphs(font, componentUserIds)}.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

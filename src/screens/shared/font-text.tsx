@@ -52,7 +52,10 @@ export function FontText({
 
   const columnWidth = (width / fontSize) * unitsPerEm;
   const wrapWidth = overflow === 'wrap' && width > 0 ? columnWidth : Infinity;
-  const lines = layoutParagraph(buildLayoutRules(font), text, wrapWidth, switches).slice(0, maxLineCount);
+  const lines = layoutParagraph(buildLayoutRules(font), text, wrapWidth, switches).slice(
+    0,
+    maxLineCount,
+  );
   // From here on, lengths are font units at `scale` points each.
   const textWidth = Math.max(columnWidth, ...lines.map((line) => line.width));
   const scale = width / textWidth;
@@ -75,7 +78,10 @@ export function FontText({
               const x = isCentered ? (textWidth - line.width) / 2 : 0;
               const baseline = (index + 0.5) * lineHeight + capHeight * 0.42;
               return (
-                <G key={index} transform={`matrix(${scale} 0 0 ${scale} ${margin + x * scale} ${margin + baseline * scale})`}>
+                <G
+                  key={index}
+                  transform={`matrix(${scale} 0 0 ${scale} ${margin + x * scale} ${margin + baseline * scale})`}
+                >
                   <ShapedGlyphs
                     glyphs={line.glyphs}
                     unitsPerEm={unitsPerEm}

@@ -24,7 +24,10 @@ interface GlyphSequenceFieldProps {
 /** Chooses glyphs by typing them, and shows the chosen ones. */
 export function GlyphSequenceField({ font, error, ...field }: GlyphSequenceFieldProps) {
   const { glyphIds, unknownTokens } = parseGlyphSequence(font, field.value);
-  const unknownError = unknownTokens.length > 0 ? `This font has no ${formatList(unknownTokens)}. Add characters on the Glyphs tab.` : null;
+  const unknownError =
+    unknownTokens.length > 0
+      ? `This font has no ${formatList(unknownTokens)}. Add characters on the Glyphs tab.`
+      : null;
   return (
     <View style={styles.container}>
       <TextField autoCapitalize="none" error={unknownError ?? error} {...field} />

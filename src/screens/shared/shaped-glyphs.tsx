@@ -19,7 +19,13 @@ interface ShapedGlyphsProps {
  * Draws one shaped line inside an `Svg` whose units are font units and whose y = 0 is the baseline.
  * A character that the font lacks is drawn in the system font.
  */
-export function ShapedGlyphs({ glyphs, unitsPerEm, color, placeholderColor, showsColor }: ShapedGlyphsProps) {
+export function ShapedGlyphs({
+  glyphs,
+  unitsPerEm,
+  color,
+  placeholderColor,
+  showsColor,
+}: ShapedGlyphsProps) {
   return glyphs.map((shaped, index) =>
     shaped.glyph ? (
       <GlyphPaths

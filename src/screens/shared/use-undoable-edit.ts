@@ -7,6 +7,10 @@ export function useUndoableEdit(): (edit: FontEdit, messageTitle: string) => voi
   const session = useProjectSession();
   return (edit, messageTitle) => {
     session.applyEdit(edit, 'grid');
-    showMessage({ title: messageTitle, tone: 'success', action: { label: 'Undo', onPress: () => session.undo('grid') } });
+    showMessage({
+      title: messageTitle,
+      tone: 'success',
+      action: { label: 'Undo', onPress: () => session.undo('grid') },
+    });
   };
 }

@@ -15,7 +15,9 @@ export function FocusedSession({ children }: { readonly children: ReactNode }) {
   const session = useProjectSession();
   const isFocused = useIsFocused();
   return (
-    <ProjectSessionProvider session={isFocused ? session : { ...session, subscribe: ignoreSubscription }}>
+    <ProjectSessionProvider
+      session={isFocused ? session : { ...session, subscribe: ignoreSubscription }}
+    >
       {children}
     </ProjectSessionProvider>
   );

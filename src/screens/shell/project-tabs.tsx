@@ -5,7 +5,11 @@ import { PROJECT_TABS, TabBar } from './tab-bar';
 
 export function ProjectTabs() {
   return (
-    <Tabs screenLayout={({ children }) => <FocusedSession>{children}</FocusedSession>} tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs
+      screenLayout={({ children }) => <FocusedSession>{children}</FocusedSession>}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       {PROJECT_TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}

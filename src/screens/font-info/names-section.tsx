@@ -1,0 +1,58 @@
+import { validateLinkedStyleName } from '@/core/font/family';
+import { renameStyle, updateFontInfo } from '@/core/font/info-edits';
+import type { Font } from '@/core/font/types';
+import { validateFamilyName, validateStyleName, validateVersion } from '@/core/font/validation';
+import { useLibrary, useLibraryState } from '@/store/library-context';
+import { useProjectSession } from '@/store/session-context';
+import { RowCard, Section } from '@/ui/card';
+import { showError } from '@/ui/message-bar';
+
+import { ValidatedFieldRow } from './validated-field-row';
+
+export function NamesSection({ font }: { readonly font: Font }) {
+  const library = useLibrary();
+  const session = useProjectSession();
+  const styles = useLibraryState().summaries.filter(({ familyId }) => familyId === font.familyId);
+  const siblingNames = styles.filter(({ id }) => id !== font.id).map(({ styleName }) => styleName);
+
+  function saveFamilyName(familyName: string) {
+    library
+      .editProjects(
+        styles.map(({ id }) => id),
+        (style) => ({ ...style, familyName }),
+      )
+      .catch((error: unknown) => showError(error, 'Couldn’t rename the family'));
+  }
+
+  return (
+    <Section title="Names">
+      <RowCard>
+        <ValidatedFieldRow
+          label="Family name"
+          autoCapitalize="words"
+          value={font.familyName}
+          validate={validateFamilyName}
+          onCommit={saveFamilyName}
+        />
+        <ValidatedFieldRow
+          label="Style name"
+          autoCapitalize="words"
+          value={font.styleName}
+          validate={(name) =>
+            validateStyleName(name) ?? validateLinkedStyleName(name, siblingNames)
+          }
+          onCommit={(name) => session.applyEdit((current) => renameStyle(current, name))}
+        />
+        <ValidatedFieldRow
+          label="Version"
+          keyboardType="numbers-and-punctuation"
+          value={font.info.version}
+          validate={validateVersion}
+          onCommit={(version) =>
+            session.applyEdit((current) => updateFontInfo(current, { version }))
+          }
+        />
+      </RowCard>
+    </Section>
+  );
+}

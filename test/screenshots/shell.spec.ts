@@ -1,0 +1,24 @@
+import { getSampleFont } from '../support/sample-font';
+import { test } from './capture';
+
+test('missing project', async ({ app, capture }) => {
+  await app.open({ path: '/project/deleted' });
+  await app.getButton('Back to your fonts').waitFor();
+  await capture('shell-missing-project');
+});
+
+test('unknown route', async ({ app, capture }) => {
+  await app.open({ path: '/nowhere' });
+  await app.getButton('Back to your fonts').waitFor();
+  await capture('shell-unknown-route');
+});
+
+test('full disk', async ({ app, page, capture }) => {
+  await app.openProject(getSampleFont(), 'info');
+  await app.getField('Licence').waitFor();
+  await page.evaluate(() => window.devControls.setDiskFull(true));
+  await app.getField('Licence').fill('Free for personal use. '.repeat(800));
+  await page.getByText('Storage is full').waitFor();
+  await app.openTab('Glyphs');
+  await capture('shell-disk-full');
+});
