@@ -8,6 +8,7 @@ import { createDeviceFilePicker, createDeviceFileSystem, createDeviceShareSheet 
 import { createDeviceFontInstaller } from './font-installer';
 import { createDeviceHaptics } from './haptics';
 import { createSqliteConnection } from './sqlite-connection';
+import { createDeviceViewCapture } from './view-capture';
 
 export function createDeviceServices(): Services {
   return {
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
     shareSheet: createDeviceShareSheet(),
     clipboard: createDeviceClipboard(),
     fontInstaller: createDeviceFontInstaller(),
+    viewCapture: createDeviceViewCapture(),
     haptics: createDeviceHaptics(),
     clock: { getTimestamp: Date.now },
     idGenerator: { createId: randomUUID },

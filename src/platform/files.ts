@@ -1,6 +1,7 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { classifyWriteError } from '@/services/disk-full-error';
@@ -22,10 +23,12 @@ export function createDeviceFileSystem(): FileSystem {
       }
       return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
     },
+    // blob-util cannot read these URIs: it neither percent-decodes a `file:` URI nor accepts one on
+    // iOS, and it maps a `content:` URI to a path that Android's scoped storage denies.
     async readFile(uri, maxByteCount) {
-      const { size } = new File(uri);
-      if (size > maxByteCount) throw new FileTooLargeError(size, maxByteCount);
-      return toByteArray(await BlobUtil.fs.readFile(uri, 'base64'));
+      const file = new File(uri);
+      if (file.size > maxByteCount) throw new FileTooLargeError(file.size, maxByteCount);
+      return file.bytes();
     },
   };
 }
@@ -33,12 +36,17 @@ export function createDeviceFileSystem(): FileSystem {
 export function createDeviceFilePicker(): FilePicker {
   return {
     async pickFile() {
-      const { result: file } = await File.pickFileAsync();
+      // Desktop font sources have no registered MIME type, so the picker offers every file.
+      const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
       return file && { uri: file.uri, name: file.name };
     },
   };
 }
 
 export function createDeviceShareSheet(): ShareSheet {
-  return { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) };
+  return {
+    // iOS takes the type from the extension. Given a MIME type, expo-sharing appends that type's
+    // preferred extension when it differs.
+    shareFile: (uri, mimeType) => shareAsync(uri, Platform.OS === 'android' ? { mimeType } : {}),
+  };
 }
