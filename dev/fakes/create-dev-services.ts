@@ -9,6 +9,7 @@ import { createBrowserClipboard } from './clipboard';
 import { createFakeFontInstaller, type FakeFontInstaller } from './font-installer';
 import { createMemoryFileSystem } from './memory-file-system';
 import { createSqlJsConnection } from './sql-js-connection';
+import { createBrowserViewCapture } from './view-capture';
 
 /** Defined by the script tag for /runtime/sql-wasm.js. */
 declare const initSqlJs: InitSqlJsStatic;
@@ -51,6 +52,7 @@ export async function createDevServices({
       shareSheet: createDownloadShareSheet(fileSystem),
       clipboard: createBrowserClipboard(),
       fontInstaller,
+      viewCapture: createBrowserViewCapture(),
       haptics: { playFeedback: () => undefined },
       clock: { getTimestamp: () => Date.now() },
       idGenerator: { createId: () => crypto.randomUUID() },

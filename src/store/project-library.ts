@@ -63,7 +63,7 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
   const enqueuePreview = createSerialQueue();
   const autosave = createAutosave({
     prepare: stageEdits,
-    save: () => enqueueWrite(saveEdits),
+    save: () => enqueueWrite(() => saveProjects(listUnsavedProjects())),
     onStatusChange: listeners.notify,
   });
 
@@ -90,14 +90,18 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
     }
   }
 
+  function listUnsavedProjects(): LoadedProject[] {
+    return [...loadedProjects.values()].filter(hasUnsavedEdits);
+  }
+
   async function stageEdits(): Promise<void> {
-    for (const { rows, session } of [...loadedProjects.values()].filter(hasUnsavedEdits)) {
+    for (const { rows, session } of listUnsavedProjects()) {
       await runTask(rows.stageFont(session.getFont()));
     }
   }
 
-  async function saveEdits(): Promise<void> {
-    const saves = [...loadedProjects.values()].filter(hasUnsavedEdits).map((project) => {
+  async function saveProjects(projects: readonly LoadedProject[]): Promise<void> {
+    const saves = projects.map((project) => {
       const font = project.session.getFont();
       completeTask(project.rows.stageFont(font));
       return { project, font, changes: project.rows.takeChanges() };
@@ -115,6 +119,16 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
       throw error;
     }
     for (const { project, font } of saves) project.savedFont = font;
+  }
+
+  /** Outlines are a cache, so a failure to save them is not reported. */
+  async function saveOutlines(projectId: ProjectId, project: LoadedProject): Promise<void> {
+    await runTask(project.rows.stageOutlines());
+    await enqueueWrite(async () => {
+      const isStored = loadedProjects.get(projectId) === project;
+      if (!isStored || !project.rows.hasChanges() || hasUnsavedEdits(project)) return;
+      await saveProjects([project]).catch(() => undefined);
+    });
   }
 
   function createLoadedProject(font: Font, rows: ProjectRows): LoadedProject {
@@ -148,7 +162,9 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
 
   function closeProject(projectId: ProjectId): void {
     const project = loadedProjects.get(projectId);
-    if (project) project.referenceCount -= 1;
+    if (!project) return;
+    project.referenceCount -= 1;
+    if (project.referenceCount === 0) void saveOutlines(projectId, project);
     unloadIdleProjects();
   }
 

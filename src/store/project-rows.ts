@@ -27,7 +27,10 @@ export interface RowChanges {
 }
 
 export interface ProjectRows {
-  /** Serializes each part of `font` that is not identical to the part staged before. */
+  /**
+   * Serializes each part of `font` that is not identical to the part staged before. Starting it
+   * ends an unfinished earlier task, so that an older font never overwrites a newer one.
+   */
   stageFont(font: Font): Task<void>;
   /** Adds the outlines that were computed since their glyphs were staged. */
   stageOutlines(): Task<void>;
@@ -104,7 +107,13 @@ function createRowStore(
     dirtyRowIds[tableId as TableId].add(rowId),
   );
 
+  /** The tables whose rows are all staged. */
+  const stagedTables: Partial<FontTables> = {};
+  let stagingCount = 0;
+
   function* stageTable(tableId: TableId, table: FontTables[TableId]): Task<void> {
+    if (stagedTables[tableId] === table) return;
+    stagedTables[tableId] = undefined;
     const staged = stagedValues[tableId];
     for (const rowId of staged.keys()) {
       if (table[rowId] !== undefined) continue;
@@ -122,12 +131,20 @@ function createRowStore(
       );
       yield 0;
     }
+    stagedTables[tableId] = table;
   }
 
   return {
     *stageFont(font) {
       const tables = splitFont(font);
-      for (const tableId of TABLE_IDS) yield* stageTable(tableId, tables[tableId]);
+      stagingCount += 1;
+      const stagingNumber = stagingCount;
+      for (const tableId of TABLE_IDS) {
+        for (const progress of stageTable(tableId, tables[tableId])) {
+          yield progress;
+          if (stagingNumber !== stagingCount) return;
+        }
+      }
     },
     *stageOutlines() {
       for (const [rowId, glyph] of stagedValues.glyphs) {

@@ -25,6 +25,7 @@ export async function createTestServices(fonts = []) {
     },
     clipboard: createFakeClipboard(),
     fontInstaller: createFakeFontInstaller(),
+    viewCapture: { capturePng: async () => Uint8Array.of(0x89, 0x50, 0x4e, 0x47) },
     haptics: { playFeedback: (feedback) => void hapticFeedbacks.push(feedback) },
     clock: TEST_CLOCK,
     idGenerator: {

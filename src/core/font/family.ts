@@ -1,7 +1,8 @@
 import { createGlyph } from './create-glyph';
+import { findGlyphByCodePoint, findGlyphByName } from './glyph-lookup';
 import { updateSettings } from './settings-edits';
 import { inferWeightClass, isItalicStyleName } from './style-names';
-import type { Font, ProjectId } from './types';
+import type { Font, Glyph, ProjectId } from './types';
 import { MAX_NAME_LENGTH, validateStyleName } from './validation';
 
 /** The slant of the editor's guides and of the `post` table in a new italic style. */
@@ -50,6 +51,17 @@ export function validateLinkedStyleName(
     : validateStyleName(name);
 }
 
+/** Finds the counterpart of another style's glyph. Glyph IDs need not agree between styles. */
+export function findMatchingGlyph(
+  font: Font,
+  { name, codePoint }: Pick<Glyph, 'name' | 'codePoint'>,
+): Glyph | undefined {
+  return (
+    (codePoint === null ? undefined : findGlyphByCodePoint(font, codePoint)) ??
+    findGlyphByName(font, name)
+  );
+}
+
 /** Makes `fonts` one new family of new projects, so that storing them overwrites nothing. */
 export function assignNewIds(fonts: readonly Font[], createId: () => ProjectId): Font[] {
   const familyId = createId();
@@ -69,13 +81,16 @@ export function copyProject(font: Font, id: ProjectId, timestamp: number): Font 
   return { ...fields, id, createdAt: timestamp, updatedAt: timestamp };
 }
 
-/** Sets the style name, with the weight and slant that the name implies. */
+/** Sets the style name. The weight and the slant follow only when the new name implies others. */
 export function nameStyle(font: Font, styleName: string): Font {
+  const weightClass = inferWeightClass(styleName);
+  const isItalic = isItalicStyleName(styleName);
+  const italicAngle = isItalic ? font.italicAngle || DEFAULT_ITALIC_ANGLE : 0;
   return {
     ...font,
     styleName,
-    weightClass: inferWeightClass(styleName),
-    italicAngle: isItalicStyleName(styleName) ? font.italicAngle || DEFAULT_ITALIC_ANGLE : 0,
+    ...(weightClass !== inferWeightClass(font.styleName) && { weightClass }),
+    ...(isItalic !== isItalicStyleName(font.styleName) && { italicAngle }),
   };
 }
 
