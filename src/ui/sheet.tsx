@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -44,6 +44,8 @@ export function SheetHost({ children }: { readonly children: ReactNode }) {
 
 /** A bottom sheet as tall as its content, which stays above the keyboard. */
 export function Sheet(props: SheetProps) {
+  // All sheets are siblings in their host, so each needs a key of its own.
+  const sheetId = useId();
   // The props of the last open render stay on screen while the sheet slides out.
   const [shown, setShown] = useState<{
     props: SheetProps;
@@ -67,7 +69,11 @@ export function Sheet(props: SheetProps) {
   if (!shown) return null;
   return (
     <Portal>
-      <SheetOverlay key={shown.openingCount} {...shown.props} isOpen={shown.isOpen} />
+      <SheetOverlay
+        key={`${sheetId}-${shown.openingCount}`}
+        {...shown.props}
+        isOpen={shown.isOpen}
+      />
     </Portal>
   );
 }
@@ -118,11 +124,9 @@ function SheetOverlay({
       {backdrop === 'dim' && (
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />
       )}
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={isDismissible ? onClose : Keyboard.dismiss}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={isDismissible ? onClose : Keyboard.dismiss}
         style={StyleSheet.absoluteFill}
       />
       <SheetHeaderContext

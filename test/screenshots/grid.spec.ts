@@ -13,7 +13,7 @@ test('grid of a drawn font', async ({ app, page, touch, capture }) => {
   await app.getButton('!, drawn').waitFor();
   await capture('grid');
   await app.tapButton('Search');
-  await app.getField('Search glyphs').fill('Aaàáâãäåç\u0301');
+  await app.getField('Search glyphs').fill('\u0301Aaàáâãäåç');
   await capture('grid-search');
   await touch.longPress(app.getButton('A, drawn'), app.getButton('Clear drawing'));
   await capture('grid-menu');

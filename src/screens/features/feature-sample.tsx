@@ -62,7 +62,7 @@ export function FeatureSample({ font }: { readonly font: Font }) {
   return (
     <Card style={styles.card}>
       <View style={styles.sampleRow}>
-        <FontText font={font} text={text} fontSize={36} switches={switches} style={styles.sample} />
+        <FontText font={font} text={text} fontSize={32} switches={switches} style={styles.sample} />
         <IconButton
           icon={Keyboard}
           color="textSecondary"

@@ -17,7 +17,7 @@ export function LigatureSheet({ font, sheet, setSheet }: FeatureSheetProps) {
         <GlyphChoiceForm
           font={font}
           label="Letters"
-          hint="Typing these letters gives the glyph below."
+          hint="Typing these letters gives the ligature."
           submitLabel="Save"
           initialIds={ligature.componentIds}
           validate={(ids) => validateLigature(font, ids, ligature)}
@@ -30,6 +30,7 @@ export function LigatureSheet({ font, sheet, setSheet }: FeatureSheetProps) {
             font={font}
             setSheet={setSheet}
             glyphId={ligature.glyphId}
+            description="The ligature glyph"
             removeRule={(current) => removeLigature(current, index)}
           />
         </GlyphChoiceForm>

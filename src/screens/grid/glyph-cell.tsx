@@ -15,7 +15,8 @@ import { MAX_BAR_FONT_SCALE, RADII } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 export const CELL_GAP = 6;
-const THUMBNAIL_SIZE = 44;
+const THUMBNAIL_SIZE = 46;
+const SMALL_THUMBNAIL_SIZE = 32;
 
 interface GlyphCellProps {
   readonly glyphId: GlyphId;
@@ -58,10 +59,21 @@ export function GlyphCell({ glyphId, isHighlighted, onOpen, onShowActions }: Gly
       onLongPress={() => onShowActions(glyphId)}
       style={[styles.cell, isEmpty && styles.emptyCell, isHighlighted && styles.highlightedCell]}
     >
+      {missingPart ? (
+        <Text
+          variant="tiny"
+          color="textSecondary"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={styles.missingPart}
+        >
+          Needs {missingPart}
+        </Text>
+      ) : null}
       <GlyphThumbnail
         glyph={glyph}
         metrics={metrics}
-        size={THUMBNAIL_SIZE}
+        size={missingPart ? SMALL_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
         templateText={templateText}
       />
       <Text
@@ -73,17 +85,6 @@ export function GlyphCell({ glyphId, isHighlighted, onOpen, onShowActions }: Gly
       >
         {label}
       </Text>
-      {isEmpty && missingPart ? (
-        <Text
-          variant="tiny"
-          color="accent"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={styles.missingPart}
-        >
-          Draw {missingPart}
-        </Text>
-      ) : null}
       {glyph.status === 'built' && (
         <View style={styles.builtBadge}>
           <Link2 size={12} color={colors.accent} />
@@ -97,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   cell: {
     height: 80,
     margin: CELL_GAP / 2,
-    paddingTop: 8,
+    paddingTop: 7,
     alignItems: 'center',
     borderRadius: RADII.cell,
     borderWidth: 1,
@@ -108,6 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
   emptyCell: { borderColor: colors.fill, backgroundColor: colors.background },
   highlightedCell: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
   label: { fontSize: 12, lineHeight: 20, paddingHorizontal: 4, minWidth: 32, textAlign: 'center' },
-  missingPart: { position: 'absolute', top: 0, fontSize: 10, lineHeight: 16, paddingHorizontal: 4 },
+  missingPart: { marginTop: -4, lineHeight: 18, paddingHorizontal: 2 },
   builtBadge: { position: 'absolute', right: 5, bottom: 9 },
 }));

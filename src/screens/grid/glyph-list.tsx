@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { GlyphId } from '@/core/font/types';
 import { SCREEN_MARGIN } from '@/ui/tokens';
@@ -50,7 +50,7 @@ export function GlyphList({
           onShowActions={onShowActions}
         />
       )}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -60,5 +60,6 @@ export function GlyphList({
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingTop: 48 },
   content: { paddingHorizontal: LIST_PADDING, paddingBottom: BOTTOM_PADDING },
 });

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type CDPSession, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { buildDatabaseBytes } from '../../support/database';
@@ -63,9 +63,15 @@ function createAppDriver(page: Page) {
 export const test = baseTest.extend<{
   app: ReturnType<typeof createAppDriver>;
   touch: ReturnType<typeof createTouchDriver>;
+  devTools: CDPSession;
 }>({
+  /** One session per page, because attaching another resets the emulated safe area. */
+  async devTools({ page }, runTest) {
+    await runTest(await page.context().newCDPSession(page));
+  },
+
   /** Fails the test on an uncaught error, and on any request that leaves the preview's origin. */
-  async app({ page, baseURL }, runTest) {
+  async app({ page, baseURL, devTools }, runTest) {
     const faults = [];
     page.on('pageerror', (error) => faults.push(`Uncaught error: ${error.stack}`));
     page.on('request', (request) => {
@@ -76,14 +82,13 @@ export const test = baseTest.extend<{
       if (new URL(socket.url()).host !== new URL(baseURL).host)
         faults.push(`Socket to ${socket.url()}`);
     });
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(page) });
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: getSafeAreaInsets(page) });
 
     await runTest(createAppDriver(page));
     expect(faults).toEqual([]);
   },
 
-  async touch({ page }, runTest) {
-    await runTest(createTouchDriver(await page.context().newCDPSession(page)));
+  async touch({ devTools }, runTest) {
+    await runTest(createTouchDriver(devTools));
   },
 });
