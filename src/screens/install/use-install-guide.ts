@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { getFontNames } from '@/core/compiler/font-names';
+import type { Font } from '@/core/font/types';
+import type { InstallResult } from '@/services/font-installer';
+import { useServices } from '@/services/services-context';
+import { hideMessage, showMessage } from '@/ui/message-bar';
+import { buildInstallFile, compileInstallableFont } from '@/workflows/install-font';
+import { shareBytes } from '@/workflows/share-bytes';
+
+import { useTaskRunner } from '../shared/use-task-runner';
+import { getGuideState } from './guide-state';
+import { useInstallStatus } from './use-install-status';
+
+export function useInstallGuide(font: Font) {
+  const services = useServices();
+  const runner = useTaskRunner();
+  const { status, checkStatus } = useInstallStatus(getFontNames(font));
+  const [result, setResult] = useState<InstallResult | null>(null);
+  const method = services.fontInstaller.getInstallMethod();
+
+  async function saveFile(): Promise<void> {
+    hideMessage();
+    const nextResult = await runner.run(
+      async (options) =>
+        services.fontInstaller.install(await buildInstallFile(services, font, options)),
+      'Couldn’t prepare the font',
+    );
+    if (!nextResult) return;
+    setResult(nextResult);
+    if (nextResult.type === 'error') services.haptics.playFeedback('error');
+  }
+
+  async function checkAgain(): Promise<void> {
+    const nextStatus = await checkStatus();
+    if (nextStatus === 'installed') {
+      hideMessage();
+      services.haptics.playFeedback('success');
+    } else if (nextStatus) {
+      showMessage({ title: 'Not installed yet', detail: 'Finish the steps in Settings first.' });
+    }
+  }
+
+  return {
+    method,
+    state: getGuideState(method, status, result),
+    refusalReason: result?.type === 'error' ? result.message : '',
+    progress: runner.progress,
+    cancel: runner.cancel,
+    saveFile: () => void saveFile(),
+    checkAgain: () => void checkAgain(),
+    shareFont: () =>
+      void runner.run(
+        async (options) =>
+          shareBytes(services, await compileInstallableFont(services, font, options)),
+        'Couldn’t share the font',
+      ),
+  };
+}
+
+export type InstallGuide = ReturnType<typeof useInstallGuide>;
