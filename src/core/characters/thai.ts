@@ -11,7 +11,9 @@ export const ASCENDER_CONSONANTS = listCodePoints('ปฝฟฬ');
 /** They drop the part below the baseline before a lower vowel. */
 export const TAILED_CONSONANTS = listCodePoints('ญฐ');
 
-export const UPPER_VOWELS = [0x0e31, ...listCodePointRange(0x0e34, 0x0e37), 0x0e47, NIKHAHIT];
+/** About as wide as a consonant. */
+export const WIDE_UPPER_VOWELS = [0x0e31, ...listCodePointRange(0x0e34, 0x0e37), 0x0e47];
+export const UPPER_VOWELS = [...WIDE_UPPER_VOWELS, NIKHAHIT];
 /** The four tone marks and thanthakhat, all of which may stand on an upper vowel. */
 export const TONE_MARKS = listCodePointRange(0x0e48, 0x0e4c);
 export const UPPER_MARKS = [...UPPER_VOWELS, ...TONE_MARKS, 0x0e4e];

@@ -1,7 +1,7 @@
 /** `ccmp`: the substitutions that make room for marks. */
-import { NIKHAHIT, SARA_AA, SARA_AM, TONE_MARKS } from '../characters/thai';
+import { ASCENDER_CONSONANTS, NIKHAHIT, SARA_AA, SARA_AM, TONE_MARKS } from '../characters/thai';
 import type { GlyphId } from '../font/types';
-import type { GlyphInventory } from './glyph-inventory';
+import type { ContextualFormKind, GlyphInventory } from './glyph-inventory';
 import { addFeature, addLookup, type LookupList } from './lookup-list';
 import type { ContextRule } from './types';
 
@@ -10,23 +10,34 @@ function listMarkIds({ glyphs }: GlyphInventory, anchorName: string): Set<GlyphI
   return new Set(marks.map(({ id }) => id));
 }
 
-/** Replaces each letter with its form of `kind` when one of the `lookaheads` follows. */
+type Context = Partial<Pick<ContextRule, 'backtrack' | 'lookahead'>>;
+
+function mapCharacters(
+  codePoints: readonly number[],
+  characterMap: ReadonlyMap<number, GlyphId>,
+): Set<GlyphId> {
+  return new Set(codePoints.flatMap((codePoint) => characterMap.get(codePoint) ?? []));
+}
+
+/** Replaces each glyph with its form of `kind` in any of the `contexts`. */
 function createFormRules(
   list: LookupList,
   { forms }: GlyphInventory,
-  kind: 'dotless' | 'tailless',
-  lookaheads: readonly ContextRule['lookahead'][],
+  kind: ContextualFormKind,
+  contexts: readonly Context[],
 ): ContextRule[] {
   const substitutions = new Map(
     forms.filter((form) => form.kind === kind).map((form) => [form.sourceId, form.glyphId]),
   );
-  const possibleLookaheads = lookaheads.filter((glyphSets) =>
-    glyphSets.every(({ size }) => size > 0),
-  );
-  if (substitutions.size === 0 || possibleLookaheads.length === 0) return [];
+  const possibleContexts = contexts
+    .map(({ backtrack = [], lookahead = [] }) => ({ backtrack, lookahead }))
+    .filter(({ backtrack, lookahead }) =>
+      [...backtrack, ...lookahead].every(({ size }) => size > 0),
+    );
+  if (substitutions.size === 0 || possibleContexts.length === 0) return [];
   const lookupIndex = addLookup(list, { type: 'single', substitutions });
   const input = new Set(substitutions.keys());
-  return possibleLookaheads.map((lookahead) => ({ backtrack: [], input, lookahead, lookupIndex }));
+  return possibleContexts.map((context) => ({ ...context, input, lookupIndex }));
 }
 
 /**
@@ -42,7 +53,7 @@ function createSaraAmRules(
   );
   if (!saraAmId || !nikhahitId || !saraAaId) return [];
   const saraAm = new Set([saraAmId]);
-  const tones = new Set(TONE_MARKS.flatMap((codePoint) => characterMap.get(codePoint) ?? []));
+  const tones = mapCharacters(TONE_MARKS, characterMap);
   const splitIndex = addLookup(list, {
     type: 'multiple',
     substitutions: new Map([
@@ -72,8 +83,17 @@ export function addCompositionFeature(
   const lowerMarks = listMarkIds(inventory, '_bottom');
   const rules = [
     ...createSaraAmRules(list, characterMap),
-    ...createFormRules(list, inventory, 'dotless', [[upperMarks], [lowerMarks, upperMarks]]),
-    ...createFormRules(list, inventory, 'tailless', [[lowerMarks], [upperMarks, lowerMarks]]),
+    ...createFormRules(list, inventory, 'dotless', [
+      { lookahead: [upperMarks] },
+      { lookahead: [lowerMarks, upperMarks] },
+    ]),
+    ...createFormRules(list, inventory, 'tailless', [
+      { lookahead: [lowerMarks] },
+      { lookahead: [upperMarks, lowerMarks] },
+    ]),
+    ...createFormRules(list, inventory, 'narrow', [
+      { backtrack: [mapCharacters(ASCENDER_CONSONANTS, characterMap)] },
+    ]),
   ];
   addFeature(list, { tag: 'ccmp' }, [{ type: 'context', rules, ignoresMarks: false }]);
 }

@@ -6,11 +6,13 @@ import {
   createOutlineGeometry,
   createResolvedGlyph,
   deriveSubstituteGeometry,
+  mapAnchors,
 } from '../font/composition/glyph-geometry';
 import { createTailRemover } from '../font/composition/remove-parts';
 import type { GlyphPart, ResolvedGlyph } from '../font/resolved-types';
 import type { FontMetrics, Glyph } from '../font/types';
 import { createPolygonContour, reverseContour } from '../geometry/segments';
+import { createScaling, transformOutline, transformPoint } from '../geometry/transform';
 import { memoizeByIdentity } from '../runtime/memoize';
 
 export const NOTDEF_ID = '.notdef';
@@ -20,6 +22,8 @@ const NOTDEF_ADVANCE = 0.56;
 const NOTDEF_HEIGHT = 0.7;
 const NOTDEF_SIDE_BEARING = 0.07;
 const NOTDEF_STROKE_WIDTH = 0.05;
+
+const NARROW_VOWEL_SCALE = 0.8;
 
 /** A hollow box. */
 export const getNotdefGlyph = memoizeByIdentity(({ unitsPerEm }: FontMetrics) => {
@@ -76,6 +80,22 @@ export const getTaillessForm = memoizeLetterForm((consonant, metrics) => {
       const { bottom } = computeDefaultAnchors(geometry.getOutline(), codePoint, false, metrics);
       return { ...consonant.anchors, ...(bottom && { bottom }) };
     },
+  });
+});
+
+/** Beside an ascender, a vowel of full width would reach the marks of the preceding consonant. */
+export const getNarrowForm = memoizeByIdentity((vowel: ResolvedGlyph) => {
+  const scaling = createScaling(NARROW_VOWEL_SCALE, 1, vowel.anchors._top);
+  const identity = {
+    id: `${vowel.id}.narrow`,
+    name: `${vowel.name}.narrow`,
+    generatedFromId: vowel.id,
+    codePoint: null,
+    isMark: true,
+  };
+  return createResolvedGlyph(identity, 'built', {
+    ...deriveSubstituteGeometry(vowel, (outline) => transformOutline(outline, scaling)),
+    getAnchors: () => mapAnchors(vowel.anchors, (anchor) => transformPoint(anchor, scaling)),
   });
 });
 

@@ -1,5 +1,11 @@
 /** Lists the glyphs of the exported font: the project's, then the generated ones. */
-import { NIKHAHIT, SARA_AA, SARA_AM, TAILED_CONSONANTS } from '../characters/thai';
+import {
+  NIKHAHIT,
+  SARA_AA,
+  SARA_AM,
+  TAILED_CONSONANTS,
+  WIDE_UPPER_VOWELS,
+} from '../characters/thai';
 import { DOTTED_CIRCLE } from '../font/composition/missing-parts';
 import { DOTLESS_CODE_POINTS } from '../font/composition/recipes';
 import { SOFT_DOTTED_LETTERS } from '../font/composition/remove-parts';
@@ -12,6 +18,7 @@ import {
   getBlankSpace,
   getCompositeVariant,
   getDotlessForm,
+  getNarrowForm,
   getNotdefGlyph,
   getTaillessForm,
 } from './generated-glyphs';
@@ -19,9 +26,12 @@ import { positionMark } from './position-marks';
 
 export const SPACE = 0x20;
 
+/** The forms that `ccmp` selects. */
+export type ContextualFormKind = 'dotless' | 'tailless' | 'narrow';
+
 /** A generated glyph that a substitution puts in the position of one of the project's. */
 export type GeneratedForm = { readonly sourceId: GlyphId; readonly glyphId: GlyphId } & (
-  | { readonly kind: 'dotless' | 'tailless' }
+  | { readonly kind: ContextualFormKind }
   | { readonly kind: 'variant'; readonly baseId: GlyphId; readonly alternateId: GlyphId }
 );
 
@@ -59,7 +69,7 @@ function addSaraAmParts({ font, addGlyph }: InventoryBuilder): void {
 }
 
 function addFormsForMarks({ font, addGlyph, forms }: InventoryBuilder): void {
-  const addForm = (kind: 'dotless' | 'tailless', letter: ResolvedGlyph, form: ResolvedGlyph) => {
+  const addForm = (kind: ContextualFormKind, letter: ResolvedGlyph, form: ResolvedGlyph) => {
     addGlyph(form);
     forms.push({ kind, sourceId: letter.id, glyphId: form.id });
   };
@@ -75,6 +85,9 @@ function addFormsForMarks({ font, addGlyph, forms }: InventoryBuilder): void {
   }
   for (const letter of listLetters(TAILED_CONSONANTS)) {
     addForm('tailless', letter, getTaillessForm(letter, font.metrics));
+  }
+  for (const vowel of listLetters(WIDE_UPPER_VOWELS)) {
+    if (vowel.isMark) addForm('narrow', vowel, getNarrowForm(vowel));
   }
   addGlyph(resolveCharacter(font, DOTTED_CIRCLE));
 }

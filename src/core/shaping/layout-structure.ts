@@ -29,7 +29,7 @@ function listKerningHeirs(features: Features, { forms }: GlyphInventory): Kernin
       alternateIds.map((glyphId) => ({ glyphId, sourceId: baseId, isGenerated: false })),
   );
   const generated = forms
-    .filter(({ kind }) => kind !== 'dotless')
+    .filter(({ kind }) => kind === 'tailless' || kind === 'variant')
     .map(({ glyphId, sourceId }) => ({ glyphId, sourceId, isGenerated: true }));
   return [...variants, ...generated];
 }

@@ -46,7 +46,7 @@ function findDefaultOffset(
 
 /** An imported mark keeps the position that its designer gave it. */
 export function positionMark(font: Font, mark: ResolvedGlyph): ResolvedGlyph {
-  const stored = font.glyphs[mark.id];
+  const stored = font.glyphs[mark.generatedFromId ?? mark.id];
   if (!mark.bounds || (stored?.source && mark.status === 'drawn')) return mark;
   const offset = findDefaultOffset(
     font,

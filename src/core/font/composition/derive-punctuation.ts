@@ -18,9 +18,9 @@ import { deriveGeometry, type GlyphGeometry } from './glyph-geometry';
 const QUOTE_SLOPE = 0.3;
 /** The share of a low quote's height that lies above the baseline. */
 const LOW_QUOTE_RISE = 0.45;
-/** The distance between the dots of an ellipsis, in widths of the period. */
+/** An ellipsis is spaced like three periods, but within these multiples of the period's width. */
 const MIN_ELLIPSIS_PITCH = 1.5;
-const MAX_ELLIPSIS_PITCH = 2.6;
+const MAX_ELLIPSIS_PITCH = 4;
 /** Units per 1000 em. */
 const SPACING_ACCENT_SIDE_BEARING = 60;
 

@@ -6,6 +6,7 @@ import type { Outline, Point } from '../../geometry/types';
 import { memoizeByIdentity } from '../../runtime/memoize';
 import { findGlyphByCodePoint, getGlyph } from '../glyph-lookup';
 import { resolveGlyph } from '../resolve-glyph';
+import type { ResolvedGlyph } from '../resolved-types';
 import type { Font, GlyphId } from '../types';
 import { findMarkAnchorName } from './attachment';
 import { findBaseCodePoint } from './base-character';
@@ -35,6 +36,23 @@ export function listPlacedParts(font: Font, glyphId: GlyphId): PlacedPart[] {
     isMark: glyph.isMark,
     outline: translateOutline(glyph.outline, offset.x, offset.y),
   }));
+}
+
+/** The drawn glyphs that a built glyph or a glyph with components follows, without repeats. */
+export function listSourceGlyphIds(font: Font, glyphId: GlyphId): GlyphId[] {
+  const listDrawnIds = ({ id, construction }: ResolvedGlyph): GlyphId[] => {
+    if (!construction) return [id];
+    const sources =
+      construction.kind === 'derived'
+        ? construction.sources
+        : construction.parts.map(({ glyph }) => glyph);
+    return sources.flatMap(listDrawnIds);
+  };
+  const resolved = resolveGlyph(font, glyphId);
+  const glyphIds = resolved.construction
+    ? listDrawnIds(resolved)
+    : getGlyph(font, glyphId).components.map((component) => component.glyphId);
+  return [...new Set(glyphIds)];
 }
 
 /** The glyph's components in position, without its layers. Components may overlap. */

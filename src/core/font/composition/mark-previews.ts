@@ -3,7 +3,8 @@ import { listCodePoints } from '../../characters/code-points';
 import { getScript } from '../../characters/properties';
 import { translateOutline } from '../../geometry/transform';
 import type { Outline } from '../../geometry/types';
-import { getGlyph } from '../glyph-lookup';
+import { putGlyphs } from '../glyph-edits';
+import { findGlyphByCodePoint, getGlyph, listSortedGlyphs } from '../glyph-lookup';
 import { resolveCharacter, resolveGlyph } from '../resolve-glyph';
 import type { ResolvedGlyph } from '../resolved-types';
 import type { Font, GlyphId } from '../types';
@@ -43,6 +44,49 @@ export function listMarkBases(font: Font, markId: GlyphId): number[] {
     return listCodePoints(anchorName === 'top' ? THAI_UPPER_LETTERS : THAI_LOWER_LETTERS);
   }
   return listCodePoints(LATIN_LETTERS[anchorName]);
+}
+
+/**
+ * A font and a text that show the mark on several letters; `null` for a mark of no known character.
+ * An alternate mark takes the position of its base in that font, so that plain text reaches it.
+ */
+export function createMarkPreview(
+  font: Font,
+  markId: GlyphId,
+): { font: Font; text: string } | null {
+  const mark = getGlyph(font, markId);
+  const codePoint = findBaseCodePoint(font, mark);
+  const base = codePoint === null ? undefined : findGlyphByCodePoint(font, codePoint);
+  if (codePoint === null || !base) return null;
+  const text = listMarkBases(font, markId)
+    .map((letter) => String.fromCodePoint(letter, codePoint))
+    .join(' ');
+  if (base === mark) return { font, text };
+  return {
+    font: putGlyphs(font, [
+      { ...base, layers: mark.layers, components: mark.components, anchors: mark.anchors },
+    ]),
+    text,
+  };
+}
+
+const MAX_PREVIEW_MARK_COUNT = 5;
+
+/** A text that shows the letter with several of the drawn marks that attach to its anchor. */
+export function createAnchorPreviewText(font: Font, glyphId: GlyphId, anchorName: string): string {
+  const { codePoint } = getGlyph(font, glyphId);
+  if (codePoint === null) return '';
+  const isThai = (candidate: number) => getScript(candidate) === 'thai';
+  return listSortedGlyphs(font)
+    .flatMap((glyph) => (glyph.isMark && glyph.codePoint !== null ? [glyph.codePoint] : []))
+    .filter(
+      (mark) =>
+        isThai(mark) === isThai(codePoint) &&
+        resolveCharacter(font, mark).anchors[`_${anchorName}`],
+    )
+    .slice(0, MAX_PREVIEW_MARK_COUNT)
+    .map((mark) => String.fromCodePoint(codePoint, mark))
+    .join(' ');
 }
 
 /** A mark with no advance, as imported, lies wherever its designer put it; the letter goes under it. */

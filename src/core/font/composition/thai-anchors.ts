@@ -16,15 +16,19 @@ export const STEM_INSET = 45;
 const ASCENDER_CLEARANCE = 40;
 /** The share of an ascender consonant's width, from the left, that gives its body height. */
 const BODY_WIDTH_FRACTION = 0.45;
+/** With less of the width free of the ascender, as under the curl of some ฬ, marks go above it. */
+const MIN_ROOM_FRACTION = 0.55;
 
 /** Left of the ascender, at the height of the body; `null` when the design has no such room. */
 function findAnchorBesideAscender(samples: OutlineSamples, unitScale: number): Point | null {
   const { bounds } = samples;
-  const bodyRight = bounds.xMin + (bounds.xMax - bounds.xMin) * BODY_WIDTH_FRACTION;
+  const width = bounds.xMax - bounds.xMin;
+  const bodyRight = bounds.xMin + width * BODY_WIDTH_FRACTION;
   const bodyTop = measureRegion(samples, ({ x }) => x <= bodyRight).yMax;
   const ascenderBottom = bodyTop + (MARK_GAP - ASCENDER_CLEARANCE) * unitScale;
   if (bounds.yMax < bodyTop + MARK_GAP * unitScale) return null;
   const ascender = measureRegion(samples, ({ y }) => y > ascenderBottom);
+  if (ascender.xMin < bounds.xMin + width * MIN_ROOM_FRACTION) return null;
   return { x: ascender.xMin - (ASCENDER_CLEARANCE + MARK_INSET) * unitScale, y: bodyTop };
 }
 
