@@ -1,4 +1,5 @@
 /** The entry point for every file that Open file accepts. */
+import { DEFAULT_STYLE_NAME } from '../font/create-font';
 import { assignNewIds } from '../font/family';
 import type { Font } from '../font/types';
 import { scaleProgress, type Task } from '../runtime/task';
@@ -6,6 +7,7 @@ import { UserError } from '../runtime/user-error';
 import { identifyFile, type FileType } from './identify-file';
 import { isProjectArchive, readProjectFile } from './project/read-project-file';
 import { MAX_FILE_BYTE_COUNT } from './sources/limits';
+import { formatFamilyName } from './sources/master-names';
 import {
   importMasters,
   openGlyphsFile,
@@ -14,7 +16,9 @@ import {
   type ImportContext,
   type SourceImport,
 } from './sources/open-source';
+import { decodeText, removeExtension } from './sources/source-files';
 import type { SourceMaster } from './sources/types';
+import { createFontFromSvg } from './svg/create-font-from-svg';
 import { openZip, ZipError, type ZipArchive } from './zip';
 
 export { identifyFile };
@@ -29,6 +33,7 @@ export interface InputFile {
 
 export type OpenedFile =
   | { readonly type: 'project'; readonly fonts: readonly Font[] }
+  | { readonly type: 'drawing'; readonly fonts: readonly [Font] }
   | { readonly type: 'source'; readonly source: DesktopSource };
 
 const ACCEPTED_FILES = 'Choose a .fontstudio project, a Glyphs file, or a zip with UFO fonts.';
@@ -37,8 +42,7 @@ const COMPILED_FONT_CAUSE =
 
 export const FILE_TOO_LARGE_CAUSE = `It is larger than the app can open (${MAX_FILE_BYTE_COUNT / 2 ** 20} MB). Zip only the font sources, or fewer of them.`;
 
-const CAUSES_BY_FILE_TYPE: Record<Exclude<FileType, 'zip' | 'glyphs'>, string> = {
-  svg: 'This is an SVG drawing. Open one of your fonts, then use Import SVG file in its glyph grid.',
+const CAUSES_BY_FILE_TYPE: Record<Exclude<FileType, 'zip' | 'glyphs' | 'svg'>, string> = {
   compiledFont: COMPILED_FONT_CAUSE,
   designspace: 'A designspace only lists its fonts. Zip it together with its UFO folders.',
   ufoPart: 'This is one file from inside a UFO. Zip the whole .ufo folder and open the zip.',
@@ -88,10 +92,22 @@ function describeZipWithoutSources({ entries }: ZipArchive): string {
   return `This zip holds no font source. ${ACCEPTED_FILES}`;
 }
 
+function openDrawing({ name, bytes }: InputFile, context: ImportContext): Task<Font> {
+  return createFontFromSvg(decodeText(bytes, name), {
+    id: context.createId(),
+    familyName: formatFamilyName(removeExtension(name)),
+    styleName: DEFAULT_STYLE_NAME,
+    characterSets: ['latin'],
+    timestamp: context.timestamp,
+  });
+}
+
 function* openContent({ name, bytes }: InputFile, context: ImportContext): Task<OpenedFile> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) refuseFile(FILE_TOO_LARGE_CAUSE);
   const type = identifyFile(bytes);
   if (type === 'glyphs') return { type: 'source', source: yield* openGlyphsFile(bytes, name) };
+  if (type === 'svg')
+    return { type: 'drawing', fonts: [yield* openDrawing({ name, bytes }, context)] };
   if (type !== 'zip') refuseFile(CAUSES_BY_FILE_TYPE[type]);
 
   const zip = openZip(bytes);
@@ -108,7 +124,7 @@ function* openContent({ name, bytes }: InputFile, context: ImportContext): Task<
 }
 
 /**
- * Reads a project file whole, or lists the masters of a desktop source. Every refusal is a
+ * Reads a project file or an SVG drawing whole, or lists the masters of a desktop source. Every refusal is a
  * `UserError` with `CANNOT_OPEN_MESSAGE`, whose advice names the cause.
  */
 export function openFontFile(file: InputFile, context: ImportContext): Task<OpenedFile> {
@@ -127,7 +143,7 @@ export function readSourceMasters(
 /** Reads every style of `file`, with new IDs. */
 export function* readFontFile(file: InputFile, context: ImportContext): Task<Font[]> {
   const opened = yield* scaleProgress(openFontFile(file, context), 0, 0.3);
-  if (opened.type === 'project') return [...opened.fonts];
+  if (opened.type !== 'source') return [...opened.fonts];
   const task = readSourceMasters(opened.source, opened.source.masters, context);
   return [...(yield* scaleProgress(task, 0.3, 1)).fonts];
 }

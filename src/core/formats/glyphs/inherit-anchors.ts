@@ -14,10 +14,11 @@ function isAttaching(anchors: readonly SourceAnchor[]): boolean {
  * `parts` holds the anchors of each component, in the composite's coordinates. A name that several
  * bases have is numbered, as in a ligature. A mark moves the anchor that it is attached to.
  */
-function combineAnchors(own: readonly SourceAnchor[], parts: SourceAnchor[][]): SourceAnchor[] {
+function combineAnchors(glyph: SourceGlyph, parts: SourceAnchor[][]): SourceAnchor[] {
+  const own = glyph.anchors;
   const bases = parts.filter((part) => !isAttaching(part));
   const marks = parts.filter(isAttaching);
-  if (bases.length === 0) bases.push(...marks.splice(0, 1));
+  if (glyph.isMark && bases.length === 0) bases.push(...marks.splice(0, 1));
 
   const candidates = bases.flat().slice(0, MAX_ANCHOR_COUNT);
   const inherited = new Map<string, SourceAnchor>();
@@ -54,7 +55,7 @@ export function createAnchorResolver(
           return { name: anchor.name, x: x + 0, y: y + 0 };
         }),
       );
-      resolved.set(glyph, combineAnchors(glyph.anchors, parts));
+      resolved.set(glyph, combineAnchors(glyph, parts));
     }
     return resolved.get(glyph)!;
   }

@@ -88,12 +88,19 @@ export function* readMasterGlyphs(
   notes: ImportNotes,
 ): Task<SourceGlyph[]> {
   const glyphsByName = yield* scaleProgress(readStoredGlyphs(document, masterId, notes), 0, 0.9);
+  for (const glyph of glyphsByName.values()) {
+    const isMark = glyph.isMark ?? isCombiningGlyph(glyph, glyphsByName);
+    glyphsByName.set(glyph.name, {
+      ...glyph,
+      isMark,
+      advanceWidth: isMark ? 0 : glyph.advanceWidth,
+    });
+    yield 0.9;
+  }
   const resolveAnchors = createAnchorResolver(glyphsByName);
   const glyphs: SourceGlyph[] = [];
   for (const glyph of glyphsByName.values()) {
-    const isMark = glyph.isMark ?? isCombiningGlyph(glyph, glyphsByName);
-    const advanceWidth = isMark ? 0 : glyph.advanceWidth;
-    glyphs.push({ ...glyph, isMark, advanceWidth, anchors: resolveAnchors(glyph) });
+    glyphs.push({ ...glyph, anchors: resolveAnchors(glyph) });
     yield 0.9 + (0.1 * glyphs.length) / glyphsByName.size;
   }
   return glyphs;

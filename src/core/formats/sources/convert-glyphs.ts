@@ -76,7 +76,7 @@ export function* convertGlyphs(
 
   for (const glyph of glyphsByName.values()) {
     let name = glyph.name;
-    if (!isValidGlyphName(name) && name !== '.notdef') {
+    if (!isValidGlyphName(name)) {
       name = makeUniqueGlyphName(deriveProductionName(glyph, glyphsByName), usedNames);
       usedNames.add(name);
       addNote(notes, 'renamedGlyphs', glyph.name);

@@ -12,6 +12,11 @@ function joinName(words: readonly string[]): string {
   return Array.from(words.join(' ')).slice(0, MAX_NAME_LENGTH).join('').trim();
 }
 
+/** Turns any text into a valid family name. */
+export function formatFamilyName(text: string): string {
+  return joinName(splitName(text)) || 'Untitled';
+}
+
 function countSharedWords(names: readonly string[][]): number {
   const [first = []] = names;
   const index = first.findIndex((word, at) => names.some((name) => name[at] !== word));
@@ -33,7 +38,7 @@ export function unifyMasterNames(masters: readonly SourceMaster[]): SourceMaster
     const styleWords = splitName(master.styleName).filter(
       (word) => movedWords.length === 0 || ![DEFAULT_STYLE_NAME, ...movedWords].includes(word),
     );
-    const familyName = joinName(familyWords) || 'Untitled';
+    const familyName = formatFamilyName(familyWords.join(' '));
     const usedNames = styleNamesByFamily.get(familyName) ?? [];
     const baseName = joinName([...movedWords, ...styleWords]) || DEFAULT_STYLE_NAME;
     const styleName = makeUniqueName(baseName, usedNames);

@@ -40,5 +40,5 @@ export function isCombiningGlyph(glyph: SourceGlyph, glyphsByName: GlyphsByName)
   const codePoints = findCodePoints(glyph, glyphsByName);
   return codePoints
     ? codePoints.every((codePoint) => getCategory(codePoint) === 'mark')
-    : /^[^_].*comb(-[a-z]+)?(\.|$)/.test(glyph.name);
+    : /^[A-Za-z]+comb(?![a-z])/.test(glyph.name);
 }

@@ -13,10 +13,11 @@ interface MutableElement extends XmlElement {
 }
 
 const PROLOG = /^(?:<\?xml [^<>]*\?>)?\s*(?:<!DOCTYPE [^<>[]*>\s*)?/;
-/** Line breaks that XML normalizes, control characters, and every reference but the five. */
-const NEEDS_LIBRARY = /[\0-\x08\x0B-\x1F]|&(?!(?:amp|lt|gt|quot|apos);)/;
+/** Control characters, the end of a CDATA section, and every reference but the five. */
+const NEEDS_LIBRARY = /[\0-\x08\x0B-\x1F]|\]\]>|&(?!(?:amp|lt|gt|quot|apos);)/;
 /** Groups: end tag slash, name, attributes, empty-element slash, text up to the next tag. */
-const TAG_SOURCE = /<(\/?)([A-Za-z][\w:-]*)((?: [\w:]+="[^"<&\t\n]*")*) ?(\/?)>([^<]*)/.source;
+const TAG_SOURCE = /<(\/?)([A-Za-z][\w:-]*)((?: [A-Za-z][\w:]*="[^"<&\t\n]*")*) ?(\/?)>([^<]*)/
+  .source;
 const ENTITIES: Readonly<Record<string, string>> = {
   '&amp;': '&',
   '&lt;': '<',
