@@ -3,25 +3,17 @@
  * and counters clockwise. Open contours are ignored, and untouched segments keep their coordinates.
  */
 import { getSignedArea } from './area';
-import { getPointBounds, isOutsideBounds } from './bounds';
 import { clipPolygons, unitePolygons, type FillRule, type GridPolygon } from './clipping';
 import { flattenContour } from './flatten';
-import { getPolygonArea } from './polygon';
 import { recoverContours } from './recover-curves';
+import { matchRuns } from './ring-matching';
+import { walkRings, type FillTest } from './ring-walk';
 import { createRings, type Ring } from './rings';
-import { evaluateSegment, listSegments, reverseContour } from './segments';
+import { evaluateSegment, listSegments } from './segments';
 import type { BooleanOperation, Contour, Outline } from './types';
 import { getPolygonWinding } from './winding';
 
 export type { FillRule };
-
-/** Whether a point is in the result, given its winding number in each operand. */
-type FillTest = (windings: readonly number[]) => boolean;
-
-interface BoundaryRing {
-  readonly ring: Ring;
-  readonly isReversed: boolean;
-}
 
 /** Font units: the flattening tolerance for finding the outer contour of a counter. */
 const NESTING_TOLERANCE = 0.05;
@@ -33,47 +25,27 @@ const FILL_RULE_TESTS: Readonly<Record<FillRule, FillTest>> = {
 
 const OPERATION_TESTS: Readonly<Record<BooleanOperation, FillTest>> = {
   unite: FILL_RULE_TESTS.nonzero,
-  subtract: ([first, second]) => first !== 0 && second === 0,
-  intersect: ([first, second]) => first !== 0 && second !== 0,
-  exclude: ([first, second]) => (first !== 0) !== (second !== 0),
+  subtract: (windings) => windings[0] !== 0 && windings[1] === 0,
+  intersect: (windings) => windings[0] !== 0 && windings[1] !== 0,
+  exclude: (windings) => (windings[0] !== 0) !== (windings[1] !== 0),
 };
 
-/** Among rings that do not touch, finds those with the result on exactly one side. */
-function findBoundaryRings(
-  rings: readonly Ring[],
-  operandCount: number,
+function listPolygons(rings: readonly Ring[], operandIndex: number): GridPolygon[] {
+  return rings.filter((ring) => ring.operandIndex === operandIndex).map((ring) => ring.polygon);
+}
+
+/** Walks the rings when they cross cleanly, and otherwise matches them to the result of `clip`. */
+function computeBoundary(
+  operands: readonly Outline[],
   isFilled: FillTest,
-): BoundaryRing[] {
-  const ringBounds = rings.length > 1 ? rings.map((ring) => getPointBounds(ring.polygon)!) : [];
-  const boundaryRings: BoundaryRing[] = [];
-  for (const ring of rings) {
-    const vertex = ring.polygon[0]!;
-    const windings = new Array<number>(operandCount).fill(0);
-    rings.forEach((other, index) => {
-      if (other === ring || isOutsideBounds(vertex, ringBounds[index]!)) return;
-      windings[other.operandIndex]! += getPolygonWinding(other.polygon, vertex);
-    });
-    const isOutsideFilled = isFilled(windings);
-    const isCounterClockwise = getPolygonArea(ring.polygon) > 0;
-    windings[ring.operandIndex]! += isCounterClockwise ? 1 : -1;
-    const isInsideFilled = isFilled(windings);
-    if (isInsideFilled !== isOutsideFilled) {
-      boundaryRings.push({ ring, isReversed: isInsideFilled !== isCounterClockwise });
-    }
-  }
-  return boundaryRings;
-}
-
-function getBoundaryContour({ ring, isReversed }: BoundaryRing): Contour {
-  return isReversed ? reverseContour(ring.contour) : ring.contour;
-}
-
-function getBoundaryPolygon({ ring, isReversed }: BoundaryRing): GridPolygon {
-  return isReversed ? ring.polygon.slice().reverse() : ring.polygon;
-}
-
-function listPolygons(rings: readonly Ring[]): GridPolygon[] {
-  return rings.map((ring) => ring.polygon);
+  clip: (polygonLists: GridPolygon[][]) => GridPolygon[],
+  unitScale: number,
+): Contour[] {
+  const { rings, contacts } = createRings(operands, unitScale);
+  const cycles =
+    walkRings(rings, contacts, operands.length, isFilled) ??
+    matchRuns(clip(operands.map((_, index) => listPolygons(rings, index))), rings);
+  return recoverContours(cycles, unitScale);
 }
 
 /** The union of `outlines`, each filled on its own, so that opposite directions do not cancel. */
@@ -82,19 +54,11 @@ export function uniteOutlines(
   unitScale: number,
   fillRule: FillRule = 'nonzero',
 ): Contour[] {
-  const { operands, hasContact, selfTouchingIndexes } = createRings(outlines, unitScale);
-  const rings = operands.flat();
-  const isFilled = FILL_RULE_TESTS[fillRule];
-  if (!hasContact) {
-    return findBoundaryRings(rings, operands.length, isFilled).map(getBoundaryContour);
-  }
-  const regions = operands.map((operand, index) =>
-    selfTouchingIndexes.has(index)
-      ? unitePolygons(listPolygons(operand), fillRule)
-      : findBoundaryRings(operand, operands.length, isFilled).map(getBoundaryPolygon),
-  );
-  const polygons = regions.length === 1 ? regions[0]! : unitePolygons(regions.flat());
-  return recoverContours(polygons, rings, unitScale);
+  const clip = (polygonLists: GridPolygon[][]) => {
+    const regions = polygonLists.map((polygons) => unitePolygons(polygons, fillRule));
+    return regions.length === 1 ? regions[0]! : unitePolygons(regions.flat());
+  };
+  return computeBoundary(outlines, FILL_RULE_TESTS[fillRule], clip, unitScale);
 }
 
 export function removeOverlaps(
@@ -112,13 +76,8 @@ export function combineOutlines(
   operation: BooleanOperation,
   unitScale: number,
 ): Contour[] {
-  const { operands, hasContact } = createRings([first, second], unitScale);
-  const rings = operands.flat();
-  if (!hasContact) {
-    return findBoundaryRings(rings, 2, OPERATION_TESTS[operation]).map(getBoundaryContour);
-  }
-  const polygons = clipPolygons(listPolygons(operands[0]!), listPolygons(operands[1]!), operation);
-  return recoverContours(polygons, rings, unitScale);
+  const clip = ([subjects, clips]: GridPolygon[][]) => clipPolygons(subjects!, clips!, operation);
+  return computeBoundary([first, second], OPERATION_TESTS[operation], clip, unitScale);
 }
 
 /**

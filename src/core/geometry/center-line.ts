@@ -108,13 +108,13 @@ function interpolateSpline(points: readonly StrokePoint[], spacing: number): Cha
 /** The distance along the polyline of each of its points. */
 function measureArcLengths({ x, y }: Channels): number[] {
   'worklet';
-  const lengths = [0];
+  const lengths = new Array<number>(x.length).fill(0);
   let length = 0;
   for (let index = 1; index < x.length; index++) {
     const deltaX = x[index]! - x[index - 1]!;
     const deltaY = y[index]! - y[index - 1]!;
     length += Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-    lengths.push(length);
+    lengths[index] = length;
   }
   return lengths;
 }
@@ -127,16 +127,17 @@ function resampleLine(line: Channels, spacing: number): Channels {
   const totalLength = lengths[lastIndex]!;
   const stepCount = Math.ceil(totalLength / spacing);
   const { x, y, pressure } = line;
-  const result = { x: [x[0]!], y: [y[0]!], pressure: [pressure[0]!] };
+  const createChannel = (values: number[]) => new Array<number>(stepCount + 1).fill(values[0]!);
+  const result = { x: createChannel(x), y: createChannel(y), pressure: createChannel(pressure) };
   let end = 1;
   for (let step = 1; step <= stepCount; step++) {
     const length = (totalLength * step) / stepCount;
     while (end < lastIndex && lengths[end]! < length) end++;
     const start = end - 1;
     const t = (length - lengths[start]!) / (lengths[end]! - lengths[start]! || 1);
-    result.x.push(x[start]! + (x[end]! - x[start]!) * t);
-    result.y.push(y[start]! + (y[end]! - y[start]!) * t);
-    result.pressure.push(pressure[start]! + (pressure[end]! - pressure[start]!) * t);
+    result.x[step] = x[start]! + (x[end]! - x[start]!) * t;
+    result.y[step] = y[start]! + (y[end]! - y[start]!) * t;
+    result.pressure[step] = pressure[start]! + (pressure[end]! - pressure[start]!) * t;
   }
   return result;
 }
@@ -148,31 +149,33 @@ function resampleLine(line: Channels, spacing: number): Channels {
 function averageValues(values: readonly number[], windowSize: number): number[] {
   'worklet';
   const count = values.length;
-  const sums = [0];
-  for (let index = 0; index < count; index++) sums.push(sums[index]! + values[index]!);
+  // Hermes overwrites a copy much faster than it pushes onto an array.
+  const sums = values.slice();
+  for (let index = 1; index < count; index++) sums[index] = sums[index - 1]! + values[index]!;
   const fullReach = Math.floor(windowSize / 2);
-  const outerDiscount = windowSize % 2 === 0 ? 0.5 : 0;
-  const averages = [values[0]!];
+  const outerWeight = windowSize % 2 === 0 ? 0.5 : 1;
+  const averages = values.slice();
   for (let index = 1; index < count - 1; index++) {
     const distanceToEnd = index < count - 1 - index ? index : count - 1 - index;
     const reach = distanceToEnd < fullReach ? distanceToEnd : fullReach;
-    const sum = sums[index + reach + 1]! - sums[index - reach]!;
-    const discount = outerDiscount * (values[index - reach]! + values[index + reach]!);
-    averages.push((sum - discount) / (2 * reach + 1 - 2 * outerDiscount));
+    const innerSum = sums[index + reach - 1]! - sums[index - reach]!;
+    const outerSum = values[index - reach]! + values[index + reach]!;
+    averages[index] = (innerSum + outerWeight * outerSum) / (2 * (reach + outerWeight) - 1);
   }
-  if (count > 1) averages.push(values[count - 1]!);
   return averages;
 }
 
-function averageLine(line: Channels, windowSize: number): Channels {
+function averageLine(line: Channels, windowSize: number, passCount: number): Channels {
   'worklet';
   if (windowSize <= 1) return line;
-  const isPressureConstant = line.pressure.every((value) => value === line.pressure[0]);
-  return {
-    x: averageValues(line.x, windowSize),
-    y: averageValues(line.y, windowSize),
-    pressure: isPressureConstant ? line.pressure : averageValues(line.pressure, windowSize),
-  };
+  let { x, y, pressure } = line;
+  const isPressureConstant = pressure.every((value) => value === line.pressure[0]);
+  for (let pass = 0; pass < passCount; pass++) {
+    x = averageValues(x, windowSize);
+    y = averageValues(y, windowSize);
+    if (!isPressureConstant) pressure = averageValues(pressure, windowSize);
+  }
+  return { x, y, pressure };
 }
 
 function createDiscs(line: Channels, size: number, taper: number): Disc[] {
@@ -195,8 +198,23 @@ function createDiscs(line: Channels, size: number, taper: number): Disc[] {
   });
 }
 
+/** A disc inside its neighbor has no common tangent with it. */
+function dropContainedDiscs(discs: readonly Disc[]): Disc[] {
+  'worklet';
+  const containsDisc = (outer: Disc, inner: Disc) =>
+    getDistance(outer, inner) + inner.radius <= outer.radius;
+  const kept: Disc[] = [];
+  for (let index = 0; index < discs.length; index++) {
+    const disc = discs[index]!;
+    while (kept.length > 0 && containsDisc(disc, kept[kept.length - 1]!)) kept.pop();
+    if (kept.length === 0 || !containsDisc(kept[kept.length - 1]!, disc)) kept.push(disc);
+  }
+  return kept;
+}
+
 /**
- * The stroke is the union of the convex hulls of consecutive discs; a tap gives one disc.
+ * The stroke is the union of the convex hulls of consecutive discs, of which neither contains the
+ * other. A tap gives one disc.
  * `minPointDistance` is in font units: pass a smaller one when the canvas is zoomed in.
  */
 export function computeCenterLine(
@@ -211,11 +229,11 @@ export function computeCenterLine(
   let line = interpolateSpline(keptPoints, FILTER_SPACING * unitScale);
   const windowSize = Math.ceil(style.smoothing * MAX_AVERAGING_WINDOW);
   if (windowSize > 1) {
-    line = averageLine(resampleLine(line, AVERAGING_SPACING * unitScale), windowSize);
+    line = averageLine(resampleLine(line, AVERAGING_SPACING * unitScale), windowSize, 1);
     line = resampleLine(line, FILTER_SPACING * unitScale);
   }
   const filterSize = 2 * Math.round(style.smoothing * MAX_FILTER_HALF_WIDTH) + 1;
-  for (let pass = 0; pass < FILTER_PASS_COUNT; pass++) line = averageLine(line, filterSize);
+  line = averageLine(line, filterSize, FILTER_PASS_COUNT);
   const discs = createDiscs(line, style.size * unitScale, style.taper);
-  return decimateDiscs(discs, DECIMATION_TOLERANCE * unitScale);
+  return dropContainedDiscs(decimateDiscs(discs, DECIMATION_TOLERANCE * unitScale));
 }

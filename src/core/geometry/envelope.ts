@@ -5,7 +5,7 @@ import type { Point } from './types';
 
 /** Radians. Below the fitter's corner angle, so that the arcs of a small disc count as smooth. */
 const MAX_ARC_STEP = 0.35;
-/** Radians. Up to this turn, an inner miter cuts off only area that both neighbors cover. */
+/** Radians. Up to this turn and tilt, an inner miter cuts off only area that both neighbors cover. */
 const MAX_INNER_MITER_ANGLE = 0.5;
 
 export interface Envelope {
@@ -23,23 +23,10 @@ interface Flank {
   readonly length: number;
 }
 
-function containsDisc(outer: Disc, inner: Disc): boolean {
-  return getDistance(outer, inner) + inner.radius <= outer.radius;
-}
-
-/** A disc inside its neighbor has no common tangent with it, and adds no area. */
-function dropContainedDiscs(discs: readonly Disc[]): Disc[] {
-  const kept: Disc[] = [];
-  for (const disc of discs) {
-    while (kept.length > 0 && containsDisc(disc, kept[kept.length - 1]!)) kept.pop();
-    if (kept.length === 0 || !containsDisc(kept[kept.length - 1]!, disc)) kept.push(disc);
-  }
-  return kept;
-}
-
 function createFlank(start: Disc, end: Disc): Flank {
   const distance = getDistance(start, end);
-  const tilt = Math.asin(Math.max(-1, Math.min(1, (start.radius - end.radius) / distance)));
+  const radiusSlope = (start.radius - end.radius) / distance;
+  const tilt = Math.asin(Math.max(-1, Math.min(1, radiusSlope)));
   const heading = Math.atan2(end.y - start.y, end.x - start.x);
   return { heading, tilt, length: distance * Math.cos(tilt) };
 }
@@ -80,11 +67,14 @@ function appendArc(
 function canMiter(disc: Disc, before: Flank, after: Flank, angle: number, tolerance: number) {
   if (angle >= 0) return angle <= MAX_ARC_STEP && (disc.radius * angle * angle) / 8 <= tolerance;
   const overlapLength = -angle * disc.radius;
-  return -angle <= MAX_INNER_MITER_ANGLE && overlapLength <= Math.min(before.length, after.length);
+  const largestAngle = Math.max(-angle, Math.abs(before.tilt), Math.abs(after.tilt));
+  return (
+    largestAngle <= MAX_INNER_MITER_ANGLE && overlapLength <= Math.min(before.length, after.length)
+  );
 }
 
-export function createEnvelope(centerLine: readonly Disc[], tolerance: number): Envelope {
-  const discs = dropContainedDiscs(centerLine);
+/** None of `discs` may contain its neighbor. */
+export function createEnvelope(discs: readonly Disc[], tolerance: number): Envelope {
   const polygon: Point[] = [];
   if (discs.length === 1) {
     appendArc(polygon, discs[0]!, 0, 2 * Math.PI, tolerance);

@@ -1,10 +1,9 @@
-/** Turns clipped polygons back into parts of the source curves. Nothing is refitted. */
+/** Turns runs along rings back into parts of the source curves. Nothing is refitted. */
 import { getSignedArea } from './area';
-import { GRID_RESOLUTION, MIN_CONTOUR_WIDTH, type GridPolygon } from './clipping';
+import { GRID_RESOLUTION, MIN_CONTOUR_WIDTH } from './clipping';
 import { getDistance } from './points';
 import { getPolygonPerimeter } from './polygon';
-import { listRingEdges, traceRuns, wrapIndex, type Run } from './ring-runs';
-import type { Ring } from './rings';
+import { wrapIndex, type Ring, type Run } from './rings';
 import {
   createContour,
   createCubic,
@@ -90,15 +89,7 @@ function joinChains(before: Chain, after: Chain, unitScale: number): void {
   after.segments[0] = moveSegmentEnds(first, junction, first.end);
 }
 
-function isWholeRing(run: Run): boolean {
-  return Math.abs(run.endPosition - run.startPosition) > run.ring.polygon.length - 1;
-}
-
 function assembleContour(runs: readonly Run[], unitScale: number): Contour {
-  if (runs.length === 1 && isWholeRing(runs[0]!)) {
-    const { ring, direction } = runs[0]!;
-    return direction > 0 ? ring.contour : reverseContour(ring.contour);
-  }
   const chains = runs
     .map((run) => createChain(run, unitScale))
     .filter((chain) => chain.segments.length > 0);
@@ -109,19 +100,24 @@ function assembleContour(runs: readonly Run[], unitScale: number): Contour {
   );
 }
 
-/** Recovers a contour from each polygon that Clipper made of `rings`, and drops slivers. */
-export function recoverContours(
-  polygons: readonly GridPolygon[],
-  rings: readonly Ring[],
-  unitScale: number,
-): Contour[] {
-  const edgeLists = listRingEdges(rings);
-  const contours: Contour[] = [];
-  for (const polygon of polygons) {
-    const contour = assembleContour(traceRuns(polygon, edgeLists), unitScale);
-    const perimeter = (getPolygonPerimeter(polygon) * unitScale) / GRID_RESOLUTION;
-    const meanWidth = (2 * Math.abs(getSignedArea(contour))) / perimeter;
-    if (meanWidth >= MIN_CONTOUR_WIDTH * unitScale) contours.push(contour);
-  }
-  return contours;
+function isSliver(contour: Contour, unitScale: number): boolean {
+  if (contour.points.length === 0) return true;
+  const meanWidth = (2 * Math.abs(getSignedArea(contour))) / getPolygonPerimeter(contour.points);
+  return !(meanWidth >= MIN_CONTOUR_WIDTH * unitScale);
+}
+
+function isWholeRing({ ring, startPosition, endPosition }: Run): boolean {
+  return Math.abs(endPosition - startPosition) > ring.polygon.length - 1;
+}
+
+/** Recovers one contour from each cycle of runs, and drops the slivers that cutting left. */
+export function recoverContours(cycles: readonly (readonly Run[])[], unitScale: number): Contour[] {
+  return cycles.flatMap((runs) => {
+    if (runs.length === 1 && isWholeRing(runs[0]!)) {
+      const { ring, direction } = runs[0]!;
+      return [direction > 0 ? ring.contour : reverseContour(ring.contour)];
+    }
+    const contour = assembleContour(runs, unitScale);
+    return isSliver(contour, unitScale) ? [] : [contour];
+  });
 }

@@ -11,7 +11,7 @@ import {
   type CurvePiece,
 } from './curve-pieces';
 import { hasLength, listSegments, type Segment } from './segments';
-import type { Contour, Outline } from './types';
+import type { Contour, Outline, Point } from './types';
 
 /** Per 1000 em: the largest distance between a curve and its chords near a contact. */
 const FLATNESS = 0.025;
@@ -30,79 +30,101 @@ export interface Ring {
   readonly segmentIndexes: number[];
 }
 
+export interface RingEdge {
+  readonly ring: Ring;
+  readonly edgeIndex: number;
+  readonly start: Point;
+  readonly end: Point;
+}
+
+/** Two parts of the outlines that cross or come within `CONTACT_DISTANCE`. */
+export interface Contact<Part> {
+  readonly first: Part;
+  readonly second: Part;
+}
+
+/**
+ * A stretch of one ring that is part of a result's contour. A position is an edge index plus a
+ * fraction of that edge; it leaves the range of the indexes when the run passes the ring's start.
+ */
+export interface Run {
+  readonly ring: Ring;
+  readonly direction: 1 | -1;
+  readonly startVertex: Point;
+  readonly startPosition: number;
+  readonly endPosition: number;
+}
+
 export interface RingSet {
-  /** By operand index. */
-  readonly operands: readonly (readonly Ring[])[];
-  readonly hasContact: boolean;
-  /** The operands whose own contours cross or touch. */
-  readonly selfTouchingIndexes: ReadonlySet<number>;
+  readonly rings: readonly Ring[];
+  readonly contacts: readonly Contact<RingEdge>[];
 }
 
-interface SweepItem {
-  readonly piece: CurvePiece;
-  readonly operandIndex: number;
-  readonly order: number;
-}
-
-interface Tolerances {
+interface ContactSearch {
   readonly squaredFlatness: number;
   readonly contactDistance: number;
+  readonly contacts: Contact<CurvePiece>[];
 }
 
-/** Subdivides both pieces until their parts are separated or flat; returns whether they touch. */
-function findContact(first: CurvePiece, second: CurvePiece, tolerances: Tolerances): boolean {
-  if (arePiecesSeparated(first, second, tolerances.contactDistance)) return false;
+/** Subdivides both pieces until their parts are separated, or flat and in contact. */
+function findContacts(first: CurvePiece, second: CurvePiece, search: ContactSearch): void {
+  if (arePiecesSeparated(first, second, search.contactDistance)) return;
   const coarser = first.squaredError >= second.squaredError ? first : second;
-  if (coarser.squaredError > tolerances.squaredFlatness) {
+  if (coarser.squaredError > search.squaredFlatness) {
     const finer = coarser === first ? second : first;
     bisectPiece(coarser);
-    const touchesFirstHalf = findContact(coarser.firstHalf!, finer, tolerances);
-    return findContact(coarser.secondHalf!, finer, tolerances) || touchesFirstHalf;
+    findContacts(coarser.firstHalf!, finer, search);
+    findContacts(coarser.secondHalf!, finer, search);
+  } else {
+    first.hasContact = true;
+    second.hasContact = true;
+    search.contacts.push({ first, second });
   }
-  first.hasContact = true;
-  second.hasContact = true;
-  return true;
 }
 
 /** Appends the largest parts of `piece` that cannot cross themselves. */
-function appendSweepItems(
-  items: SweepItem[],
-  piece: CurvePiece,
-  operandIndex: number,
-  squaredFlatness: number,
-): void {
+function appendSimplePieces(pieces: CurvePiece[], piece: CurvePiece, squaredFlatness: number) {
   if (piece.squaredError > squaredFlatness && !isMonotonicAlongChord(piece)) {
     bisectPiece(piece);
-    appendSweepItems(items, piece.firstHalf!, operandIndex, squaredFlatness);
-    appendSweepItems(items, piece.secondHalf!, operandIndex, squaredFlatness);
+    appendSimplePieces(pieces, piece.firstHalf!, squaredFlatness);
+    appendSimplePieces(pieces, piece.secondHalf!, squaredFlatness);
   } else {
-    items.push({ piece, operandIndex, order: items.length });
+    pieces.push(piece);
   }
 }
 
 /** Tests the pairs whose bounds overlap, sweeping upwards. */
-function sweepContacts(items: SweepItem[], tolerances: Tolerances): Omit<RingSet, 'operands'> {
-  items.sort((first, second) => first.piece.yMin - second.piece.yMin || first.order - second.order);
-  const { contactDistance } = tolerances;
-  const selfTouchingIndexes = new Set<number>();
-  const itemCount = items.length;
-  let hasContact = false;
-  for (let index = 0; index < itemCount; index++) {
-    const { piece, operandIndex } = items[index]!;
+function sweepContacts(pieces: readonly CurvePiece[], search: ContactSearch): void {
+  const sorted = pieces
+    .map((piece, order) => ({ piece, order, yMin: piece.yMin }))
+    .sort((first, second) => first.yMin - second.yMin || first.order - second.order);
+  const { contactDistance } = search;
+  const count = sorted.length;
+  for (let index = 0; index < count; index++) {
+    const { piece } = sorted[index]!;
     const left = piece.xMin - contactDistance;
     const right = piece.xMax + contactDistance;
     const top = piece.yMax + contactDistance;
-    for (let otherIndex = index + 1; otherIndex < itemCount; otherIndex++) {
-      const other = items[otherIndex]!.piece;
+    for (let otherIndex = index + 1; otherIndex < count; otherIndex++) {
+      const other = sorted[otherIndex]!.piece;
       if (other.yMin > top) break;
-      if (other.xMin > right || other.xMax < left) continue;
-      if (findContact(piece, other, tolerances)) {
-        hasContact = true;
-        if (items[otherIndex]!.operandIndex === operandIndex) selfTouchingIndexes.add(operandIndex);
-      }
+      if (other.xMin <= right && other.xMax >= left) findContacts(piece, other, search);
     }
   }
-  return { hasContact, selfTouchingIndexes };
+}
+
+export function wrapIndex(index: number, length: number): number {
+  return ((index % length) + length) % length;
+}
+
+export function getRingEdge(ring: Ring, edgeIndex: number): RingEdge {
+  const { polygon } = ring;
+  return {
+    ring,
+    edgeIndex,
+    start: polygon[edgeIndex]!,
+    end: polygon[edgeIndex + 1] ?? polygon[0]!,
+  };
 }
 
 function appendEdges(ring: Ring, piece: CurvePiece, segmentIndex: number, scale: number): void {
@@ -110,43 +132,48 @@ function appendEdges(ring: Ring, piece: CurvePiece, segmentIndex: number, scale:
     appendEdges(ring, piece.firstHalf, segmentIndex, scale);
     appendEdges(ring, piece.secondHalf!, segmentIndex, scale);
   } else {
-    ring.polygon.push({ x: Math.round(piece.x0 * scale), y: Math.round(piece.y0 * scale) });
-    ring.pieces.push(piece);
-    ring.segmentIndexes.push(segmentIndex);
+    const edgeIndex = ring.polygon.length;
+    ring.polygon[edgeIndex] = { x: Math.round(piece.x0 * scale), y: Math.round(piece.y0 * scale) };
+    ring.pieces[edgeIndex] = piece;
+    ring.segmentIndexes[edgeIndex] = segmentIndex;
   }
 }
 
 /** Open contours and contours of zero length get no ring. */
-export function createRings(outlines: readonly Outline[], unitScale: number): RingSet {
+export function createRings(operands: readonly Outline[], unitScale: number): RingSet {
   const flatness = FLATNESS * unitScale;
-  const squaredFlatness = flatness * flatness;
-  const items: SweepItem[] = [];
-  const drafts = outlines.map((outline, operandIndex) =>
-    outline.map((contour) => {
-      const segments = contour.closed ? listSegments(contour).filter(hasLength) : [];
-      const rootPieces = segments.map(createRootPiece);
-      rootPieces.forEach((piece) => appendSweepItems(items, piece, operandIndex, squaredFlatness));
-      const ring: Ring = {
-        contour,
-        operandIndex,
-        segments,
-        polygon: [],
-        pieces: [],
-        segmentIndexes: [],
-      };
-      return { ring, rootPieces };
-    }),
-  );
-  const contactDistance = CONTACT_DISTANCE * unitScale;
-  const contacts = sweepContacts(items, { squaredFlatness, contactDistance });
+  const search: ContactSearch = {
+    squaredFlatness: flatness * flatness,
+    contactDistance: CONTACT_DISTANCE * unitScale,
+    contacts: [],
+  };
+  const rings = operands
+    .flatMap((outline, operandIndex) =>
+      outline.map((contour): Ring => {
+        const segments = contour.closed ? listSegments(contour).filter(hasLength) : [];
+        return { contour, operandIndex, segments, polygon: [], pieces: [], segmentIndexes: [] };
+      }),
+    )
+    .filter((ring) => ring.segments.length > 0);
+  const rootPieceLists = rings.map((ring) => ring.segments.map(createRootPiece));
+  const simplePieces: CurvePiece[] = [];
+  for (const rootPieces of rootPieceLists) {
+    rootPieces.forEach((piece) => appendSimplePieces(simplePieces, piece, search.squaredFlatness));
+  }
+  sweepContacts(simplePieces, search);
+
   const scale = GRID_RESOLUTION / unitScale;
-  const operands = drafts.map((operandDrafts) =>
-    operandDrafts
-      .map(({ ring, rootPieces }) => {
-        rootPieces.forEach((piece, index) => appendEdges(ring, piece, index, scale));
-        return ring;
-      })
-      .filter((ring) => ring.polygon.length >= 3),
-  );
-  return { operands, ...contacts };
+  const contactEdges = new Map<CurvePiece, RingEdge>();
+  rings.forEach((ring, ringIndex) => {
+    rootPieceLists[ringIndex]!.forEach((piece, index) => appendEdges(ring, piece, index, scale));
+    if (search.contacts.length === 0) return;
+    ring.pieces.forEach((piece, edgeIndex) => {
+      if (piece.hasContact) contactEdges.set(piece, getRingEdge(ring, edgeIndex));
+    });
+  });
+  const contacts = search.contacts.map(({ first, second }) => ({
+    first: contactEdges.get(first)!,
+    second: contactEdges.get(second)!,
+  }));
+  return { rings, contacts };
 }

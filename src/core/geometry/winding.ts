@@ -1,17 +1,24 @@
 import { flattenContour } from './flatten';
 import type { Outline, Point } from './types';
 
-/** How many times the closed `polygon` runs counter-clockwise around `point`. */
-export function getPolygonWinding(polygon: readonly Point[], { x, y }: Point): number {
+/**
+ * How many times the closed `polygon` runs counter-clockwise around `point`. For a point on the
+ * polygon, pass its edge's `ignoredEdgeIndex` to get the winding number on that edge's +x side.
+ */
+export function getPolygonWinding(
+  polygon: readonly Point[],
+  { x, y }: Point,
+  ignoredEdgeIndex = -1,
+): number {
   let winding = 0;
-  let start = polygon[polygon.length - 1]!;
-  for (let index = 0; index < polygon.length; index++) {
-    const end = polygon[index]!;
-    if (start.y <= y !== end.y <= y) {
+  let end = polygon[0]!;
+  for (let index = polygon.length - 1; index >= 0; index--) {
+    const start = polygon[index]!;
+    if (start.y <= y !== end.y <= y && index !== ignoredEdgeIndex) {
       const crossingX = start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
       if (crossingX > x) winding += end.y > start.y ? 1 : -1;
     }
-    start = end;
+    end = start;
   }
   return winding;
 }

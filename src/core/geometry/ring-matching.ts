@@ -1,64 +1,44 @@
 /** Matches the edges of a clipped polygon to the rings that they came from. */
 import { GRID_RESOLUTION, type GridPolygon } from './clipping';
 import { getDistance, getDistanceToLine, interpolatePoints, projectOntoLine } from './points';
-import { CONTACT_DISTANCE, type Ring } from './rings';
+import {
+  CONTACT_DISTANCE,
+  getRingEdge,
+  wrapIndex,
+  type Ring,
+  type RingEdge,
+  type Run,
+} from './rings';
 import type { Point } from './types';
 
 /** Grid units. Edges that are this close are both flat, so either one's curve can be used. */
 const MATCH_DISTANCE = CONTACT_DISTANCE * GRID_RESOLUTION;
 
-/**
- * Consecutive edges of a clipped polygon that follow one ring. A position is an edge index plus a
- * fraction of that edge; it leaves the range of the indexes when the run passes the ring's start.
- */
-export interface Run {
-  readonly ring: Ring;
-  readonly direction: 1 | -1;
-  readonly startVertex: Point;
-  readonly startPosition: number;
+interface GrowingRun extends Run {
   endPosition: number;
   /** The edge that holds `endPosition`, in the same unwrapped numbering. */
   edgeIndex: number;
 }
 
-export interface RingEdge {
-  readonly ring: Ring;
-  readonly edgeIndex: number;
-  readonly start: Point;
-  readonly end: Point;
-}
-
-export interface EdgeLists {
+interface EdgeLists {
   /** The edges on which a clipped polygon can pass from one ring to another. */
   readonly contactEdges: readonly RingEdge[];
   readonly otherEdges: readonly RingEdge[];
 }
 
-export function wrapIndex(index: number, length: number): number {
-  return ((index % length) + length) % length;
-}
-
-export function listRingEdges(rings: readonly Ring[]): EdgeLists {
+function listRingEdges(rings: readonly Ring[]): EdgeLists {
   const contactEdges: RingEdge[] = [];
   const otherEdges: RingEdge[] = [];
   for (const ring of rings) {
-    const { polygon, pieces } = ring;
-    for (let edgeIndex = 0; edgeIndex < polygon.length; edgeIndex++) {
-      const start = polygon[edgeIndex]!;
-      const end = polygon[edgeIndex + 1] ?? polygon[0]!;
-      (pieces[edgeIndex]!.hasContact ? contactEdges : otherEdges).push({
-        ring,
-        edgeIndex,
-        start,
-        end,
-      });
-    }
+    ring.pieces.forEach((piece, edgeIndex) => {
+      (piece.hasContact ? contactEdges : otherEdges).push(getRingEdge(ring, edgeIndex));
+    });
   }
   return { contactEdges, otherEdges };
 }
 
 /** Moves the end of `run` to `end` if the polygon edge from `start` to `end` follows its ring. */
-function extendRun(run: Run, start: Point, end: Point): boolean {
+function extendRun(run: GrowingRun, start: Point, end: Point): boolean {
   const { polygon } = run.ring;
   const { direction } = run;
   const edgeCount = polygon.length;
@@ -87,12 +67,12 @@ function extendRun(run: Run, start: Point, end: Point): boolean {
 }
 
 /** The run along one of `edges` that covers the polygon edge and starts nearest to `start`. */
-function startRun(edges: readonly RingEdge[], start: Point, end: Point): Run | null {
+function startRun(edges: readonly RingEdge[], start: Point, end: Point): GrowingRun | null {
   const left = start.x - MATCH_DISTANCE;
   const right = start.x + MATCH_DISTANCE;
   const bottom = start.y - MATCH_DISTANCE;
   const top = start.y + MATCH_DISTANCE;
-  let bestRun: Run | null = null;
+  let bestRun: GrowingRun | null = null;
   let bestDistance = MATCH_DISTANCE;
   for (let index = 0; index < edges.length; index++) {
     const { start: edgeStart, end: edgeEnd } = edges[index]!;
@@ -105,7 +85,7 @@ function startRun(edges: readonly RingEdge[], start: Point, end: Point): Run | n
       (end.x - start.x) * (edgeEnd.x - edgeStart.x) + (end.y - start.y) * (edgeEnd.y - edgeStart.y);
     const { ring, edgeIndex } = edges[index]!;
     const startPosition = edgeIndex + fraction;
-    const run: Run = {
+    const run: GrowingRun = {
       ring,
       direction: alignment >= 0 ? 1 : -1,
       startVertex: start,
@@ -125,10 +105,10 @@ function startRun(edges: readonly RingEdge[], start: Point, end: Point): Run | n
  * Covers `polygon` with runs, in order. An edge that follows no ring is left out, and the
  * neighboring runs are then joined by a line.
  */
-export function traceRuns(polygon: GridPolygon, edgeLists: EdgeLists): Run[] {
+function traceRuns(polygon: GridPolygon, edgeLists: EdgeLists): Run[] {
   const vertexCount = polygon.length;
   const runs: Run[] = [];
-  let run: Run | null = null;
+  let run: GrowingRun | null = null;
   let endIndex = vertexCount;
   let isAtArbitraryStart = true;
   for (let index = 0; index < endIndex; index++) {
@@ -146,4 +126,10 @@ export function traceRuns(polygon: GridPolygon, edgeLists: EdgeLists): Run[] {
     if (run) runs.push(run);
   }
   return runs;
+}
+
+/** The runs of each polygon that Clipper made of `rings`. */
+export function matchRuns(polygons: readonly GridPolygon[], rings: readonly Ring[]): Run[][] {
+  const edgeLists = listRingEdges(rings);
+  return polygons.map((polygon) => traceRuns(polygon, edgeLists));
 }
