@@ -4,12 +4,13 @@ import { createGlyph, type GlyphDefinition } from '../../font/create-glyph';
 import { addGlyphs, putGlyphs } from '../../font/glyph-edits';
 import { hasDrawing } from '../../font/glyph-lookup';
 import { resolveGlyph } from '../../font/resolve-glyph';
+import { moveSideBearings, type SideBearings } from '../../font/side-bearings';
 import type { Font, Glyph, GlyphId } from '../../font/types';
 import { getUnitScale } from '../../font/units';
 import { getBoundsCenter } from '../../geometry/bounds';
 import { composeTransforms, createTranslation } from '../../geometry/transform';
-import type { Task } from '../../runtime/task';
-import { spaceNewGlyph } from '../../spacing/auto-space';
+import { scaleProgress, type Task } from '../../runtime/task';
+import { computeAutoSpaceChange } from '../../spacing/auto-space';
 import { createArtworkLayers } from './artwork-layers';
 import { getWidth } from './extents';
 import { getArtworkCodePoint, getArtworkTransform, type Placement } from './placement';
@@ -77,6 +78,16 @@ function addLayers(font: Font, glyph: Glyph, artwork: Artwork, placement: Placem
   return { ...glyph, layers: [...glyph.layers, ...layers] };
 }
 
+/** Measures all glyphs in the same font, so that its slant is estimated only once. */
+function* spaceGlyphs(font: Font, glyphs: readonly Glyph[]): Task<Font> {
+  const changes = new Map<GlyphId, SideBearings>();
+  for (const [index, { id }] of glyphs.entries()) {
+    yield index / glyphs.length;
+    changes.set(id, computeAutoSpaceChange(font, id, font.settings.autoSpacing));
+  }
+  return yield* scaleProgress(moveSideBearings(font, changes), 1, 1);
+}
+
 export function* pasteArtworks(
   originalFont: Font,
   artworks: readonly Artwork[],
@@ -102,10 +113,6 @@ export function* pasteArtworks(
     }
   }
 
-  let pastedFont = putGlyphs(font, [...replacedGlyphs, ...extendedGlyphs]);
-  for (const [index, glyph] of replacedGlyphs.entries()) {
-    yield 0.5 + index / replacedGlyphs.length / 2;
-    pastedFont = spaceNewGlyph(pastedFont, glyph.id);
-  }
-  return pastedFont;
+  const pastedFont = putGlyphs(font, [...replacedGlyphs, ...extendedGlyphs]);
+  return yield* scaleProgress(spaceGlyphs(pastedFont, replacedGlyphs), 0.5, 1);
 }
