@@ -8,14 +8,19 @@ import type { ToolContext, ToolEvent, ToolResult } from './types';
 
 export type StrokeToolName = 'brush' | 'pencil' | 'eraser';
 
+/** A part of a stroke that ended with the finger holding still. Both indices are included. */
+export interface StraightRun {
+  readonly startIndex: number;
+  readonly endIndex: number;
+}
+
 export interface StrokeInput {
   readonly points: readonly StrokePoint[];
-  /** Set by holding still: the stroke is the line from its first point to its last. */
-  readonly isStraight: boolean;
+  readonly straightRuns: readonly StraightRun[];
 }
 
 /** `null` while no finger is down. */
-export type StrokeState = StrokeInput | null;
+export type StrokeState = (StrokeInput & { readonly lastHoldIndex: number }) | null;
 
 /** Units per 1000 em: thin, and still visible in text. */
 export const PENCIL_SIZE = 16;
@@ -25,7 +30,9 @@ const JITTER_DISTANCE = 3;
 /** Screen points. Holding a shorter stroke is the start of a slow stroke, or a dot. */
 const MIN_STRAIGHT_LENGTH = 24;
 /** The smallest ratio of chord to path length. A pause in a bowl or loop must not destroy it. */
-const MIN_STRAIGHTNESS = 0.85;
+const MIN_STRAIGHTNESS = 0.93;
+/** Screen points. A finger that stays within this distance is holding still. */
+export const HOLD_RADIUS = 5;
 
 export function getStrokeStyle(tool: StrokeToolName, settings: ProjectSettings): StrokeStyle {
   if (tool === 'brush') return settings.brush;
@@ -40,25 +47,44 @@ export function getMinPointDistance(unitScale: number, zoom: number): number {
   return Math.min(MIN_POINT_DISTANCE * unitScale, JITTER_DISTANCE / zoom);
 }
 
-/** The samples to outline. The live preview on the UI thread and the commit both use them. */
-export function listStrokeSamples(stroke: StrokeInput, usesPressure: boolean): StrokePoint[] {
+function straightenRuns({ points, straightRuns }: StrokeInput, zoom: number): StrokePoint[] {
   'worklet';
-  const { points } = stroke;
-  if (stroke.isStraight) {
-    return [points[0]!, points[points.length - 1]!].map(({ x, y }) => ({ x, y }));
+  const straightened = points.slice();
+  for (const { startIndex, endIndex } of straightRuns) {
+    const start = points[startIndex]!;
+    const end = points[endIndex]!;
+    for (let index = startIndex + 1; index < endIndex; index++) {
+      const t = (index - startIndex) / (endIndex - startIndex);
+      const position = { x: start.x + (end.x - start.x) * t, y: start.y + (end.y - start.y) * t };
+      straightened[index] = { ...points[index]!, ...position };
+    }
+    // The drift of the lifting finger would add a hook to the line.
+    const isLastMovement = points
+      .slice(endIndex)
+      .every((point) => getDistance(point, end) * zoom <= 2 * HOLD_RADIUS);
+    if (isLastMovement) return straightened.slice(0, endIndex + 1);
   }
+  return straightened;
+}
+
+/** The samples to outline. The live preview on the UI thread and the commit both use them. */
+export function listStrokeSamples(
+  stroke: StrokeInput,
+  tool: StrokeToolName,
+  zoom: number,
+): StrokePoint[] {
+  'worklet';
+  const points = straightenRuns(stroke, zoom);
   // A stylus reports no pressure with its first and last samples.
-  let pressure = usesPressure
-    ? points.find((point) => point.pressure !== undefined)?.pressure
-    : undefined;
+  let pressure = points.find((point) => point.pressure !== undefined)?.pressure;
   return points.map((point) => {
-    if (pressure === undefined) return { x: point.x, y: point.y };
+    if (tool !== 'brush' || pressure === undefined) return { x: point.x, y: point.y };
     pressure = point.pressure ?? pressure;
     return { x: point.x, y: point.y, pressure };
   });
 }
 
-function canStraighten({ points }: StrokeInput, zoom: number): boolean {
+function canStraighten(points: readonly StrokePoint[], zoom: number): boolean {
   const chordLength = getDistance(points[0]!, points[points.length - 1]!);
   let pathLength = 0;
   let previous = points[0]!;
@@ -71,6 +97,18 @@ function canStraighten({ points }: StrokeInput, zoom: number): boolean {
   return chordLength * zoom >= MIN_STRAIGHT_LENGTH && chordLength >= pathLength * MIN_STRAIGHTNESS;
 }
 
+/**
+ * Straightens what was drawn since the previous hold. The stroke can go on afterwards, so a pause
+ * at the corner of an "L" gives it straight arms.
+ */
+function holdStroke(stroke: NonNullable<StrokeState>, zoom: number): StrokeState {
+  const run = { startIndex: stroke.lastHoldIndex, endIndex: stroke.points.length - 1 };
+  const straightRuns = canStraighten(stroke.points.slice(run.startIndex), zoom)
+    ? [...stroke.straightRuns, run]
+    : stroke.straightRuns;
+  return { ...stroke, straightRuns, lastHoldIndex: run.endIndex };
+}
+
 /** Collects the stroke, and on `up` commits what `applyOutline` makes of its outline. */
 export function reduceStroke(
   tool: StrokeToolName,
@@ -79,16 +117,14 @@ export function reduceStroke(
   context: ToolContext,
   applyOutline: (outline: Contour[]) => ToolContext['shapes'],
 ): ToolResult<StrokeState> {
-  if (event.type === 'down') return { state: { points: [event.point], isStraight: false } };
+  if (event.type === 'down')
+    return { state: { points: [event.point], straightRuns: [], lastHoldIndex: 0 } };
   if (!state || event.type === 'cancel') return { state: null };
-  if (event.type === 'hold') {
-    const isStraight =
-      state.isStraight || (tool !== 'eraser' && canStraighten(state, context.zoom));
-    return { state: { ...state, isStraight } };
-  }
+  if (event.type === 'hold')
+    return { state: tool === 'eraser' ? state : holdStroke(state, context.zoom) };
   const stroke = { ...state, points: [...state.points, event.point] };
   if (event.type === 'move') return { state: stroke };
-  const samples = listStrokeSamples(stroke, tool === 'brush');
+  const samples = listStrokeSamples(stroke, tool, context.zoom);
   const { settings, unitScale, zoom } = context;
   const style = getStrokeStyle(tool, settings);
   const outline = outlineStroke(samples, style, unitScale, getMinPointDistance(unitScale, zoom));

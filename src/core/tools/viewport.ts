@@ -66,3 +66,18 @@ export function pinchViewport(
   const focus = convertToFontUnits(viewport, from);
   return { zoom, originX: to.x - focus.x * zoom, originY: to.y + focus.y * zoom };
 }
+
+/** Screen points: about 22 mm, which clears a fingertip. */
+const LOUPE_DISTANCE = 135;
+const LOUPE_MARGIN = 6;
+
+/** The loupe's center: above `target`, and swinging to the side where the canvas ends. */
+export function placeLoupe(target: Point, radius: number, size: Size): Point {
+  'worklet';
+  const margin = radius + LOUPE_MARGIN;
+  const y = Math.max(margin, target.y - LOUPE_DISTANCE);
+  const rise = Math.min(LOUPE_DISTANCE, Math.max(0, target.y - y));
+  const sideways = Math.sqrt(LOUPE_DISTANCE * LOUPE_DISTANCE - rise * rise);
+  const x = target.x + (target.x > size.width / 2 ? -sideways : sideways);
+  return { x: Math.min(size.width - margin, Math.max(margin, x)), y };
+}

@@ -1,0 +1,145 @@
+/** The editing state of one glyph, outside React so that a touch event need not cause a render. */
+import { getGuides } from '@/core/font/composition/guides';
+import { updateGlyph } from '@/core/font/glyph-edits';
+import { getGlyph } from '@/core/font/glyph-lookup';
+import { findLayerOrTop, updateLayer } from '@/core/font/layer-edits';
+import type { Font, FontEdit, Glyph, GlyphId, Layer, Shape } from '@/core/font/types';
+import { getUnitScale } from '@/core/font/units';
+import {
+  INITIAL_ATTACHMENTS_STATE,
+  reduceAttachments,
+  type AttachmentsState,
+} from '@/core/tools/attachments';
+import {
+  INITIAL_TOOL_STATES,
+  reduceTool,
+  type ToolName,
+  type ToolStates,
+} from '@/core/tools/tool-states';
+import type { SnapLines, ToolContext, ToolEvent, ToolPreview } from '@/core/tools/types';
+import { createListeners } from '@/store/listeners';
+import type { ProjectSession, UndoScope } from '@/store/types';
+
+/** In `attachments`, a finger moves anchors and marks instead of editing the drawing. */
+export type EditorMode = ToolName | 'attachments';
+
+export interface EditorState {
+  /** `null` until the user picks a layer; the top layer is then active. */
+  readonly layerId: number | null;
+  readonly toolStates: ToolStates;
+  readonly attachments: AttachmentsState;
+  readonly isSelectionAdditive: boolean;
+  readonly preview: ToolPreview | undefined;
+  /** Shown instead of the project's font while a control previews an edit. */
+  readonly previewFont: Font | null;
+}
+
+export interface GlyphEditor {
+  readonly glyphId: GlyphId;
+  readonly undoScope: UndoScope;
+  getState(): EditorState;
+  subscribe(listener: () => void): () => void;
+  update(changes: Partial<EditorState>): void;
+  updateToolStates(changes: Partial<ToolStates>): void;
+  /** Drops selections and gestures, which belong to one tool and one layer. */
+  resetTools(): void;
+  activateLayer(layerId: number): void;
+  previewEdit(edit: FontEdit): void;
+  /** Each of these three is one undo step. */
+  applyEdit(edit: FontEdit): void;
+  editGlyph(edit: (glyph: Glyph) => Glyph): void;
+  setShapes(shapes: readonly Shape[]): void;
+  handleToolEvent(mode: EditorMode, event: ToolEvent, zoom: number): void;
+}
+
+const CLEARED_TOOLS = {
+  toolStates: INITIAL_TOOL_STATES,
+  attachments: INITIAL_ATTACHMENTS_STATE,
+  isSelectionAdditive: false,
+  preview: undefined,
+  previewFont: null,
+};
+
+function listGuideLines(font: Font, glyph: Glyph): SnapLines {
+  const { lines, frame } = getGuides(font, glyph);
+  const squares = frame ? [frame.outer, frame.inner] : [];
+  return {
+    x: [0, glyph.advanceWidth, ...squares.flatMap(({ xMin, xMax }) => [xMin, xMax])],
+    y: [...lines.map(({ y }) => y), ...squares.flatMap(({ yMin, yMax }) => [yMin, yMax])],
+  };
+}
+
+export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): GlyphEditor {
+  const undoScope: UndoScope = `glyph:${glyphId}`;
+  const listeners = createListeners();
+  let state: EditorState = { layerId: null, ...CLEARED_TOOLS };
+
+  function update(changes: Partial<EditorState>): void {
+    state = { ...state, ...changes };
+    listeners.notify();
+  }
+
+  function getActiveLayer(): Layer {
+    return findLayerOrTop(getGlyph(session.getFont(), glyphId), state.layerId);
+  }
+
+  function applyEdit(edit: FontEdit): void {
+    session.applyEdit(edit, undoScope);
+    update({ previewFont: null });
+  }
+
+  function editGlyph(edit: (glyph: Glyph) => Glyph): void {
+    applyEdit((font) => updateGlyph(font, glyphId, edit));
+  }
+
+  function setShapes(shapes: readonly Shape[]): void {
+    editGlyph((glyph) => updateLayer(glyph, getActiveLayer().id, { shapes }));
+  }
+
+  function createContext(zoom: number): ToolContext {
+    const font = session.getFont();
+    return {
+      shapes: getActiveLayer().shapes,
+      settings: font.settings,
+      unitScale: getUnitScale(font.metrics),
+      zoom,
+      guideLines: listGuideLines(font, getGlyph(font, glyphId)),
+      isSelectionAdditive: state.isSelectionAdditive,
+    };
+  }
+
+  function handleAttachmentEvent(event: ToolEvent, zoom: number): void {
+    if (event.type === 'hold') return;
+    const font = session.getFont();
+    const context = { ...createContext(zoom), font, glyphId };
+    const result = reduceAttachments(state.attachments, event, context);
+    const previewFont = result.state.drag && result.edit ? result.edit(font) : null;
+    update({ attachments: result.state, preview: result.preview, previewFont });
+    if (!result.state.drag && result.edit) applyEdit(result.edit);
+  }
+
+  function handleToolEvent(mode: EditorMode, event: ToolEvent, zoom: number): void {
+    if (mode === 'attachments') return handleAttachmentEvent(event, zoom);
+    // The user could not see what the tool does. The canvas offers to show the layer.
+    if (!getActiveLayer().isVisible) return;
+    const result = reduceTool(mode, state.toolStates, event, createContext(zoom));
+    update({ toolStates: result.state, preview: result.preview });
+    if (result.commit) setShapes(result.commit);
+  }
+
+  return {
+    glyphId,
+    undoScope,
+    getState: () => state,
+    subscribe: listeners.subscribe,
+    update,
+    updateToolStates: (changes) => update({ toolStates: { ...state.toolStates, ...changes } }),
+    resetTools: () => update(CLEARED_TOOLS),
+    activateLayer: (layerId) => update({ ...CLEARED_TOOLS, layerId }),
+    previewEdit: (edit) => update({ previewFont: edit(session.getFont()) }),
+    applyEdit,
+    editGlyph,
+    setShapes,
+    handleToolEvent,
+  };
+}
