@@ -1,6 +1,7 @@
 import Anchor from 'lucide-react-native/icons/anchor';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Layers from 'lucide-react-native/icons/layers-2';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -23,6 +24,7 @@ interface EditorMenuProps extends EditorProps {
   readonly onClose: () => void;
   readonly onOpenGlyph: (glyphId: GlyphId) => void;
   readonly onEditIdentity: () => void;
+  readonly onSwitchStyle: () => void;
   readonly onEditAttachments: () => void;
 }
 
@@ -64,6 +66,12 @@ export function EditorMenu(props: EditorMenuProps) {
       description: 'Where accents and other marks attach',
       icon: Anchor,
       onPress: props.onEditAttachments,
+    },
+    {
+      label: 'Styles',
+      description: `Switch from ${font.styleName}, or show another style behind`,
+      icon: Layers,
+      onPress: props.onSwitchStyle,
     },
     {
       label: 'Name and code point',

@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GlyphId } from '@/core/font/types';
+import { CompositionPanel } from '@/screens/composition/composition-panel';
+import { StyleSwitcherSheet } from '@/screens/family/style-switcher-sheet';
+import { useBackgroundOutline } from '@/screens/family/use-family';
 import { goBackInProject } from '@/screens/shared/navigation';
 import { NotFoundScreen } from '@/screens/shared/not-found-screen';
 import { useFontSelector } from '@/store/session-context';
@@ -21,7 +24,7 @@ import { useEditedGlyph, useEditorState, useGlyphEditor } from './use-glyph-edit
 import { useSpacingOnLeave } from './use-spacing-on-leave';
 import { WordStrip } from './word-strip';
 
-type SheetName = 'menu' | 'layers' | 'identity';
+type SheetName = 'menu' | 'layers' | 'identity' | 'styles';
 
 function openGlyph(glyphId: GlyphId): void {
   router.setParams({ glyphId });
@@ -30,12 +33,18 @@ function openGlyph(glyphId: GlyphId): void {
 function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
   const editor = useGlyphEditor(glyphId);
   const { glyph, layer } = useEditedGlyph(editor);
-  const { mode, setMode } = useEditorMode(editor);
+  const { mode, tool, setMode } = useEditorMode(editor);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const showsAccessory = useEditorState(editor, (state) => hasSelection(state, layer));
   const layersSheetHeight = useLayersSheetHeight();
+  const backgroundOutline = useBackgroundOutline(glyphId);
   useSpacingOnLeave(glyphId);
+
+  function openLayers() {
+    editor.resetTools();
+    setOpenSheet('layers');
+  }
 
   const { Options, Accessory } = MODE_CONTROLS[mode];
   const areLayersOpen = openSheet === 'layers';
@@ -47,10 +56,21 @@ function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
         onOpenMenu={() => setOpenSheet('menu')}
       />
       {!areLayersOpen && <WordStrip glyphId={glyphId} />}
+      {!areLayersOpen && (
+        <CompositionPanel
+          key={glyphId}
+          glyphId={glyphId}
+          isDrawingOver={mode !== 'attachments'}
+          onDrawingOverChange={(isDrawingOver) => setMode(isDrawingOver ? tool : 'attachments')}
+          onOpenGlyph={openGlyph}
+        />
+      )}
       <View style={styles.canvas}>
         <GlyphCanvas
           editor={editor}
-          mode={mode}
+          // Nodes and selections would hide the effect of a layer's color and mode.
+          mode={areLayersOpen && mode !== 'attachments' ? 'brush' : mode}
+          backdrop={backgroundOutline?.length ? backgroundOutline : undefined}
           hasWidthHandles
           accessory={showsAccessory && Accessory && <Accessory editor={editor} />}
           coveredHeight={areLayersOpen ? layersSheetHeight - OPTION_BAR_HEIGHT - TOOLBAR_HEIGHT : 0}
@@ -62,7 +82,7 @@ function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
         mode={mode}
         layerId={glyph.layers.length > 1 ? layer.id : null}
         onSelectTool={setMode}
-        onOpenLayers={() => setOpenSheet('layers')}
+        onOpenLayers={openLayers}
       />
       <EditorMenu
         editor={editor}
@@ -70,10 +90,12 @@ function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
         onClose={closeSheet}
         onOpenGlyph={openGlyph}
         onEditIdentity={() => setOpenSheet('identity')}
+        onSwitchStyle={() => setOpenSheet('styles')}
         onEditAttachments={() => setMode('attachments')}
       />
       <LayersSheet editor={editor} isOpen={areLayersOpen} onClose={closeSheet} />
       <GlyphIdentitySheet editor={editor} isOpen={openSheet === 'identity'} onClose={closeSheet} />
+      <StyleSwitcherSheet glyphId={glyphId} isOpen={openSheet === 'styles'} onClose={closeSheet} />
     </Screen>
   );
 }

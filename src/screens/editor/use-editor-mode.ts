@@ -13,14 +13,16 @@ import { useEditedGlyph } from './use-glyph-editor';
 export function useEditorMode(editor: GlyphEditor) {
   const { font, glyph } = useEditedGlyph(editor);
   const [tool, setTool] = useState<ToolName>('brush');
-  const [choice, setChoice] = useState<{ editor: GlyphEditor; mode: EditorMode } | null>(null);
-  const defaultMode = resolveGlyph(font, glyph.id).status === 'built' ? 'attachments' : tool;
+  const [choice, setChoice] = useState<{ editor: GlyphEditor; isAttaching: boolean } | null>(null);
+  const { status } = resolveGlyph(font, glyph.id);
+  const isAttaching = choice?.editor === editor ? choice.isAttaching : status === 'built';
 
   function setMode(mode: EditorMode) {
     editor.resetTools();
-    setChoice({ editor, mode });
+    setChoice({ editor, isAttaching: mode === 'attachments' });
     if (mode !== 'attachments') setTool(mode);
   }
 
-  return { mode: choice?.editor === editor ? choice.mode : defaultMode, setMode };
+  const mode: EditorMode = isAttaching && status !== 'empty' ? 'attachments' : tool;
+  return { mode, tool, setMode };
 }

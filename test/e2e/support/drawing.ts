@@ -6,6 +6,9 @@ import { listLinePoints, type ScreenPoint } from './touch';
 
 type FontPoint = readonly [x: number, y: number];
 
+/** Chromium takes a finger that lifts sooner after its last move as a fling, and drops the next tap. */
+const FLING_TIMEOUT_MS = 90;
+
 /** Returns the mapping from font units to the screen, once the view has stopped moving. */
 export async function getCanvasMapping(page: Page, unitsPerEm = 1000) {
   const emSquare = page.getByTestId('em-square');
@@ -20,13 +23,20 @@ export async function getCanvasMapping(page: Page, unitsPerEm = 1000) {
   });
 }
 
-/** Drags one finger through `points`, with `stepCount` touch events from each to the next. */
+/** Puts one finger down and moves it through `points`, with `stepCount` events per leg. */
+export async function beginStroke(page: Page, touch, points: readonly FontPoint[], stepCount = 3) {
+  const [start, ...corners] = points.map(await getCanvasMapping(page));
+  await touch.press(start);
+  for (const [index, corner] of corners.entries()) {
+    const leg = listLinePoints(corners[index - 1] ?? start, corner, stepCount).slice(1);
+    for (const point of leg) await touch.move(point);
+  }
+}
+
 export async function drawStroke(page: Page, touch, points: readonly FontPoint[], stepCount = 3) {
-  const corners = points.map(await getCanvasMapping(page));
-  const path = corners
-    .slice(1)
-    .flatMap((corner, index) => listLinePoints(corners[index], corner, stepCount).slice(1));
-  await touch.drag([corners[0], ...path]);
+  await beginStroke(page, touch, points, stepCount);
+  await page.waitForTimeout(FLING_TIMEOUT_MS);
+  await touch.release();
 }
 
 export async function tapCanvas(page: Page, touch, ...points: readonly FontPoint[]) {

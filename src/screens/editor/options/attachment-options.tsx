@@ -1,11 +1,12 @@
+import { useState } from 'react';
+
 import { listAttachmentTargets, moveAttachment } from '@/core/tools/attachments';
-import { subtractPoints } from '@/core/tools/pointer';
+import { AnchorSheet } from '@/screens/composition/anchor-sheet';
 
 import type { GlyphEditor } from '../glyph-editor';
 import { useEditedGlyph, useEditorState, type EditorProps } from '../use-glyph-editor';
-import { CoordinatesControl } from './coordinates-control';
 import { NudgePad } from './nudge-pad';
-import { OptionBar, OptionHint } from './option-bar';
+import { OptionBar, OptionHint, OptionPill } from './option-bar';
 import { SnappingToggle } from './selection-toggles';
 
 function useAttachmentTargets(editor: GlyphEditor) {
@@ -16,32 +17,31 @@ function useAttachmentTargets(editor: GlyphEditor) {
 }
 
 export function AttachmentOptions({ editor }: EditorProps) {
-  const { targets, selected } = useAttachmentTargets(editor);
-  if (targets[0]?.type === 'mark') {
+  const { targets } = useAttachmentTargets(editor);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (targets[0]?.type !== 'anchor') {
     return (
       <OptionBar>
-        <OptionHint>Drag a mark to move it in this letter only.</OptionHint>
+        <OptionHint>
+          {targets.length > 0
+            ? 'Drag a mark to move it in this letter only, or choose a tool to draw your own.'
+            : 'Choose a tool to draw your own version.'}
+        </OptionHint>
       </OptionBar>
     );
   }
   return (
     <OptionBar>
-      <OptionHint>
-        {selected
-          ? `Anchor “${selected.key}”`
-          : 'Drag an anchor to set where marks attach, in every letter built from this one.'}
-      </OptionHint>
-      {selected && (
-        <CoordinatesControl
-          position={selected.position}
-          onChange={(target) =>
-            editor.applyEdit(
-              moveAttachment(editor.glyphId, selected, subtractPoints(target, selected.position)),
-            )
-          }
-        />
-      )}
+      <OptionHint>Drag an anchor to set where marks attach.</OptionHint>
+      <OptionPill accessibilityLabel="Anchor details" onPress={() => setIsSheetOpen(true)}>
+        Details
+      </OptionPill>
       <SnappingToggle />
+      <AnchorSheet
+        glyphId={editor.glyphId}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </OptionBar>
   );
 }
