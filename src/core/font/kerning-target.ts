@@ -1,4 +1,4 @@
-import { findKerningClass, findKerningPair, getKerningValue } from './kerning-lookup';
+import { findKerningClass, findKerningPair } from './kerning-lookup';
 import type { GlyphId, Kerning, KerningKey, KerningPair } from './types';
 
 /** The stored pair that an edit of the gap between two glyphs writes. */
@@ -7,8 +7,6 @@ export interface KerningTarget {
   readonly right: KerningKey;
   /** `undefined` until the pair is first written. */
   readonly pair: KerningPair | undefined;
-  /** The kerning that currently applies between the two glyphs. */
-  readonly value: number;
   /** The value of the class pair that the target overrides, or `null` when there is none. */
   readonly classValue: number | null;
 }
@@ -52,7 +50,6 @@ export function getKerningTarget(
     left,
     right,
     pair: pairs[targetIndex],
-    value: getKerningValue(kerning, leftGlyphId, rightGlyphId),
     classValue: hasClassPair ? (pairs.slice(targetIndex + 1).find(Boolean)?.value ?? 0) : null,
   };
 }

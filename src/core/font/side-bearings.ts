@@ -4,6 +4,7 @@ import { putGlyphs, updateGlyph } from './glyph-edits';
 import { getGlyph } from './glyph-lookup';
 import { translateGlyph } from './glyph-transform';
 import { findBaseGlyphId, resolveGlyph } from './resolve-glyph';
+import type { ResolvedGlyph } from './resolved-types';
 import type { Component, Font, Glyph, GlyphId, KerningSide } from './types';
 
 export interface SideBearings {
@@ -14,10 +15,13 @@ export interface SideBearings {
 export const NO_SIDE_BEARING_CHANGE: SideBearings = { left: 0, right: 0 };
 
 /** Returns whole units, or `null` for a glyph without an outline. */
-export function getSideBearings(font: Font, glyphId: GlyphId): SideBearings | null {
-  const { bounds, advanceWidth } = resolveGlyph(font, glyphId);
+export function measureSideBearings({ bounds, advanceWidth }: ResolvedGlyph): SideBearings | null {
   if (!bounds) return null;
   return { left: Math.round(bounds.xMin) || 0, right: Math.round(advanceWidth - bounds.xMax) || 0 };
+}
+
+export function getSideBearings(font: Font, glyphId: GlyphId): SideBearings | null {
+  return measureSideBearings(resolveGlyph(font, glyphId));
 }
 
 /** The component that the glyph shares its position and advance with, as in an imported `Aacute`. */
