@@ -38,6 +38,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Global lookups in Jest's sandbox are slow, and geometry calls Math in every inner loop.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/{src,test,dev,scripts,plugins}/**/*.test.ts'],
       transform: { '\\.m?[jt]s$': '<rootDir>/test/support/esbuild-transform.js' },
       moduleNameMapper: sourceAlias,

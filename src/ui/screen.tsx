@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useColors } from './theme';
-import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SCREEN_MARGIN, type ColorName } from './tokens';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  SCREEN_MARGIN,
+  type ColorName,
+} from './tokens';
+import { Touchable } from './touchable';
 
 interface ChildrenProps {
   readonly children: ReactNode;
@@ -43,34 +51,54 @@ interface HeaderProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly onBack: () => void;
+  /** Makes the title a button that opens a menu. */
+  readonly titleAction?: { readonly accessibilityLabel: string; readonly onPress: () => void };
   /** Icon buttons at the end of the bar. */
   readonly children?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, children }: HeaderProps) {
-  return (
-    <View style={styles.header}>
-      <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />
-      <View style={styles.titles}>
+export function Header({ title, subtitle, onBack, titleAction, children }: HeaderProps) {
+  const colors = useColors();
+  const titles = (
+    <>
+      <View style={styles.titleLine}>
         <Text
           role="heading"
           variant="headline"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
+        {titleAction && <ChevronDown size={16} color={colors.textSecondary} />}
       </View>
+      {subtitle ? (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />
+      {titleAction ? (
+        <Touchable
+          {...titleAction}
+          accessibilityHint={`${title}, ${subtitle}`}
+          style={styles.titles}
+        >
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
       {children}
     </View>
   );
@@ -104,7 +132,9 @@ const contentColumn = {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 8 },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  title: { flexShrink: 1 },
   scroll: { flex: 1 },
   body: { ...contentColumn, flexGrow: 1, gap: 12, paddingTop: 4, paddingBottom: 16 },
   footer: { ...contentColumn, gap: 8, paddingTop: 8, paddingBottom: 12 },

@@ -1,4 +1,3 @@
-import { inferWeightClass } from './style-names';
 import type { Font, FontInfo, FontMetrics } from './types';
 import { validateMetric } from './validation';
 
@@ -8,16 +7,6 @@ export type VerticalMetricChanges = Partial<Record<VerticalMetricKey, number>>;
 
 export function updateFontInfo(font: Font, changes: Partial<FontInfo>): Font {
   return { ...font, info: { ...font.info, ...changes } };
-}
-
-/** The weight class follows the name, unless it was set to something else. */
-export function renameStyle(font: Font, styleName: string): Font {
-  const followsName = font.weightClass === inferWeightClass(font.styleName);
-  return {
-    ...font,
-    styleName,
-    weightClass: followsName ? inferWeightClass(styleName) : font.weightClass,
-  };
 }
 
 /** Applies each change that is valid, alone or together with the others, and ignores the rest. */

@@ -1,27 +1,26 @@
-import { validateLinkedStyleName } from '@/core/font/family';
-import { renameStyle, updateFontInfo } from '@/core/font/info-edits';
+import { nameStyle, validateLinkedStyleName } from '@/core/font/family';
+import { updateFontInfo } from '@/core/font/info-edits';
 import type { Font } from '@/core/font/types';
 import { validateFamilyName, validateStyleName, validateVersion } from '@/core/font/validation';
-import { useLibrary, useLibraryState } from '@/store/library-context';
+import { useFamilyStyles } from '@/screens/family/use-family';
+import { useLibrary } from '@/store/library-context';
 import { useProjectSession } from '@/store/session-context';
 import { RowCard, Section } from '@/ui/card';
 import { showError } from '@/ui/message-bar';
+import { renameFamily } from '@/workflows/families';
 
 import { ValidatedFieldRow } from './validated-field-row';
 
 export function NamesSection({ font }: { readonly font: Font }) {
   const library = useLibrary();
   const session = useProjectSession();
-  const styles = useLibraryState().summaries.filter(({ familyId }) => familyId === font.familyId);
+  const styles = useFamilyStyles(font.familyId);
   const siblingNames = styles.filter(({ id }) => id !== font.id).map(({ styleName }) => styleName);
 
   function saveFamilyName(familyName: string) {
-    library
-      .editProjects(
-        styles.map(({ id }) => id),
-        (style) => ({ ...style, familyName }),
-      )
-      .catch((error: unknown) => showError(error, 'Couldn’t rename the family'));
+    renameFamily(library, font.familyId, familyName).catch((error: unknown) =>
+      showError(error, 'Couldn’t rename the family'),
+    );
   }
 
   return (
@@ -41,7 +40,7 @@ export function NamesSection({ font }: { readonly font: Font }) {
           validate={(name) =>
             validateStyleName(name) ?? validateLinkedStyleName(name, siblingNames)
           }
-          onCommit={(name) => session.applyEdit((current) => renameStyle(current, name))}
+          onCommit={(name) => session.applyEdit((current) => nameStyle(current, name))}
         />
         <ValidatedFieldRow
           label="Version"

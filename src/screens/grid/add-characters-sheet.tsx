@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -25,6 +26,7 @@ interface AddCharactersFormProps {
   readonly font: Font;
   readonly initialText: string;
   readonly onAdd: (codePoints: readonly number[], setIds: readonly CharacterSetId[]) => void;
+  readonly onImportSvg: () => void;
 }
 
 interface AddCharactersSheetProps extends AddCharactersFormProps {
@@ -56,7 +58,7 @@ function describeInput(
     : formatCount(newCount, 'new character');
 }
 
-function AddCharactersForm({ font, initialText, onAdd }: AddCharactersFormProps) {
+function AddCharactersForm({ font, initialText, onAdd, onImportSvg }: AddCharactersFormProps) {
   const [mode, setMode] = useState<CharacterInputMode>('characters');
   const [text, setText] = useState(initialText);
   const [setIds, setSetIds] = useState<readonly CharacterSetId[]>([]);
@@ -114,6 +116,13 @@ function AddCharactersForm({ font, initialText, onAdd }: AddCharactersFormProps)
       </SheetBody>
       <SheetFooter>
         <Button label="Add" isDisabled={!canAdd} onPress={submitForm} />
+        <Button
+          label="Import SVG file"
+          icon={FileUp}
+          variant="plain"
+          size="medium"
+          onPress={onImportSvg}
+        />
       </SheetFooter>
     </>
   );

@@ -1,5 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
 
 import { CHARACTER_SETS } from '@/core/characters/character-sets';
@@ -8,18 +6,19 @@ import { addCharacters, addCharacterSets } from '@/core/font/glyph-edits';
 import { filterGlyphs, type GlyphFilter } from '@/core/font/glyph-filter';
 import { findGlyphByCodePoint } from '@/core/font/glyph-lookup';
 import type { GlyphId } from '@/core/font/types';
-import { returnToProjects } from '@/screens/shared/navigation';
+import { PasteSheets } from '@/screens/paste/paste-sheets';
+import { usePaste } from '@/screens/paste/use-paste';
 import { useOpenGlyph } from '@/screens/shared/use-open-glyph';
 import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
-import { IconButton } from '@/ui/icon-button';
-import { Header, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 
 import { AddCharactersSheet } from './add-characters-sheet';
 import { FilterChips } from './filter-chips';
 import { GlyphActions } from './glyph-actions';
 import { GlyphList } from './glyph-list';
 import { GridEmptyState } from './grid-empty-state';
+import { GridHeader } from './grid-header';
 import { SearchBar } from './search-bar';
 
 const HIGHLIGHT_MS = 2500;
@@ -28,6 +27,7 @@ export function GridScreen() {
   const { haptics } = useServices();
   const session = useProjectSession();
   const font = useFont();
+  const paste = usePaste();
   const openGlyph = useOpenGlyph();
   const [filter, setFilter] = useState<GlyphFilter>('all');
   /** `null` while the search bar is closed. */
@@ -64,23 +64,15 @@ export function GridScreen() {
     );
   }
 
-  const drawnCount = filterGlyphs(font, 'drawn').length;
-  const drawableCount = drawnCount + filterGlyphs(font, 'empty').length;
   return (
     <Screen isAboveTabBar>
       {query === null ? (
-        <Header
-          title={font.familyName}
-          subtitle={`${font.styleName} · ${drawnCount} of ${drawableCount} drawn`}
-          onBack={returnToProjects}
-        >
-          <IconButton icon={Search} accessibilityLabel="Search" onPress={() => setQuery('')} />
-          <IconButton
-            icon={Plus}
-            accessibilityLabel="Add characters"
-            onPress={() => setIsAdding(true)}
-          />
-        </Header>
+        <GridHeader
+          font={font}
+          onSearch={() => setQuery('')}
+          onPaste={paste.pasteClipboard}
+          onAdd={() => setIsAdding(true)}
+        />
       ) : (
         <SearchBar query={query} onChange={setQuery} onClose={() => setQuery(null)} />
       )}
@@ -106,6 +98,10 @@ export function GridScreen() {
         font={font}
         initialText={query ?? ''}
         onAdd={addAndReveal}
+        onImportSvg={() => {
+          setIsAdding(false);
+          paste.importSvgFile();
+        }}
         onClose={() => setIsAdding(false)}
       />
       <GlyphActions
@@ -114,6 +110,7 @@ export function GridScreen() {
         onOpen={openGlyph}
         onClose={() => setMenuGlyphId(null)}
       />
+      <PasteSheets paste={paste} />
     </Screen>
   );
 }
