@@ -1,25 +1,32 @@
 import { join } from 'node:path';
 
-import { test as appTest } from '../e2e/support/test';
+import { listAccessibilityFaults } from '../e2e/support/accessibility';
+import { expect, test as appTest } from '../e2e/support/test';
+import { enlargeText } from './large-text';
 
-export { expect } from '../e2e/support/test';
+export { expect };
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../build/screenshots');
 /** Longer than the app's animations. */
 const SETTLE_MS = 450;
 
 export const test = appTest.extend<{ capture: (name: string) => Promise<void> }>({
-  /** Writes the current state to build/screenshots/<size>/<name>-light.png and -dark.png. */
+  /** Writes build/screenshots/<size>/<name>-light.png and -dark.png, and checks the controls. */
   async capture({ page }, runTest, testInfo) {
     await runTest(async (name) => {
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(SETTLE_MS);
+        if (testInfo.project.name === 'large-text') {
+          await page.evaluate(enlargeText);
+          await page.waitForTimeout(SETTLE_MS);
+        }
         await page.screenshot({
           path: join(OUTPUT_DIRECTORY, testInfo.project.name, `${name}-${colorScheme}.png`),
         });
       }
       await page.emulateMedia({ colorScheme: 'light' });
+      expect.soft(await listAccessibilityFaults(page), name).toEqual([]);
     });
   },
 });

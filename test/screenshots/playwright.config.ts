@@ -5,6 +5,7 @@ import baseConfig from '../../playwright.config';
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
+  'large-text': { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
 };
 

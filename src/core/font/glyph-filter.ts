@@ -1,6 +1,5 @@
-import { parseHexCodePoint } from '../characters/character-input';
+import { parseHexCodePoint, parseTypedCharacters } from '../characters/character-input';
 import { CHARACTER_SETS } from '../characters/character-sets';
-import { listCodePoints } from '../characters/code-points';
 import type { CharacterSetId } from '../characters/types';
 import { getGlyphStatus } from './composition/missing-parts';
 import { isSpaceGlyph, listSortedGlyphs } from './glyph-lookup';
@@ -32,26 +31,26 @@ function matchFilter(font: Font, filter: GlyphFilter): (glyph: Glyph) => boolean
   }
 }
 
-/** A query matches its own characters, a code point in hexadecimal, or a part of a glyph name. */
-function matchQuery(query: string): (glyph: Glyph) => boolean {
+/** A query is a code point in hexadecimal or a part of glyph names; failing both, characters. */
+function searchGlyphs(glyphs: readonly Glyph[], query: string): readonly Glyph[] {
   const text = query.trim().normalize('NFC');
-  if (text === '') return () => true;
-  const isLong = text.length >= MIN_NAME_QUERY_LENGTH;
-  const isCodePoint = /^(U\+|0x|uni)[0-9a-f]+$/i.test(text);
-  const codePoints = new Set<number | null>(
-    isCodePoint ? [] : listCodePoints(text.replace(/\s/g, '')),
+  if (text === '') return glyphs;
+  if (text.length >= MIN_NAME_QUERY_LENGTH) {
+    const hexCodePoint = parseHexCodePoint(text) ?? NaN;
+    const namePart = text.toLowerCase();
+    const matches = glyphs.filter(
+      (glyph) => glyph.codePoint === hexCodePoint || glyph.name.toLowerCase().includes(namePart),
+    );
+    if (matches.length > 0 || /^U\+/i.test(text)) return matches;
+  }
+  // `a` also finds `a.alt1`, and `f` finds `f_i`.
+  const codePoints = new Set<number | null>(parseTypedCharacters(text));
+  return glyphs.filter(
+    (glyph) => codePoints.has(glyph.codePoint) || glyph.name.split(/[._]/).includes(text),
   );
-  const hexCodePoint = isLong ? parseHexCodePoint(text) : null;
-  if (hexCodePoint !== null) codePoints.add(hexCodePoint);
-  const namePart = text.toLowerCase();
-  return (glyph) =>
-    codePoints.has(glyph.codePoint) ||
-    (isLong
-      ? glyph.name.toLowerCase().includes(namePart)
-      : glyph.name.split(/[._]/).includes(text));
 }
 
 /** The glyphs that the grid shows, in grid order. */
 export function filterGlyphs(font: Font, filter: GlyphFilter, query = ''): Glyph[] {
-  return listSortedGlyphs(font).filter(matchQuery(query)).filter(matchFilter(font, filter));
+  return searchGlyphs(listSortedGlyphs(font), query).filter(matchFilter(font, filter));
 }
