@@ -18,11 +18,42 @@ export interface ImportSummary {
 type NoteWording = readonly [title: string, describe: (subjects: string) => string];
 
 const MAX_LISTED_SUBJECT_COUNT = 4;
-/** Feature tags are short, and a designer wants to see each of them. */
+/** A designer wants to see each feature that is left out. */
 const MAX_LISTED_FEATURE_COUNT = 30;
 
+const FEATURE_NAMES: ReadonlyMap<string, string> = new Map([
+  ['calt', 'contextual alternates'],
+  ['case', 'forms for capitals'],
+  ['ccmp', 'composition rules'],
+  ['dlig', 'optional ligatures'],
+  ['frac', 'fractions'],
+  ['kern', 'kerning written as code'],
+  ['locl', 'local forms'],
+  ['mark', 'mark positions written as code'],
+  ['ordn', 'ordinals'],
+  ['smcp', 'small capitals'],
+  ['subs', 'subscripts'],
+  ['sups', 'superscripts'],
+  ['swsh', 'swashes'],
+]);
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** The well-known features come first, in words. */
+function formatFeatures(tags: readonly string[]): string {
+  const known = tags.filter((tag) => FEATURE_NAMES.has(tag));
+  const others = tags.filter((tag) => !FEATURE_NAMES.has(tag));
+  const names = known.map((tag) => `${FEATURE_NAMES.get(tag)} (${tag})`);
+  return formatSubjects(
+    [...names.map((name, index) => (index === 0 ? capitalize(name) : name)), ...others],
+    MAX_LISTED_FEATURE_COUNT,
+  );
+}
+
 const OMISSIONS = {
-  featureCode: ['Other feature code', (tags) => tags],
+  featureCode: ['Other feature code', (names) => `${names}.`],
   interpolation: [
     'Interpolation',
     () => 'Each master is edited on its own. Axes and instances return in Share as UFO.',
@@ -69,7 +100,7 @@ const CHANGES = {
   adjustedValues: ['Values are rounded or brought into range', (names) => `Affects ${names}.`],
 } satisfies Record<Exclude<ImportNoteKind, keyof typeof OMISSIONS>, NoteWording>;
 
-function formatSubjects(subjects: readonly string[], maxCount: number): string {
+function formatSubjects(subjects: readonly string[], maxCount = MAX_LISTED_SUBJECT_COUNT): string {
   if (subjects.length <= maxCount) return formatList(subjects);
   const listed = subjects.slice(0, maxCount - 1);
   return formatList([...listed, `${subjects.length - listed.length} more`]);
@@ -78,8 +109,9 @@ function formatSubjects(subjects: readonly string[], maxCount: number): string {
 function describeNotes(wordings: Record<string, NoteWording>, notes: ImportNotes): SummaryItem[] {
   return Object.entries(wordings).flatMap(([kind, [title, describe]]) => {
     const subjects = notes.get(kind as ImportNoteKind);
-    const maxCount = kind === 'featureCode' ? MAX_LISTED_FEATURE_COUNT : MAX_LISTED_SUBJECT_COUNT;
-    return subjects ? { title, detail: describe(formatSubjects([...subjects], maxCount)) } : [];
+    if (!subjects) return [];
+    const format = kind === 'featureCode' ? formatFeatures : formatSubjects;
+    return { title, detail: describe(format([...subjects])) };
   });
 }
 
@@ -95,7 +127,6 @@ function describeContent(fonts: readonly Font[]): SummaryItem[] {
     if (largest === 0) return null;
     return `${counts.every((one) => one === largest) ? '' : 'up to '}${formatCount(largest, singular)}`;
   }
-  const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
   const perStyle = fonts.length > 1 ? ' per style' : '';
   const glyphs = formatLargest((font) => Object.keys(font.glyphs).length, 'glyph');
   const pairs = formatLargest(countPairs, 'kerning pair');

@@ -34,7 +34,7 @@ export function MasterPicker({ selection, onContinue }: MasterPickerProps) {
           <Text role="heading" variant="title">
             Choose styles
           </Text>
-          <Text color="textSecondary">Each master that you choose becomes a style to edit.</Text>
+          <Text color="textSecondary">Each master becomes a style to edit.</Text>
         </View>
         <Section
           title={hasOneFamily ? source.masters[0]!.familyName : 'Fonts in this file'}

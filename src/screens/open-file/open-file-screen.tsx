@@ -65,7 +65,7 @@ function OpenFileSteps({ file, onPickFile }: OpenFileStepsProps) {
         <Status
           icon={FileType}
           title={step.label}
-          message="Nothing is added until the whole file has been read."
+          message="Nothing has been added yet."
           action={{ label: 'Cancel', variant: 'neutral', onPress: leaveScreen }}
         >
           <ProgressBar key={step.label} progress={step.progress} accessibilityLabel={step.label} />

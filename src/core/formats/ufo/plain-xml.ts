@@ -13,11 +13,11 @@ interface MutableElement extends XmlElement {
 }
 
 const PROLOG = /^(?:<\?xml [^<>]*\?>)?\s*(?:<!DOCTYPE [^<>[]*>\s*)?/;
-/** Control characters, the end of a CDATA section, and every reference but the five. */
-const NEEDS_LIBRARY = /[\0-\x08\x0B-\x1F]|\]\]>|&(?!(?:amp|lt|gt|quot|apos);)/;
+const OTHER_REFERENCE = /&(?!(?:amp|lt|gt|quot|apos);)/;
 /** Groups: end tag slash, name, attributes, empty-element slash, text up to the next tag. */
-const TAG_SOURCE = /<(\/?)([A-Za-z][\w:-]*)((?: [A-Za-z][\w:]*="[^"<&\t\n]*")*) ?(\/?)>([^<]*)/
-  .source;
+const TAG_SOURCE =
+  /<(\/?)([A-Za-z][\w:-]*)((?: [A-Za-z][\w:]*="[^"<&\0-\x1F]*")*) ?(\/?)>([^<\0-\x08\x0B-\x1F]*)/
+    .source;
 const ENTITIES: Readonly<Record<string, string>> = {
   '&amp;': '&',
   '&lt;': '<',
@@ -77,7 +77,10 @@ function* parsePlainXml(source: string): Task<XmlElement | null> {
 /** Like `readXmlInSteps`, but `text` is only reliable on elements without children. */
 export function* readSourceXml(source: string, documentLabel: string): Task<XmlElement> {
   const text = source.includes('\r') ? source.replace(/\r\n?/g, '\n') : source;
-  const isPlain = text.length <= MAX_XML_LENGTH && !NEEDS_LIBRARY.test(text);
+  const isPlain =
+    text.length <= MAX_XML_LENGTH &&
+    !text.includes(']]>') &&
+    !(text.includes('&') && OTHER_REFERENCE.test(text));
   return (
     (isPlain ? yield* parsePlainXml(text) : null) ?? (yield* readXmlInSteps(text, documentLabel))
   );
