@@ -89,6 +89,9 @@ export function* compileLayoutRules(
   };
   yield 0.65;
   const sfnt = yield* scaleProgress(assembleSfnt(tables), 0.65, 0.7);
-  if (outlines.transformedGlyf) return wrapWoff2(sfnt, outlines.transformedGlyf);
-  return format === 'woff' ? yield* scaleProgress(wrapWoff(sfnt), 0.7, 1) : sfnt.bytes;
+  if (format === 'woff') return yield* scaleProgress(wrapWoff(sfnt), 0.7, 1);
+  const bytes = outlines.transformedGlyf ? wrapWoff2(sfnt, outlines.transformedGlyf) : sfnt.bytes;
+  // Brotli is one long step. This yield lets a cancellation from during that step take effect.
+  yield 1;
+  return bytes;
 }

@@ -19,28 +19,28 @@ export interface GlyphOrder {
   readonly colorGlyphs: readonly ColorGlyph[];
 }
 
-function getLayerGlyphName(glyphName: string, layerIndex: number): string {
-  const suffix = `.color${layerIndex}`;
-  return glyphName.slice(0, MAX_GLYPH_NAME_LENGTH - suffix.length) + suffix;
-}
-
 export function createGlyphOrder(
   resolvedGlyphs: readonly ResolvedGlyph[],
   includesColor: boolean,
 ): GlyphOrder {
+  // A generated glyph's name may be too long, or equal one that the user chose.
+  const usedNames = new Set<string>();
+  const claimName = (preferredName: string) => {
+    const name = makeUniqueGlyphName(preferredName.slice(0, MAX_GLYPH_NAME_LENGTH), usedNames);
+    usedNames.add(name);
+    return name;
+  };
   const glyphs: ExportGlyph[] = resolvedGlyphs.map(({ name, advanceWidth, outline }) => ({
-    name,
+    name: claimName(name),
     advanceWidth: Math.max(0, Math.round(advanceWidth)),
     outline,
   }));
   const colorGlyphs: ColorGlyph[] = [];
-  const usedNames = new Set(includesColor ? glyphs.map(({ name }) => name) : []);
   resolvedGlyphs.forEach(({ colorLayers }, glyphIndex) => {
     if (!includesColor || colorLayers.every(({ color }) => color === null)) return;
     const baseGlyph = glyphs[glyphIndex]!;
     const layers = colorLayers.map(({ color, outline }, layerIndex) => {
-      const name = makeUniqueGlyphName(getLayerGlyphName(baseGlyph.name, layerIndex), usedNames);
-      usedNames.add(name);
+      const name = claimName(`${baseGlyph.name}.color${layerIndex}`);
       return { glyphIndex: glyphs.push({ ...baseGlyph, name, outline }) - 1, color };
     });
     colorGlyphs.push({ glyphIndex, layers });

@@ -13,29 +13,41 @@ const MAX_SUBTABLE_WORD_COUNT = 30_000;
 /** Larger children are rarely equal, and comparing them would cost more than it saves. */
 const MAX_SHARED_WORD_COUNT = 256;
 
-/** Lays the children out after the fields. Equal children share one copy. */
-export function packTable(fields: readonly Field[]): Words {
-  const words: number[] = [];
+/**
+ * Lays out the tables one after another, then their children. Equal children share one copy. The
+ * last result includes all children, so the results must be written consecutively.
+ */
+export function packTables(tables: readonly (readonly Field[])[]): Words[] {
   const children: Words[] = [];
-  const offsetsByContent = new Map<string, number>();
-  let nextOffset = 2 * fields.length;
-  for (const field of fields) {
-    if (typeof field === 'number') {
-      words.push(field);
-      continue;
+  const positions = new Map<Words | string, number>();
+  let nextPosition = tables.reduce((sum, fields) => sum + fields.length, 0);
+  const placeChild = (child: Words): number => {
+    const key = child.length > MAX_SHARED_WORD_COUNT ? child : child.join();
+    const position = positions.get(key) ?? nextPosition;
+    if (position === nextPosition) {
+      children.push(child);
+      nextPosition += child.length;
     }
-    const content = field.length > MAX_SHARED_WORD_COUNT ? `@${nextOffset}` : field.join();
-    if (!offsetsByContent.has(content)) {
-      if (nextOffset > MAX_UINT16) {
-        throw new RangeError(`A child's offset must fit in 16 bits, received ${nextOffset}`);
-      }
-      offsetsByContent.set(content, nextOffset);
-      children.push(field);
-      nextOffset += 2 * field.length;
-    }
-    words.push(offsetsByContent.get(content)!);
-  }
-  return words.concat(...children);
+    positions.set(key, position).set(child, position);
+    return position;
+  };
+
+  let tableStart = 0;
+  const packedTables = tables.map((fields) => {
+    const words = fields.map((field) => {
+      if (typeof field === 'number') return field;
+      const offset = 2 * ((positions.get(field) ?? placeChild(field)) - tableStart);
+      if (offset <= MAX_UINT16) return offset;
+      throw new RangeError(`A child's offset must fit in 16 bits, received ${offset}`);
+    });
+    tableStart += fields.length;
+    return words;
+  });
+  return [...packedTables.slice(0, -1), packedTables[tables.length - 1]!.concat(...children)];
+}
+
+export function packTable(fields: readonly Field[]): Words {
+  return packTables([fields])[0]!;
 }
 
 /** Splits `entries` into consecutive groups, each of which fits one subtable. */

@@ -5,9 +5,10 @@ export type Words = readonly number[];
 export const MAX_UINT16 = 0xffff;
 export const MAX_INT16 = 0x7fff;
 
-export function encodeWords(words: Words): Uint8Array {
-  const bytes = new Uint8Array(2 * words.length);
-  for (let index = 0; index < words.length; index++) {
+export function encodeWords(words: ArrayLike<number>): Uint8Array {
+  const wordCount = words.length;
+  const bytes = new Uint8Array(2 * wordCount);
+  for (let index = 0; index < wordCount; index++) {
     const word = words[index]!;
     if (!(word >= -MAX_INT16 - 1 && word <= MAX_UINT16)) {
       throw new RangeError(`words[${index}] must fit in 16 bits, received ${word}`);

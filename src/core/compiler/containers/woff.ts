@@ -7,7 +7,7 @@ import { TABLE_ALIGNMENT, type Sfnt } from './sfnt';
 
 const HEADER_BYTE_COUNT = 44;
 const RECORD_BYTE_COUNT = 20;
-const COMPRESSION_STEP_BYTE_COUNT = 0x4000;
+const COMPRESSION_STEP_BYTE_COUNT = 0x2000;
 
 /** Version 1.0, then the offsets and lengths of the absent metadata and private blocks. */
 export const HEADER_TRAILER: Words = [1, 0, ...Array<number>(10).fill(0)];
@@ -31,6 +31,8 @@ function* compressTable(data: Uint8Array): Task<Uint8Array> {
   for (let start = 0; start < data.length; start += COMPRESSION_STEP_BYTE_COUNT) {
     const end = start + COMPRESSION_STEP_BYTE_COUNT;
     stream.push(data.subarray(start, end), end >= data.length);
+    // Without a flush, the stream would put off most of the work until its last chunk.
+    if (end < data.length) stream.flush();
     yield start / data.length;
   }
   const compressed = concatenateBytes(chunks);

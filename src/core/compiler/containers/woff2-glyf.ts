@@ -52,20 +52,17 @@ function pushTriplet(bytes: number[], dx: number, dy: number): number {
   return 124 + signs;
 }
 
-export function transformGlyph({ points, contourEndIndices }: QuadraticOutline): TransformedGlyph {
-  const flags = new Uint8Array(points.length);
+export function transformGlyph(outline: QuadraticOutline): TransformedGlyph {
+  const { xs, ys, isOnCurve, pointCount, contourEndIndices } = outline;
+  const flags = new Uint8Array(pointCount);
   const coordinates: number[] = [];
-  let previousX = 0;
-  let previousY = 0;
-  for (let index = 0; index < points.length; index++) {
-    const { x, y, isOnCurve } = points[index]!;
-    flags[index] =
-      pushTriplet(coordinates, x - previousX, y - previousY) | (isOnCurve ? 0 : OFF_CURVE);
-    previousX = x;
-    previousY = y;
+  for (let index = 0; index < pointCount; index++) {
+    const dx = xs[index]! - (index > 0 ? xs[index - 1]! : 0);
+    const dy = ys[index]! - (index > 0 ? ys[index - 1]! : 0);
+    flags[index] = pushTriplet(coordinates, dx, dy) | (isOnCurve[index] ? 0 : OFF_CURVE);
   }
   const instructionLength = 0;
-  if (points.length > 0) coordinates.push(instructionLength);
+  if (pointCount > 0) coordinates.push(instructionLength);
   const pointCounts = contourEndIndices.flatMap((endIndex, index) =>
     encodePointCount(endIndex - (contourEndIndices[index - 1] ?? -1)),
   );

@@ -1,6 +1,7 @@
 /** Kerning by glyph index, in the two levels that GPOS has: glyph pairs over class pairs. */
 import type { Kerning, KerningKey, KerningRow, KerningSide } from '../../font/types';
-import type { Task } from '../../runtime/task';
+import { scaleProgress, type Task } from '../../runtime/task';
+import { mapInBatches, mapInSteps } from '../map-in-steps';
 import type { GlyphIndices } from './glyph-indices';
 
 /** The glyph indices of a class. Classes are compared by identity. */
@@ -62,26 +63,28 @@ export function* indexKerning(kerning: Kerning, indices: GlyphIndices): Task<Ind
   const rightClasses = indexClasses(kerning, 'right', indices);
   const glyphRows = new Map<number, Map<number, number>>();
   const classRows: ClassRow[] = [];
-  for (const leftKey of Object.keys(kerning.pairs)) {
+  const indexGlyphRows = mapInBatches(Object.keys(kerning.pairs), (leftKey) => {
     const leftIndex = indices.get(leftKey);
-    if (leftIndex === undefined) continue;
+    if (leftIndex === undefined) return;
     const { glyphValues, classValues } = indexRow(kerning.pairs[leftKey]!, rightClasses, indices);
     fillFromClasses(glyphValues, classValues);
     if (glyphValues.size > 0) glyphRows.set(leftIndex, glyphValues);
-    yield 0;
-  }
-  for (const [leftKey, leftClass] of leftClasses) {
-    const { glyphValues, classValues } = indexRow(
-      kerning.pairs[leftKey] ?? {},
-      rightClasses,
-      indices,
-    );
+  });
+  yield* scaleProgress(indexGlyphRows, 0, 0.5);
+
+  const indexClassRows = mapInSteps([...leftClasses], ([leftKey, leftClass]) => {
+    const row = kerning.pairs[leftKey] ?? {};
+    const { glyphValues, classValues } = indexRow(row, rightClasses, indices);
     for (const leftIndex of glyphValues.size > 0 ? leftClass : []) {
-      glyphRows.set(leftIndex, new Map([...glyphValues, ...(glyphRows.get(leftIndex) ?? [])]));
+      const mergedRow = new Map(glyphValues);
+      glyphRows.get(leftIndex)?.forEach((value, rightIndex) => mergedRow.set(rightIndex, value));
+      glyphRows.set(leftIndex, mergedRow);
     }
-    classValues.forEach((value, rightClass) => value === 0 && classValues.delete(rightClass));
+    classValues.forEach((value, rightClass) => {
+      if (value === 0) classValues.delete(rightClass);
+    });
     if (classValues.size > 0) classRows.push({ leftClass, values: classValues });
-    yield 1;
-  }
+  });
+  yield* scaleProgress(indexClassRows, 0.5, 1);
   return { glyphRows, classRows };
 }

@@ -1,7 +1,7 @@
 /** The structure that GSUB and GPOS share. OpenType: "Layout Common Table Formats". */
 import type { Task } from '../../runtime/task';
 import { concatenateBytes } from '../binary/bytes';
-import { packTable } from '../binary/offset-table';
+import { packTable, splitIntoSubtables } from '../binary/offset-table';
 import { encodeWords, MAX_UINT16, splitTag, splitUint32, type Words } from '../binary/words';
 import { mapInSteps } from '../map-in-steps';
 
@@ -62,6 +62,10 @@ function countHeaderWords({ subtables, markSetIndex }: Lookup): number {
   return 3 + subtables.length + (markSetIndex === undefined ? 0 : 1);
 }
 
+function concatenateWords(parts: readonly Words[]): Words {
+  return ([] as Words).concat(...parts);
+}
+
 function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
@@ -107,5 +111,8 @@ export function* writeLayoutTable(table: LayoutTable): Task<Uint8Array> {
     packLookupList(lookups, table.extensionLookupType),
   ]);
   const subtables = lookups.flatMap((lookup) => lookup.subtables);
-  return concatenateBytes(yield* mapInSteps([head, ...subtables], encodeWords));
+  const groups = splitIntoSubtables([head, ...subtables], ({ length }) => length);
+  return concatenateBytes(
+    yield* mapInSteps(groups, (group) => encodeWords(concatenateWords(group))),
+  );
 }

@@ -2,7 +2,7 @@
 import { scaleProgress, type Task } from '../../runtime/task';
 import { packTable, splitIntoSubtables } from '../binary/offset-table';
 import type { Words } from '../binary/words';
-import { mapInSteps } from '../map-in-steps';
+import { mapInBatches, mapInSteps } from '../map-in-steps';
 import { packClassDefinition, packCoverage, packEntryCoverage } from './coverage';
 import { sortEntries, sortIntegers, type IndexedEntry } from './glyph-indices';
 import type { ClassRow, GlyphClass, IndexedKerning } from './indexed-kerning';
@@ -67,7 +67,7 @@ function packClassPairs(rows: readonly ClassRow[]): Words {
 
 /** Glyph pairs come first, because the first subtable that has a pair decides its value. */
 export function* packPairSubtables({ glyphRows, classRows }: IndexedKerning): Task<Words[]> {
-  const packRows = mapInSteps(sortEntries(glyphRows), ({ glyphIndex, value }) => ({
+  const packRows = mapInBatches(sortEntries(glyphRows), ({ glyphIndex, value }) => ({
     glyphIndex,
     value: packPairSet(value),
   }));

@@ -2,6 +2,8 @@
 import type { ContourPoint, Outline } from '../../geometry/types';
 
 const MAX_OPERAND_COUNT = 48;
+/** Two operands of three bytes, and an operator. */
+const MAX_POINT_BYTE_COUNT = 7;
 
 const NO_OPERATOR = 0;
 const VMOVETO = 4;
@@ -19,7 +21,8 @@ const HVCURVETO = 31;
 
 /** Consecutive segments share one operator where their forms allow it. */
 interface CharstringWriter {
-  readonly bytes: number[];
+  readonly bytes: Uint8Array;
+  byteCount: number;
   /** The operator that follows the operands written so far. */
   pendingOperator: number;
   operandCount: number;
@@ -27,13 +30,25 @@ interface CharstringWriter {
   joinableOperator: number;
 }
 
-/** Appends an integer in -32768..32767, in the encoding that charstrings and DICTs share. */
-export function pushInteger(bytes: number[], value: number): void {
-  if (value >= -107 && value <= 107) bytes.push(value + 139);
-  else if (value > 0 && value <= 1131) bytes.push(((value - 108) >> 8) + 247, (value - 108) & 255);
-  else if (value < 0 && value >= -1131) {
-    bytes.push(((-value - 108) >> 8) + 251, (-value - 108) & 255);
-  } else bytes.push(28, (value >> 8) & 255, value & 255);
+/**
+ * Writes an integer in -32768..32767, in the encoding that charstrings and DICTs share. Returns
+ * the offset after it.
+ */
+export function writeInteger(bytes: Uint8Array | number[], offset: number, value: number): number {
+  const magnitude = value < 0 ? -value : value;
+  if (magnitude <= 107) {
+    bytes[offset] = value + 139;
+    return offset + 1;
+  }
+  if (magnitude <= 1131) {
+    bytes[offset] = ((magnitude - 108) >> 8) + (value < 0 ? 251 : 247);
+    bytes[offset + 1] = (magnitude - 108) & 255;
+    return offset + 2;
+  }
+  bytes[offset] = 28;
+  bytes[offset + 1] = (value >> 8) & 255;
+  bytes[offset + 2] = value & 255;
+  return offset + 3;
 }
 
 function writeSegment(
@@ -43,14 +58,18 @@ function writeSegment(
   operands: readonly number[],
 ): void {
   const { bytes } = writer;
+  let offset = writer.byteCount;
   const operandCount = operands.length;
   const isFull = writer.operandCount + operandCount > MAX_OPERAND_COUNT;
   if (operator !== writer.joinableOperator || isFull) {
-    if (writer.pendingOperator !== NO_OPERATOR) bytes.push(writer.pendingOperator);
+    if (writer.pendingOperator !== NO_OPERATOR) bytes[offset++] = writer.pendingOperator;
     writer.pendingOperator = operator;
     writer.operandCount = 0;
   }
-  for (let index = 0; index < operandCount; index++) pushInteger(bytes, operands[index]!);
+  for (let index = 0; index < operandCount; index++) {
+    offset = writeInteger(bytes, offset, operands[index]!);
+  }
+  writer.byteCount = offset;
   writer.operandCount += operandCount;
   writer.joinableOperator = nextOperator;
 }
@@ -101,13 +120,16 @@ function writeCubic(
 
 /** `outline` has integer coordinates, and `widthDelta` is the advance minus `nominalWidthX`. */
 export function encodeCharstring(outline: Outline, widthDelta: number): Uint8Array {
+  // Each contour's first point may be written twice, and one more stands for the width and the end.
+  const pointCount = outline.reduce((sum, { points }) => sum + points.length + 1, 1);
+  const bytes = new Uint8Array(MAX_POINT_BYTE_COUNT * pointCount);
   const writer: CharstringWriter = {
-    bytes: [],
+    bytes,
+    byteCount: writeInteger(bytes, 0, widthDelta),
     pendingOperator: NO_OPERATOR,
     operandCount: 0,
     joinableOperator: NO_OPERATOR,
   };
-  pushInteger(writer.bytes, widthDelta);
   let current: ContourPoint = { x: 0, y: 0, type: 'on' };
   for (const { points } of outline) {
     const first = points[0]!;
@@ -129,6 +151,6 @@ export function encodeCharstring(outline: Outline, widthDelta: number): Uint8Arr
     }
   }
   writeSegment(writer, ENDCHAR, NO_OPERATOR, []);
-  writer.bytes.push(ENDCHAR);
-  return new Uint8Array(writer.bytes);
+  bytes[writer.byteCount] = ENDCHAR;
+  return bytes.subarray(0, writer.byteCount + 1);
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '../../geometry/types';
 import { UserError } from '../../runtime/user-error';
-import { MAX_INT16 } from '../binary/words';
+import { MAX_INT16, MAX_UINT16 } from '../binary/words';
 import type { ExportGlyph, GlyphMetrics } from '../types';
 
 function getLargestMagnitude({ xMin, yMin, xMax, yMax }: Bounds, advanceWidth: number): number {
@@ -18,4 +18,13 @@ export function createGlyphMetrics(glyph: ExportGlyph, bounds: Bounds | null): G
     );
   }
   return { advanceWidth, bounds };
+}
+
+/** `length` is the glyph's TrueType point count or charstring size; readers limit both. */
+export function assertGlyphLength({ name }: ExportGlyph, length: number): void {
+  if (length < MAX_UINT16) return;
+  throw new UserError(
+    `The glyph “${name}” has too many nodes for a font file`,
+    'Open it and use Simplify in the Nodes tool.',
+  );
 }

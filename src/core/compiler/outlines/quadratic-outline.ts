@@ -1,21 +1,25 @@
 /** Conversion of cubic outlines to TrueType's clockwise quadratic splines. */
-import { getPointBounds } from '../../geometry/bounds';
 import type { Bounds, Contour, Outline, Point } from '../../geometry/types';
 import { MIN_CONTOUR_POINT_COUNT } from './round-outline';
 
 /** The largest distance between a cubic and its spline before rounding, in units per 1000 em. */
 export const QUADRATIC_TOLERANCE = 0.3;
 
-export interface QuadraticPoint extends Point {
-  readonly isOnCurve: boolean;
+/**
+ * One glyph's points. The arrays are reused for the next glyph, because growing an array costs
+ * Hermes several times more than converting a point; entries from `pointCount` on are stale.
+ */
+export interface QuadraticOutline {
+  /** Integers. An on-curve point is implied midway between two off-curve points. */
+  readonly xs: number[];
+  readonly ys: number[];
+  readonly isOnCurve: boolean[];
+  pointCount: number;
+  contourEndIndices: number[];
 }
 
-export interface QuadraticOutline {
-  /** Integer coordinates. An on-curve point is implied midway between two off-curve points. */
-  readonly points: readonly QuadraticPoint[];
-  readonly contourEndIndices: readonly number[];
-  /** Of all points, as the `glyf` table defines it. */
-  readonly bounds: Bounds | null;
+export function createQuadraticOutline(): QuadraticOutline {
+  return { xs: [], ys: [], isOnCurve: [], pointCount: 0, contourEndIndices: [] };
 }
 
 /**
@@ -24,15 +28,15 @@ export interface QuadraticOutline {
  * and the parts meet exactly midway between their control points. The comparison uses squares,
  * because engines may round `Math.cbrt` differently.
  */
-function pushSplineControls(
-  points: QuadraticPoint[],
-  start: Point,
+function appendSpline(
+  target: QuadraticOutline,
+  contourStartIndex: number,
+  { x, y }: Point,
   control1: Point,
   control2: Point,
   end: Point,
   tolerance: number,
 ): void {
-  const { x, y } = start;
   const cx = 3 * (control1.x - x);
   const cy = 3 * (control1.y - y);
   const bx = 3 * (control2.x - control1.x) - cx;
@@ -43,69 +47,80 @@ function pushSplineControls(
   let n = 1;
   while (n * n * n * n * n * n < squaredErrorRatio) n++;
   const halfStep = 0.5 / n;
+  const { xs, ys, isOnCurve } = target;
+  let count = target.pointCount;
   for (let part = 0; part < n; part++) {
     // The cubic at the middle of the part, minus halfStep² / 2 times its second derivative.
     const t = (2 * part + 1) * halfStep;
     const weightB = t * t - halfStep * halfStep;
     const weightA = t * (t * t - 3 * halfStep * halfStep);
-    points.push({
-      x: Math.round(x + cx * t + bx * weightB + ax * weightA),
-      y: Math.round(y + cy * t + by * weightB + ay * weightA),
-      isOnCurve: false,
-    });
+    const controlX = Math.round(x + cx * t + bx * weightB + ax * weightA);
+    const controlY = Math.round(y + cy * t + by * weightB + ay * weightA);
+    // The start node is left implied when that moves it no farther than rounding may. A contour's
+    // first node stays, because some readers mishandle a contour that starts off the curve.
+    if (part === 0 && count - 1 > contourStartIndex && !isOnCurve[count - 2]) {
+      const offsetX = xs[count - 2]! + controlX - 2 * x;
+      const offsetY = ys[count - 2]! + controlY - 2 * y;
+      if (offsetX * offsetX <= 1 && offsetY * offsetY <= 1) count--;
+    }
+    xs[count] = controlX;
+    ys[count] = controlY;
+    isOnCurve[count++] = false;
   }
+  target.pointCount = count;
 }
 
-/** Reverses the contour. Its on-curve points are not rounded yet. */
-function listReversedSplinePoints({ points }: Contour, tolerance: number): QuadraticPoint[] {
-  const splinePoints: QuadraticPoint[] = [];
+/** Appends the contour in reverse, without the lines that rounding collapses. */
+function appendContour(target: QuadraticOutline, { points }: Contour, tolerance: number): void {
+  const { xs, ys, isOnCurve } = target;
+  const firstIndex = target.pointCount;
   let start = points[0]!;
   for (let index = points.length - 1; index >= 0; index--) {
-    splinePoints.push({ x: start.x, y: start.y, isOnCurve: true });
     const next = points[index]!;
-    if (next.type === 'offCubic') {
+    const x = Math.round(start.x);
+    const y = Math.round(start.y);
+    const isCubic = next.type === 'offCubic';
+    if (isCubic || x !== Math.round(next.x) || y !== Math.round(next.y)) {
+      const nodeIndex = target.pointCount++;
+      xs[nodeIndex] = x;
+      ys[nodeIndex] = y;
+      isOnCurve[nodeIndex] = true;
+    }
+    if (isCubic) {
       index -= 2;
-      pushSplineControls(splinePoints, start, next, points[index + 1]!, points[index]!, tolerance);
+      appendSpline(target, firstIndex, start, next, points[index + 1]!, points[index]!, tolerance);
     }
     start = points[index]!;
   }
-  return splinePoints;
+  if (target.pointCount - firstIndex < MIN_CONTOUR_POINT_COUNT) target.pointCount = firstIndex;
+  else target.contourEndIndices.push(target.pointCount - 1);
 }
 
-/** Whether leaving `node` implied moves it no farther than rounding may. */
-function isImplied(previous: QuadraticPoint, node: Point, next: QuadraticPoint): boolean {
-  if (previous.isOnCurve || next.isOnCurve) return false;
-  const offsetX = previous.x + next.x - 2 * node.x;
-  const offsetY = previous.y + next.y - 2 * node.y;
-  return offsetX >= -1 && offsetX <= 1 && offsetY >= -1 && offsetY <= 1;
+/** Replaces the contents of `target`. */
+export function convertToQuadratic(
+  outline: Outline,
+  unitScale: number,
+  target: QuadraticOutline,
+): void {
+  target.pointCount = 0;
+  target.contourEndIndices = [];
+  for (const contour of outline) appendContour(target, contour, QUADRATIC_TOLERANCE * unitScale);
 }
 
-/** Appends the contour without its implied nodes and the lines that rounding collapses. */
-function pushContour(points: QuadraticPoint[], splinePoints: readonly QuadraticPoint[]): void {
-  for (let index = 0; index < splinePoints.length; index++) {
-    const point = splinePoints[index]!;
-    if (!point.isOnCurve) {
-      points.push(point);
-      continue;
-    }
-    const next = splinePoints[index + 1] ?? splinePoints[0]!;
-    // The first node stays, because some readers mishandle a contour that starts off the curve.
-    if (index > 0 && isImplied(splinePoints[index - 1]!, point, next)) continue;
-    const x = Math.round(point.x);
-    const y = Math.round(point.y);
-    const isCollapsed = next.isOnCurve && x === Math.round(next.x) && y === Math.round(next.y);
-    if (!isCollapsed) points.push({ x, y, isOnCurve: true });
+/** The bounds of all points, as the `glyf` table defines them. */
+export function getControlBounds({ xs, ys, pointCount }: QuadraticOutline): Bounds | null {
+  if (pointCount === 0) return null;
+  let xMin = Infinity;
+  let yMin = Infinity;
+  let xMax = -Infinity;
+  let yMax = -Infinity;
+  for (let index = 0; index < pointCount; index++) {
+    const x = xs[index]!;
+    const y = ys[index]!;
+    if (x < xMin) xMin = x;
+    if (x > xMax) xMax = x;
+    if (y < yMin) yMin = y;
+    if (y > yMax) yMax = y;
   }
-}
-
-export function convertToQuadratic(outline: Outline, unitScale: number): QuadraticOutline {
-  const points: QuadraticPoint[] = [];
-  const contourEndIndices: number[] = [];
-  for (const contour of outline) {
-    const startIndex = points.length;
-    pushContour(points, listReversedSplinePoints(contour, QUADRATIC_TOLERANCE * unitScale));
-    if (points.length - startIndex < MIN_CONTOUR_POINT_COUNT) points.length = startIndex;
-    else contourEndIndices.push(points.length - 1);
-  }
-  return { points, contourEndIndices, bounds: getPointBounds(points) };
+  return { xMin, yMin, xMax, yMax };
 }

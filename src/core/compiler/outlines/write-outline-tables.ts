@@ -6,7 +6,7 @@ import type { Bounds } from '../../geometry/types';
 import type { Task } from '../../runtime/task';
 import { transformGlyph, writeTransformedGlyf } from '../containers/woff2-glyf';
 import type { FontNames } from '../font-names';
-import { mapInSteps } from '../map-in-steps';
+import { mapInBatches } from '../map-in-steps';
 import { writeCffTable } from '../tables/cff';
 import { writeGaspTable } from '../tables/gasp';
 import { encodeGlyph, writeGlyfTables } from '../tables/glyf';
@@ -14,8 +14,8 @@ import { writeCffMaxpTable, writeTrueTypeMaxpTable } from '../tables/maxp';
 import { writePostTable } from '../tables/post';
 import type { ExportGlyph, FontTables, GlyphMetrics } from '../types';
 import { encodeCharstring } from './charstring';
-import { createGlyphMetrics } from './glyph-limits';
-import { convertToQuadratic } from './quadratic-outline';
+import { assertGlyphLength, createGlyphMetrics } from './glyph-limits';
+import { convertToQuadratic, createQuadraticOutline, getControlBounds } from './quadratic-outline';
 import { roundOutline } from './round-outline';
 
 /** The typical advance in units per 1000 em. Charstrings store their difference from it. */
@@ -55,11 +55,13 @@ export function* writeCffOutlines(
 ): Task<OutlineTables> {
   const nominalWidth = Math.round(NOMINAL_WIDTH * getUnitScale(font.metrics));
   const glyphMetrics: GlyphMetrics[] = [];
-  const charstrings = yield* mapInSteps(glyphs, (glyph) => {
+  const charstrings = yield* mapInBatches(glyphs, (glyph) => {
     const outline = roundOutline(glyph.outline);
     const bounds = getOutlineBounds(outline);
     glyphMetrics.push(createGlyphMetrics(glyph, bounds && roundOutward(bounds)));
-    return encodeCharstring(outline, glyph.advanceWidth - nominalWidth);
+    const charstring = encodeCharstring(outline, glyph.advanceWidth - nominalWidth);
+    assertGlyphLength(glyph, charstring.length);
+    return charstring;
   });
   const bounds = getFontBounds(glyphMetrics);
   const glyphNames = glyphs.map((glyph) => glyph.name);
@@ -79,13 +81,16 @@ export function* writeTrueTypeOutlines(
   const unitScale = getUnitScale(font.metrics);
   let maxPointCount = 0;
   let maxContourCount = 0;
-  const encodedGlyphs = yield* mapInSteps(glyphs, (glyph) => {
-    const outline = convertToQuadratic(glyph.outline, unitScale);
-    maxPointCount = Math.max(maxPointCount, outline.points.length);
+  const outline = createQuadraticOutline();
+  const encodedGlyphs = yield* mapInBatches(glyphs, (glyph) => {
+    convertToQuadratic(glyph.outline, unitScale, outline);
+    assertGlyphLength(glyph, outline.pointCount);
+    maxPointCount = Math.max(maxPointCount, outline.pointCount);
     maxContourCount = Math.max(maxContourCount, outline.contourEndIndices.length);
+    const bounds = getControlBounds(outline);
     return {
-      metrics: createGlyphMetrics(glyph, outline.bounds),
-      data: encodeGlyph(outline),
+      metrics: createGlyphMetrics(glyph, bounds),
+      data: encodeGlyph(outline, bounds),
       transformed: isTransformed ? transformGlyph(outline) : [],
     };
   });

@@ -5,7 +5,7 @@ import type { Bounds } from '../../geometry/types';
 import { concatenateBytes, listOffsets } from '../binary/bytes';
 import { encodeWords, listCodeUnits, splitUint32 } from '../binary/words';
 import type { FontNames } from '../font-names';
-import { pushInteger } from '../outlines/charstring';
+import { writeInteger } from '../outlines/charstring';
 import { findAsciiCodePoint, getUnderline } from './post';
 
 const HEADER = [1, 0, 4, 4];
@@ -70,7 +70,7 @@ function encodeReal(value: number): number[] {
 function encodeEntry(operator: readonly number[], operands: readonly number[]): number[] {
   const bytes: number[] = [];
   for (const operand of operands) {
-    if (Number.isInteger(operand)) pushInteger(bytes, operand);
+    if (Number.isInteger(operand)) writeInteger(bytes, bytes.length, operand);
     else bytes.push(...encodeReal(operand));
   }
   return [...bytes, ...operator];

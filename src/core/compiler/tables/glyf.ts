@@ -1,4 +1,5 @@
 /** TrueType outlines and their offsets. OpenType: "glyf — Glyph Data", "loca — Index to Location". */
+import type { Bounds } from '../../geometry/types';
 import { concatenateBytes, listOffsets } from '../binary/bytes';
 import { encodeWords, MAX_UINT16, splitUint32 } from '../binary/words';
 import type { QuadraticOutline } from '../outlines/quadratic-outline';
@@ -10,49 +11,85 @@ const REPEAT = 0x08;
 const X_SAME_OR_POSITIVE = 0x10;
 const Y_SAME_OR_POSITIVE = 0x20;
 const MAX_REPEAT_COUNT = 255;
+/** A flag and two 16-bit deltas. */
+const MAX_POINT_BYTE_COUNT = 5;
 
-/** Appends the delta's bytes and returns its flag bits. */
-function pushDelta(bytes: number[], delta: number, short: number, sameOrPositive: number): number {
-  if (delta === 0) return sameOrPositive;
-  if (delta < -255 || delta > 255) {
-    bytes.push((delta >> 8) & 255, delta & 255);
-    return 0;
+/**
+ * Writes one coordinate of every point at `start`, adds its bits to `flags`, and returns the end.
+ * `short` and `sameOrPositive` are that axis's flag bits.
+ */
+function writeCoordinates(
+  bytes: Uint8Array,
+  start: number,
+  flags: Uint8Array,
+  coordinates: readonly number[],
+  short: number,
+  sameOrPositive: number,
+): number {
+  const pointCount = flags.length;
+  let end = start;
+  let previous = 0;
+  for (let index = 0; index < pointCount; index++) {
+    const delta = coordinates[index]! - previous;
+    previous += delta;
+    if (delta === 0) {
+      flags[index]! |= sameOrPositive;
+    } else if (delta >= -255 && delta <= 255) {
+      flags[index]! |= delta < 0 ? short : short | sameOrPositive;
+      bytes[end++] = delta < 0 ? -delta : delta;
+    } else {
+      bytes[end++] = delta >> 8;
+      bytes[end++] = delta;
+    }
   }
-  bytes.push(delta < 0 ? -delta : delta);
-  return delta < 0 ? short : short | sameOrPositive;
+  return end;
 }
 
-export function encodeGlyph({ points, contourEndIndices, bounds }: QuadraticOutline): Uint8Array {
-  if (!bounds) return new Uint8Array(0);
-  const flagBytes: number[] = [];
-  const xBytes: number[] = [];
-  const yBytes: number[] = [];
-  let previousX = 0;
-  let previousY = 0;
+/** Adds the on-curve bits and writes the flags at `start`, with runs shortened. Returns the end. */
+function writeFlags(
+  bytes: Uint8Array,
+  start: number,
+  flags: Uint8Array,
+  isOnCurve: readonly boolean[],
+): number {
+  const pointCount = flags.length;
+  let end = start;
   let previousFlag = -1;
   let repeatCount = 0;
-  for (let index = 0; index < points.length; index++) {
-    const { x, y, isOnCurve } = points[index]!;
-    const flag =
-      (isOnCurve ? ON_CURVE : 0) |
-      pushDelta(xBytes, x - previousX, X_SHORT, X_SAME_OR_POSITIVE) |
-      pushDelta(yBytes, y - previousY, Y_SHORT, Y_SAME_OR_POSITIVE);
+  for (let index = 0; index < pointCount; index++) {
+    const flag = isOnCurve[index] ? flags[index]! | ON_CURVE : flags[index]!;
     repeatCount = flag === previousFlag && repeatCount < MAX_REPEAT_COUNT ? repeatCount + 1 : 0;
-    if (repeatCount < 2) {
-      flagBytes.push(flag);
-    } else {
-      flagBytes[flagBytes.length - 2] = flag | REPEAT;
-      flagBytes[flagBytes.length - 1] = repeatCount;
-    }
-    previousX = x;
-    previousY = y;
     previousFlag = flag;
+    if (repeatCount < 2) {
+      bytes[end++] = flag;
+    } else {
+      bytes[end - 2] = flag | REPEAT;
+      bytes[end - 1] = repeatCount;
+    }
   }
-  const { xMin, yMin, xMax, yMax } = bounds;
+  return end;
+}
+
+export function encodeGlyph(outline: QuadraticOutline, bounds: Bounds | null): Uint8Array {
+  if (!bounds) return new Uint8Array(0);
+  const { xs, ys, pointCount, contourEndIndices } = outline;
   const instructionLength = 0;
-  const header = [contourEndIndices.length, xMin, yMin, xMax, yMax];
-  const headerBytes = encodeWords([...header, ...contourEndIndices, instructionLength]);
-  return concatenateBytes([headerBytes, flagBytes, xBytes, yBytes]);
+  const header = encodeWords(
+    [contourEndIndices.length, bounds.xMin, bounds.yMin, bounds.xMax, bounds.yMax].concat(
+      contourEndIndices,
+      instructionLength,
+    ),
+  );
+  const bytes = new Uint8Array(header.length + MAX_POINT_BYTE_COUNT * pointCount);
+  bytes.set(header);
+  // The coordinates decide the flags, which precede them, so they move up once those are written.
+  const flags = new Uint8Array(pointCount);
+  const xStart = header.length + pointCount;
+  const yStart = writeCoordinates(bytes, xStart, flags, xs, X_SHORT, X_SAME_OR_POSITIVE);
+  const yEnd = writeCoordinates(bytes, yStart, flags, ys, Y_SHORT, Y_SAME_OR_POSITIVE);
+  const flagsEnd = writeFlags(bytes, header.length, flags, outline.isOnCurve);
+  bytes.set(bytes.subarray(xStart, yEnd), flagsEnd);
+  return bytes.subarray(0, flagsEnd + yEnd - xStart);
 }
 
 /** The short `loca` format stores offsets divided by 2. */

@@ -1,5 +1,6 @@
 /** Ligatures, alternates and contextual forms. OpenType: "GSUB — Glyph Substitution Table". */
 import type { GlyphId } from '../../font/types';
+import { memoizeByIdentity } from '../../runtime/memoize';
 import { scaleProgress, type Task } from '../../runtime/task';
 import type {
   ContextRule,
@@ -7,7 +8,7 @@ import type {
   LigatureLookup,
   SubstitutionLookup,
 } from '../../shaping/types';
-import { packTable, splitIntoSubtables, type Field } from '../binary/offset-table';
+import { packTable, packTables, splitIntoSubtables, type Field } from '../binary/offset-table';
 import type { Words } from '../binary/words';
 import { packCoverage, packEntryCoverage } from '../layout/coverage';
 import {
@@ -23,6 +24,10 @@ import { FIRST_FEATURE_NAME_ID } from './name';
 const LOOKUP_TYPES = { single: 1, multiple: 2, alternate: 3, ligature: 4, context: 6 } as const;
 const EXTENSION_LOOKUP_TYPE = 7;
 
+function countChildWords(field: Field): number {
+  return typeof field === 'number' ? 0 : field.length;
+}
+
 /** Lookup types 1 to 4 all have a format, a coverage table and one field per covered glyph. */
 function packCoveredFields<Value>(
   format: number,
@@ -34,10 +39,7 @@ function packCoveredFields<Value>(
     glyphIndex,
     value: packValue(value),
   }));
-  return splitIntoSubtables(
-    entries,
-    ({ value }) => 2 + (typeof value === 'number' ? 0 : value.length),
-  ).map((group) =>
+  return splitIntoSubtables(entries, ({ value }) => 2 + countChildWords(value)).map((group) =>
     packTable([format, packEntryCoverage(group), group.length, ...group.map(({ value }) => value)]),
   );
 }
@@ -55,18 +57,26 @@ function packLigatureSubtables({ rules }: LigatureLookup, indices: GlyphIndices)
   );
 }
 
-function packContextSubtable(rule: ContextRule, indices: GlyphIndices): Words {
-  const packSequence = (glyphSets: readonly ReadonlySet<GlyphId>[]): Field[] => [
-    glyphSets.length,
-    ...glyphSets.map((glyphSet) => packCoverage(listSortedIndices(indices, glyphSet))),
+/** One subtable per rule. The rules repeat a few large glyph sets, whose coverage they share. */
+function packContextSubtables(rules: readonly ContextRule[], indices: GlyphIndices): Words[] {
+  const getCoverage = memoizeByIdentity((glyphSet: ReadonlySet<GlyphId>) =>
+    packCoverage(listSortedIndices(indices, glyphSet)),
+  );
+  const listFields = ({ backtrack, input, lookahead, lookupIndex }: ContextRule): Field[] => [
+    3, // format
+    backtrack.length,
+    ...backtrack.map(getCoverage),
+    1, // inputGlyphCount
+    getCoverage(input),
+    lookahead.length,
+    ...lookahead.map(getCoverage),
+    1, // one nested lookup,
+    0, // at this input position
+    lookupIndex,
   ];
-  return packTable([
-    3,
-    ...packSequence(rule.backtrack),
-    ...packSequence([rule.input]),
-    ...packSequence(rule.lookahead),
-    ...[1, 0, rule.lookupIndex], // one nested lookup, at input position 0
-  ]);
+  const countWords = (fields: readonly Field[]) =>
+    fields.reduce<number>((sum, field) => sum + 1 + countChildWords(field), 0);
+  return splitIntoSubtables(rules.map(listFields), countWords).flatMap(packTables);
 }
 
 function packSubtables(lookup: SubstitutionLookup, indices: GlyphIndices): Words[] {
@@ -82,7 +92,7 @@ function packSubtables(lookup: SubstitutionLookup, indices: GlyphIndices): Words
     case 'ligature':
       return packLigatureSubtables(lookup, indices);
     case 'context':
-      return lookup.rules.map((rule) => packContextSubtable(rule, indices));
+      return packContextSubtables(lookup.rules, indices);
   }
 }
 

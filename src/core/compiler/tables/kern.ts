@@ -1,9 +1,11 @@
 /** Kerning for apps that ignore GPOS, such as PowerPoint. OpenType: "kern — Kerning", format 0. */
 import type { ResolvedGlyph } from '../../font/resolved-types';
-import type { Task } from '../../runtime/task';
+import { scaleProgress, type Task } from '../../runtime/task';
+import { concatenateBytes } from '../binary/bytes';
 import { encodeWords, getSearchFields } from '../binary/words';
 import { sortIntegers } from '../layout/glyph-indices';
 import type { GlyphClass, IndexedKerning } from '../layout/indexed-kerning';
+import { mapInBatches } from '../map-in-steps';
 
 /** Windows reads one subtable, whose length has 16 bits. */
 export const MAX_LEGACY_PAIR_COUNT = 10_920;
@@ -13,13 +15,12 @@ const SUBTABLE_HEADER_BYTE_COUNT = 14;
 const HORIZONTAL_COVERAGE = 0x0001;
 const TIER_COUNT = 3;
 
-interface Pair {
-  readonly rightIndex: number;
-  readonly value: number;
-}
+/** Larger magnitudes count as equally useful. */
+const MAX_RANKED_MAGNITUDE = 1023;
+const RANKS_PER_TIER = MAX_RANKED_MAGNITUDE + 1;
 
-/** Pairs by left glyph index. */
-type PairRows = Pair[][];
+/** A lower `rank` is more useful. */
+type VisitPair = (rank: number, rightIndex: number, value: number) => void;
 
 /**
  * Tier 0 is ASCII with curly quotes, 1 is Latin-1, and 2 is the other characters. Apps that read
@@ -31,56 +32,45 @@ function getTier({ codePoint }: ResolvedGlyph): number {
   return codePoint <= 0xff ? 1 : 2;
 }
 
-/** Expands the classes into the nonzero pairs whose less common glyph is in `tier`. */
-function* listTierPairs(kerning: IndexedKerning, tiers: number[], tier: number): Task<PairRows> {
+/** Returns a function that expands one left glyph's kerning into its nonzero pairs. */
+function createRowVisitor(kerning: IndexedKerning, glyphs: readonly ResolvedGlyph[]) {
+  const tiers = glyphs.map(getTier);
   const classValuesByGlyph = new Map<number, ReadonlyMap<GlyphClass, number>>();
   for (const { leftClass, values } of kerning.classRows) {
     for (const leftIndex of leftClass) classValuesByGlyph.set(leftIndex, values);
   }
-  const rows: PairRows = [];
-  for (let leftIndex = 0; leftIndex < tiers.length; leftIndex++) {
+  const leftIndices = sortIntegers([
+    ...new Set([...kerning.glyphRows.keys(), ...classValuesByGlyph.keys()]),
+  ]).filter((leftIndex) => tiers[leftIndex]! < TIER_COUNT);
+
+  function visitRow(leftIndex: number, visitPair: VisitPair): void {
     const leftTier = tiers[leftIndex]!;
-    const glyphValues = kerning.glyphRows.get(leftIndex);
-    const classValues = classValuesByGlyph.get(leftIndex);
-    const row: Pair[] = [];
-    rows.push(row);
-    if (leftTier > tier || !(glyphValues || classValues)) continue;
-    const addPair = (value: number, rightIndex: number) => {
-      const rightTier = tiers[rightIndex]!;
-      const pairTier = rightTier > leftTier ? rightTier : leftTier;
-      if (value !== 0 && pairTier === tier) row.push({ rightIndex, value });
+    const visitValue = (value: number, rightIndex: number) => {
+      const tier = tiers[rightIndex]! > leftTier ? tiers[rightIndex]! : leftTier;
+      if (value === 0 || tier === TIER_COUNT) return;
+      const magnitude = Math.min(Math.abs(value), MAX_RANKED_MAGNITUDE);
+      visitPair(tier * RANKS_PER_TIER + MAX_RANKED_MAGNITUDE - magnitude, rightIndex, value);
     };
-    glyphValues?.forEach(addPair);
-    classValues?.forEach((value, rightClass) => {
-      for (const rightIndex of rightClass)
-        if (!glyphValues?.has(rightIndex)) addPair(value, rightIndex);
+    const glyphValues = kerning.glyphRows.get(leftIndex);
+    glyphValues?.forEach(visitValue);
+    classValuesByGlyph.get(leftIndex)?.forEach((value, rightClass) => {
+      for (let index = 0; index < rightClass.length; index++) {
+        if (!glyphValues?.has(rightClass[index]!)) visitValue(value, rightClass[index]!);
+      }
     });
-    yield 0;
   }
-  return rows;
+  return { leftIndices, visitRow };
 }
 
-/** Keeps the `maxCount` pairs of the largest magnitude; among equals, the first in glyph order. */
-function* keepLargestPairs(rows: PairRows, maxCount: number): Task<PairRows> {
-  const counts: number[] = [];
-  for (const row of rows) {
-    row.forEach(({ value }) => (counts[Math.abs(value)] = (counts[Math.abs(value)] ?? 0) + 1));
-    if (row.length > 0) yield 0;
-  }
-  let threshold = counts.length - 1;
-  let roomAtThreshold = maxCount;
-  while (threshold > 0 && (counts[threshold] ?? 0) <= roomAtThreshold) {
-    roomAtThreshold -= counts[threshold] ?? 0;
-    threshold--;
-  }
-  const keptRows: PairRows = [];
-  const isKept = ({ value }: Pair) =>
-    Math.abs(value) === threshold ? roomAtThreshold-- > 0 : Math.abs(value) > threshold;
-  for (const row of rows) {
-    keptRows.push(row.filter(isKept));
-    if (row.length > 0) yield 0;
-  }
-  return keptRows;
+/** Limits the count of each rank, most useful first, to the table's capacity. Returns the total. */
+function limitPairCounts(countsByRank: Uint32Array): number {
+  let pairCount = 0;
+  countsByRank.forEach((count, rank) => {
+    if (pairCount + count > MAX_LEGACY_PAIR_COUNT)
+      countsByRank[rank] = MAX_LEGACY_PAIR_COUNT - pairCount;
+    pairCount += countsByRank[rank]!;
+  });
+  return pairCount;
 }
 
 /** Holds the most useful pairs: by tier, then by magnitude. Returns `null` for no pairs. */
@@ -88,33 +78,35 @@ export function* writeKernTable(
   kerning: IndexedKerning,
   glyphs: readonly ResolvedGlyph[],
 ): Task<Uint8Array | null> {
-  if (kerning.glyphRows.size === 0 && kerning.classRows.length === 0) return null;
-  const tiers = glyphs.map(getTier);
-  const rows = new Map<number, Map<number, number>>();
-  let pairCount = 0;
-  for (let tier = 0; tier < TIER_COUNT && pairCount < MAX_LEGACY_PAIR_COUNT; tier++) {
-    const tierRows = yield* listTierPairs(kerning, tiers, tier);
-    const keptRows = yield* keepLargestPairs(tierRows, MAX_LEGACY_PAIR_COUNT - pairCount);
-    keptRows.forEach((pairs, leftIndex) => {
-      if (pairs.length === 0) return;
-      const row = rows.get(leftIndex) ?? new Map<number, number>();
-      pairs.forEach(({ rightIndex, value }) => row.set(rightIndex, value));
-      rows.set(leftIndex, row);
-      pairCount += pairs.length;
-    });
-  }
+  const { leftIndices, visitRow } = createRowVisitor(kerning, glyphs);
+  const countsByRank = new Uint32Array(TIER_COUNT * RANKS_PER_TIER);
+  const countPairs = mapInBatches(leftIndices, (leftIndex) =>
+    visitRow(leftIndex, (rank) => countsByRank[rank]!++),
+  );
+  yield* scaleProgress(countPairs, 0, 0.4);
+  const pairCount = limitPairCounts(countsByRank);
   if (pairCount === 0) return null;
-  const words = [
+
+  const valuesByRightIndex = new Int16Array(glyphs.length);
+  const encodeRows = mapInBatches(leftIndices, (leftIndex) => {
+    const rightIndices: number[] = [];
+    visitRow(leftIndex, (rank, rightIndex, value) => {
+      if (countsByRank[rank] === 0) return;
+      countsByRank[rank]!--;
+      rightIndices.push(rightIndex);
+      valuesByRightIndex[rightIndex] = value;
+    });
+    const words = new Int32Array(3 * rightIndices.length).fill(leftIndex);
+    sortIntegers(rightIndices).forEach((rightIndex, pairIndex) => {
+      words[3 * pairIndex + 1] = rightIndex;
+      words[3 * pairIndex + 2] = valuesByRightIndex[rightIndex]!;
+    });
+    return encodeWords(words);
+  });
+  const header = encodeWords([
     ...[0, 1], // version and subtable count
     ...[0, SUBTABLE_HEADER_BYTE_COUNT + PAIR_BYTE_COUNT * pairCount, HORIZONTAL_COVERAGE],
     ...[pairCount, ...getSearchFields(pairCount, PAIR_BYTE_COUNT)],
-  ];
-  for (const leftIndex of sortIntegers([...rows.keys()])) {
-    const row = rows.get(leftIndex)!;
-    for (const rightIndex of sortIntegers([...row.keys()])) {
-      words.push(leftIndex, rightIndex, row.get(rightIndex)!);
-    }
-    yield 1;
-  }
-  return encodeWords(words);
+  ]);
+  return concatenateBytes([header, ...(yield* scaleProgress(encodeRows, 0.4, 1))]);
 }
