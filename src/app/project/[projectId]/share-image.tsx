@@ -1,0 +1,1 @@
+export { ShareImageScreen as default } from '@/screens/share-image/share-image-screen';

@@ -1,0 +1,82 @@
+import type { Ref } from 'react';
+import { View } from 'react-native';
+
+import type { Font } from '@/core/font/types';
+import { buildLayoutRules } from '@/core/shaping/layout-rules';
+import { FontText } from '@/screens/shared/font-text';
+import type { CapturedView } from '@/services/view-capture';
+import { Text } from '@/ui/text';
+import { createThemedStyles, useColors } from '@/ui/theme';
+import { RADII } from '@/ui/tokens';
+
+import { canSetText, getSpecimenText } from './specimen-text';
+
+const TITLE_SIZE = 50;
+const SAMPLE_SIZE = 21;
+const MAX_SAMPLE_LINE_COUNT = 4;
+/** Longer names would shrink until they are smaller than the sample, so they wrap. */
+const MAX_ONE_LINE_NAME_LENGTH = 22;
+const WRAPPED_TITLE_SIZE = 30;
+
+interface SpecimenCardProps {
+  readonly font: Font;
+  readonly caption?: string;
+  readonly showsColor?: boolean;
+  /** The card without its rounded corners, which an image would show as gaps. */
+  readonly captureRef?: Ref<CapturedView>;
+}
+
+/** The family name and a sample line, set in the font as far as it has the characters. */
+export function SpecimenCard({ font, caption, showsColor, captureRef }: SpecimenCardProps) {
+  const colors = useColors();
+  const styles = useStyles();
+  const rules = buildLayoutRules(font);
+  const name = font.familyName.trim() || 'Untitled font';
+  const sample = getSpecimenText(rules);
+  const isLongName = name.length > MAX_ONE_LINE_NAME_LENGTH;
+  const textProps = { font, showsColor, color: colors.onBrand };
+  return (
+    <View style={styles.clip}>
+      <View ref={captureRef} collapsable={false} style={styles.card}>
+        {canSetText(rules, name) ? (
+          <FontText
+            {...textProps}
+            text={name}
+            fontSize={isLongName ? WRAPPED_TITLE_SIZE : TITLE_SIZE}
+            overflow={isLongName ? 'wrap' : 'shrink'}
+          />
+        ) : (
+          <Text
+            variant={isLongName ? 'title' : 'largeTitle'}
+            color="onBrand"
+            style={styles.plainTitle}
+          >
+            {name}
+          </Text>
+        )}
+        {sample === '' ? (
+          <Text color="onBrand">Your letters appear here as you draw them.</Text>
+        ) : (
+          <FontText
+            {...textProps}
+            text={sample}
+            fontSize={SAMPLE_SIZE}
+            maxLineCount={MAX_SAMPLE_LINE_COUNT}
+          />
+        )}
+        {caption ? (
+          <Text variant="caption" color="onBrand" style={styles.caption}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  clip: { borderRadius: RADII.card, overflow: 'hidden' },
+  card: { backgroundColor: colors.brand, paddingHorizontal: 20, paddingVertical: 18 },
+  plainTitle: { marginVertical: 6 },
+  caption: { marginTop: 10, opacity: 0.9 },
+}));
