@@ -6,7 +6,7 @@ import { flattenContour } from './flatten';
 import type { Contour, Outline } from './types';
 
 /** Per 1000 em. */
-const FLATNESS = 0.05;
+export const OFFSET_FLATNESS = 0.05;
 /** A corner stays sharp until its tip would move this many times the offset distance. */
 const MITER_LIMIT = 2;
 
@@ -19,10 +19,12 @@ export function offsetPolygons(polygons: GridPolygon[], distance: number): GridP
   return solution;
 }
 
-export function flattenToGrid(outline: Outline, unitScale: number): GridPolygon[] {
+function flattenToGrid(outline: Outline, unitScale: number): GridPolygon[] {
   return outline
     .filter((contour) => contour.closed)
-    .map((contour) => convertToGrid(flattenContour(contour, FLATNESS * unitScale), unitScale));
+    .map((contour) =>
+      convertToGrid(flattenContour(contour, OFFSET_FLATNESS * unitScale), unitScale),
+    );
 }
 
 /**

@@ -4,7 +4,9 @@ import { putGlyphs } from '../font/glyph-edits';
 import { findGlyphByCharacter } from '../font/glyph-lookup';
 import type { Font, Glyph, ProjectId } from '../font/types';
 import { getOutlineBounds } from '../geometry/bounds';
-import type { Task } from '../runtime/task';
+import { scaleProgress, type Task } from '../runtime/task';
+import { autoKernFont } from '../spacing/auto-kern';
+import { autoSpaceFont } from '../spacing/auto-space';
 import { DIGITS } from './digits';
 import { drawCenterLines, SAMPLE_BRUSH } from './draw-center-lines';
 import { LOWERCASE } from './lowercase';
@@ -45,5 +47,7 @@ export function* createSampleFont({ id, timestamp }: SampleFontOptions): Task<Fo
     characterSets: ['latin', 'nordic', 'vietnamese'],
   });
   const settings = { ...emptyFont.settings, brush: SAMPLE_BRUSH };
-  return yield* drawSampleGlyphs({ ...emptyFont, settings });
+  const drawnFont = yield* scaleProgress(drawSampleGlyphs({ ...emptyFont, settings }), 0, 0.6);
+  const spacedFont = yield* scaleProgress(autoSpaceFont(drawnFont), 0.6, 0.75);
+  return yield* scaleProgress(autoKernFont(spacedFont), 0.75, 1);
 }

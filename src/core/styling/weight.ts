@@ -1,0 +1,129 @@
+/** Thickens or thins one glyph. */
+import { getCategory, getScript } from '../characters/properties';
+import { findBaseCodePoint } from '../font/composition/base-character';
+import { createShapes } from '../font/composition/decompose';
+import { getKanaFrame, getThaiConsonantHeight } from '../font/composition/guides';
+import { isSpaceGlyph } from '../font/glyph-lookup';
+import { uniteShapes } from '../font/layer-resolution';
+import type { Font, Glyph, Layer } from '../font/types';
+import { getUnitScale } from '../font/units';
+import { splitIntoShapes } from '../geometry/booleans';
+import { getOutlineBounds } from '../geometry/bounds';
+import { measureStrokeWidth } from '../geometry/stroke-width';
+import { createScaling, transformContour, transformPoint } from '../geometry/transform';
+import type { Contour, Outline, Point, Transform } from '../geometry/types';
+import { offsetShapes, type ShapeOffset } from './offset-shape';
+import { applyCuttingLayers, transformAttachments } from './reshape';
+
+/** Letters widen by the offset distance per this many units per 1000 em, which opens counters. */
+const WIDENING_LENGTH = 400;
+/** Marks are small, so the full change would blur their shapes. */
+const MARK_DISTANCE_RATIO = 0.7;
+/** Each edge of a shape recedes by at most this fraction of its width, so no hairline vanishes. */
+const MAX_THINNING_RATIO = 0.3;
+/** A separate shape that starts above this fraction of the body is a dot or an accent. */
+const ACCENT_HEIGHT_RATIO = 0.9;
+
+/** The guides between which a glyph's body stays. */
+interface Body {
+  readonly bottom: number;
+  readonly top: number;
+  readonly hasAccents: boolean;
+}
+
+function isKana(font: Font, glyph: Glyph): boolean {
+  const codePoint = findBaseCodePoint(font, glyph);
+  return codePoint !== null && getScript(codePoint) === 'kana';
+}
+
+/** A mark has no body: it grows in all directions. */
+function findBody(font: Font, glyph: Glyph): Body | null {
+  const { metrics } = font;
+  const codePoint = findBaseCodePoint(font, glyph);
+  if (glyph.isMark) return null;
+  if (isKana(font, glyph)) {
+    const { yMin, yMax } = getKanaFrame(metrics).inner;
+    return { bottom: yMin, top: yMax, hasAccents: false };
+  }
+  if (codePoint !== null && getScript(codePoint) === 'thai') {
+    return { bottom: 0, top: getThaiConsonantHeight(metrics), hasAccents: true };
+  }
+  // A glyph without a character is most often a lowercase ligature.
+  const category = codePoint === null ? 'lowercase' : getCategory(codePoint);
+  const top = category === 'lowercase' ? metrics.xHeight : metrics.capHeight;
+  return { bottom: 0, top, hasAccents: category !== 'punctuation' };
+}
+
+function getWidening(font: Font, distance: number): number {
+  return 1 + distance / (WIDENING_LENGTH * getUnitScale(font.metrics));
+}
+
+/** Makes room for the offset, so that side bearings keep their proportion. Kana keep their frame. */
+function getHorizontalTransform(font: Font, glyph: Glyph, distance: number): Transform {
+  if (!isKana(font, glyph)) return [getWidening(font, distance), 0, 0, 1, distance, 0];
+  const { xMin, xMax } = getKanaFrame(font.metrics).inner;
+  return createScaling(1 - (2 * distance) / (xMax - xMin), 1, { x: glyph.advanceWidth / 2, y: 0 });
+}
+
+/** The shift at height `y` that the offset takes back at the guides. */
+function getVerticalShift(y: number, body: Body, distance: number): number {
+  const heightRatio = Math.min(1, Math.max(0, (y - body.bottom) / (body.top - body.bottom)));
+  return distance * (1 - 2 * heightRatio);
+}
+
+function planShapeOffset(
+  contours: Outline,
+  body: Body | null,
+  horizontal: Transform,
+  requestedDistance: number,
+  unitScale: number,
+): ShapeOffset {
+  const distance =
+    requestedDistance > 0
+      ? requestedDistance
+      : Math.max(requestedDistance, -MAX_THINNING_RATIO * measureStrokeWidth(contours, unitScale));
+  const isAccent =
+    body?.hasAccents && getOutlineBounds(contours)!.yMin > ACCENT_HEIGHT_RATIO * body.top;
+  const warpPoint = (point: Point) => {
+    const { x, y } = transformPoint(point, horizontal);
+    if (!body) return { x, y };
+    // An accent rises, which keeps its gap to the letter.
+    return { x, y: y + (isAccent ? distance : getVerticalShift(y, body, distance)) };
+  };
+  return { contours, warpPoint, distance };
+}
+
+function listOpenContours(layer: Layer): Contour[] {
+  return layer.shapes.flatMap((shape) => shape.contours).filter((contour) => !contour.closed);
+}
+
+/**
+ * Moves every edge of `glyph` outward by `distance` font units, keeping its heights on the guides
+ * and its counters open. The strokes of each layer merge. `toleranceScale` above 1 trades
+ * precision for speed, for a preview.
+ */
+export function offsetGlyph(font: Font, glyph: Glyph, distance: number, toleranceScale = 1): Glyph {
+  const unitScale = getUnitScale(font.metrics);
+  const body = findBody(font, glyph);
+  const horizontal = getHorizontalTransform(font, glyph, distance);
+  const shapeDistance = glyph.isMark ? MARK_DISTANCE_RATIO * distance : distance;
+  const layers = applyCuttingLayers(glyph, unitScale).layers.map((layer): Layer => {
+    if (layer.shapes.length === 0) return layer;
+    const shapeOffsets = splitIntoShapes(uniteShapes(layer.shapes, unitScale)).map((contours) =>
+      planShapeOffset(contours, body, horizontal, shapeDistance, unitScale),
+    );
+    const openShapes = listOpenContours(layer).map((contour) => ({
+      contours: [transformContour(contour, horizontal)],
+    }));
+    const outline = offsetShapes(shapeOffsets, unitScale * toleranceScale);
+    return { ...layer, shapes: [...createShapes(outline), ...openShapes] };
+  });
+  const keepsAdvance = glyph.advanceWidth === 0 || isKana(font, glyph);
+  const inkGrowth = isSpaceGlyph(glyph) ? 0 : 2 * distance;
+  const widenedAdvance = Math.round(glyph.advanceWidth * getWidening(font, distance) + inkGrowth);
+  return {
+    ...transformAttachments(font, glyph, (part) => getHorizontalTransform(font, part, distance)),
+    layers,
+    advanceWidth: keepsAdvance ? glyph.advanceWidth : Math.max(0, widenedAdvance),
+  };
+}
