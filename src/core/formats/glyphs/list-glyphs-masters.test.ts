@@ -145,6 +145,11 @@ describe('format 3', () => {
   });
 });
 
+it('reads a path without `closed` as open', () => {
+  const { font } = importSource(GLYPHS_2_SOURCE.replace('closed = 1;', ''));
+  expect(listContours(font.glyphs.g1)[0].closed).toBe(false);
+});
+
 it('names an unsupported format version', () => {
   const source = formatGlyphs3Source().replace('.formatVersion = 3', '.formatVersion = 4');
   expect(getRefusalCause(source, 'Quay.glyphs')).toMatch(

@@ -54,7 +54,7 @@ function readPath(path: Dictionary, label: string): SourceContour {
   const points = getArray(path.nodes).map((node) => readNode(node, label));
   const [first] = points;
   if (!first) return points;
-  if (path.closed === '0') points[0] = { x: first.x, y: first.y, type: 'move' };
+  if (path.closed !== '1') points[0] = { x: first.x, y: first.y, type: 'move' };
   else points.unshift(points.pop()!);
   return points;
 }

@@ -42,7 +42,7 @@ function readMetric(document: GlyphsDocument, master: Dictionary, key: string, t
   if (document.formatVersion === 2) return getNumber(master[key], fileName);
   const index = getArray(root.metrics)
     .map(getDictionary)
-    .findIndex((metric) => metric.type === type && metric.filter === undefined);
+    .findIndex((metric) => (metric.type ?? metric.name) === type && metric.filter === undefined);
   if (index < 0) return undefined;
   return requireNumber(getDictionary(getArray(master.metricValues)[index]).pos ?? 0, fileName);
 }

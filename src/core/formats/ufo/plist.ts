@@ -1,4 +1,6 @@
 /** XML property lists. Dates and data are read as their text. */
+import { fromByteArray } from 'base64-js';
+
 import type { Task } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
 import { createDictionary, requireNumber, SAVE_AGAIN_ADVICE } from '../sources/plist-values';
@@ -12,6 +14,7 @@ const PLIST_DOCTYPE =
 export type PlistValue =
   | string
   | number
+  | Uint8Array
   | readonly PlistValue[]
   /** Entries with the value `undefined` are not written. */
   | ReadonlyMap<string, PlistValue | undefined>;
@@ -63,6 +66,7 @@ function formatValue(value: PlistValue, indent: string): string {
     const tag = Number.isInteger(value) ? 'integer' : 'real';
     return `${indent}<${tag}>${value}</${tag}>\n`;
   }
+  if (value instanceof Uint8Array) return `${indent}<data>${fromByteArray(value)}</data>\n`;
   const childIndent = `${indent}  `;
   if (!('get' in value)) {
     const items = value.map((item) => formatValue(item, childIndent));
