@@ -38,7 +38,10 @@ export interface Message {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
+let lastMessage: Message | undefined;
+
 export function showMessage(message: Message): void {
+  lastMessage = message;
   const needsMoreTime = message.tone === 'error' || message.action !== undefined;
   Toast.show({
     type: 'message',
@@ -50,6 +53,11 @@ export function showMessage(message: Message): void {
 
 export function hideMessage(): void {
   Toast.hide();
+}
+
+/** Hides the message if it offers an action, for when that action no longer applies. */
+export function hideActionMessage(): void {
+  if (lastMessage?.action) hideMessage();
 }
 
 /** Shows a `UserError` as it is, and any other error as `fallbackTitle` with its technical cause. */

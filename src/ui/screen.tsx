@@ -71,7 +71,11 @@ export function Header({ title, subtitle, onBack, titleAction, children }: Heade
         >
           {title}
         </Text>
-        {titleAction && <ChevronDown size={16} color={colors.textSecondary} />}
+        {titleAction && (
+          <View>
+            <ChevronDown size={16} color={colors.textSecondary} />
+          </View>
+        )}
       </View>
       {subtitle ? (
         <Text

@@ -22,3 +22,16 @@ test('full disk', async ({ app, page, capture }) => {
   await app.openTab('Glyphs');
   await capture('shell-disk-full');
 });
+
+test('recovery', async ({ app, page, capture }) => {
+  await app.openProject(getSampleFont(), 'export');
+  await app.getButton('Install on this device').waitFor();
+  await page.evaluate(() => {
+    window.devControls.fontInstaller.getInstallMethod = () => {
+      throw new Error('Injected failure');
+    };
+  });
+  await app.tapButton('Install on this device');
+  await app.getButton('Try again').waitFor();
+  await capture('shell-recovery');
+});

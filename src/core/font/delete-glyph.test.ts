@@ -62,3 +62,9 @@ it('deletes the glyph of a removed rule, and keeps one that a rule still produce
   const { glyphs } = deleteUnreachableGlyphs(removeLigature(font, 0), ligatureIds);
   expect(ligatureIds.map((id) => glyphs[id]?.name)).toEqual([undefined, 'f_f_i']);
 });
+
+it('lists the accented letters that lose their base', () => {
+  const font = getSampleFontWithFeatures();
+  const { builtGlyphIds } = listGlyphDependents(font, getGlyphId(font, 'n'));
+  expect(builtGlyphIds).toEqual([getGlyphId(font, 'ñ')]);
+});

@@ -1,6 +1,7 @@
 import { decomposeComponents } from './composition/decompose';
+import { getGlyphStatus } from './composition/missing-parts';
 import { listReplacedGlyphIds } from './feature-lookup';
-import { getGlyph } from './glyph-lookup';
+import { getGlyph, listSortedGlyphs } from './glyph-lookup';
 import { deleteKerningClass } from './kerning-classes';
 import { filterKerningPairs } from './kerning-edits';
 import type { Features, Font, Glyph, GlyphId, Ligature } from './types';
@@ -14,6 +15,8 @@ export interface GlyphDependents {
   readonly kerningPairCount: number;
   readonly kerningClassNames: readonly string[];
   readonly componentUserIds: readonly GlyphId[];
+  /** Built glyphs that become empty. */
+  readonly builtGlyphIds: readonly GlyphId[];
 }
 
 function isInLigature(ligature: Ligature, glyphId: GlyphId): boolean {
@@ -78,6 +81,7 @@ function countKerningPairs(font: Font): number {
 
 export function listGlyphDependents(font: Font, glyphId: GlyphId): GlyphDependents {
   const { ligatures, alternates, stylisticSets } = font.features;
+  const remainingFont = deleteGlyph(font, glyphId);
   return {
     ligatureIds: ligatures
       .filter((rule) => isInLigature(rule, glyphId))
@@ -88,11 +92,17 @@ export function listGlyphDependents(font: Font, glyphId: GlyphId): GlyphDependen
     stylisticSetNumbers: stylisticSets
       .filter((set) => Object.entries(set.substitutions).some((rule) => rule.includes(glyphId)))
       .map((set) => set.number),
-    kerningPairCount: countKerningPairs(font) - countKerningPairs(removeFromKerning(font, glyphId)),
+    kerningPairCount: countKerningPairs(font) - countKerningPairs(remainingFont),
     kerningClassNames: font.kerning.classes
       .filter(({ glyphIds }) => glyphIds.includes(glyphId))
       .map(({ name }) => name),
     componentUserIds: listComponentUserIds(font, glyphId),
+    builtGlyphIds: listSortedGlyphs(remainingFont)
+      .map(({ id }) => id)
+      .filter(
+        (id) =>
+          getGlyphStatus(font, id) === 'built' && getGlyphStatus(remainingFont, id) === 'empty',
+      ),
   };
 }
 

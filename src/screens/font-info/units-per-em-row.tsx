@@ -5,7 +5,6 @@ import type { FontMetrics } from '@/core/font/types';
 import { validateMetric } from '@/core/font/validation';
 import { TaskProgress } from '@/screens/shared/task-progress';
 import { useTaskRunner } from '@/screens/shared/use-task-runner';
-import { useUndoableEdit } from '@/screens/shared/use-undoable-edit';
 import { useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { parseInteger } from '@/ui/format';
@@ -18,7 +17,6 @@ import { ValidatedFieldRow } from './validated-field-row';
 /** A new value scales the whole font, so it is confirmed first. */
 export function UnitsPerEmRow({ metrics }: { readonly metrics: FontMetrics }) {
   const session = useProjectSession();
-  const applyUndoableEdit = useUndoableEdit();
   const runner = useTaskRunner();
   const [requestedValue, setRequestedValue] = useState<number | null>(null);
 
@@ -34,7 +32,7 @@ export function UnitsPerEmRow({ metrics }: { readonly metrics: FontMetrics }) {
       'Couldn’t scale the font',
     );
     setRequestedValue(null);
-    if (scaledFont) applyUndoableEdit(() => scaledFont, `Scaled to ${unitsPerEm} units per em`);
+    if (scaledFont) session.applyEdit(() => scaledFont);
   }
 
   return (
@@ -57,7 +55,8 @@ export function UnitsPerEmRow({ metrics }: { readonly metrics: FontMetrics }) {
         <SheetBody>
           <Text color="textSecondary">
             Outlines, metrics and kerning are all scaled from {metrics.unitsPerEm} units per em, so
-            your text looks the same. Widths and kerning are rounded to whole units.
+            your text looks the same. Widths and kerning are rounded to whole units, and Undo starts
+            afresh.
           </Text>
         </SheetBody>
         <SheetFooter>

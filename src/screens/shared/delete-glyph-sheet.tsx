@@ -15,7 +15,7 @@ function describeGlyphs(font: Font, glyphIds: readonly GlyphId[]): string {
   return formatList(otherCount > 0 ? [...labels, `${otherCount} more`] : labels);
 }
 
-export function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
+function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
   const {
     ligatureIds,
     isInAlternates,
@@ -23,6 +23,7 @@ export function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
     kerningPairCount,
     kerningClassNames,
     componentUserIds,
+    builtGlyphIds,
   } = listGlyphDependents(font, glyphId);
   const losses = [
     hasDrawing(getGlyph(font, glyphId)) && 'its drawing',
@@ -37,6 +38,7 @@ export function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
       ? `This deletes the glyph with ${formatList(losses)}.`
       : 'This removes the empty glyph from the font.',
     kerningClassNames.length > 0 && `It leaves the kerning class ${formatList(kerningClassNames)}.`,
+    builtGlyphIds.length > 0 && `It is needed to build ${describeGlyphs(font, builtGlyphIds)}.`,
     componentUserIds.length > 0 &&
       `A copy of its outline stays in ${describeGlyphs(font, componentUserIds)}.`,
   ];

@@ -1,5 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
 
 import { returnToProjects } from '@/screens/shared/navigation';
 import { NotFoundScreen } from '@/screens/shared/not-found-screen';
@@ -7,6 +8,7 @@ import { useOpenProject } from '@/store/library-context';
 import { ProjectSessionProvider } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { hideActionMessage } from '@/ui/message-bar';
 import { LoadingState } from '@/ui/progress';
 import { Screen, ScreenBody } from '@/ui/screen';
 import { SheetHost } from '@/ui/sheet';
@@ -15,6 +17,8 @@ import { SheetHost } from '@/ui/sheet';
 export function ProjectLayout() {
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const project = useOpenProject(projectId);
+  // An Undo in the message bar must not outlive the session that it edits.
+  useEffect(() => hideActionMessage, [projectId]);
 
   switch (project.status) {
     case 'loading':

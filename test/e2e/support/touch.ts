@@ -1,4 +1,8 @@
 import type { CDPSession, Locator } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
+
+/** Chromium takes a release in motion for a fling, and then drops the next tap. */
+const REST_BEFORE_RELEASE_MS = 90;
 
 export interface ScreenPoint {
   x: number;
@@ -53,6 +57,7 @@ export function createTouchDriver(session: CDPSession) {
       for (let index = 1; index < paths[0].length; index += 1) {
         await touch.move(...paths.map((path) => path[index]));
       }
+      await setTimeout(REST_BEFORE_RELEASE_MS);
       await touch.release();
     },
 
