@@ -17,6 +17,9 @@ const DEFLATED_METHOD = 8;
 /** Bytes per task step. DEFLATE expands at most 1,032 times, which bounds a step's output. */
 const CHUNK_SIZE = 16_384;
 
+/** The fastest level, and a 64 KB hash table in place of the 2 MB one that each entry would allocate. */
+const DEFLATE_OPTIONS = { level: 1, mem: 3 } as const;
+
 export interface ZipLimits {
   readonly maxEntryCount: number;
   readonly maxEntryByteCount: number;
@@ -148,7 +151,7 @@ export function* writeZip(files: Iterable<ZipFile>, fileCount: number): Task<Uin
   });
   let fileIndex = 0;
   for (const { name, bytes } of files) {
-    const stream = new ZipDeflate(name, { level: 3, mem: 2 });
+    const stream = new ZipDeflate(name, DEFLATE_OPTIONS);
     // fflate writes the local time's fields, so this gives the same bytes in every time zone.
     stream.mtime = new Date(2000, 0, 1, 12);
     zip.add(stream);

@@ -3,13 +3,15 @@ import { strToU8 } from 'fflate';
 import type { Font, Glyph, KerningKey, KerningRow } from '../../font/types';
 import { splitIntoBatches } from '../../runtime/batches';
 import type { Task } from '../../runtime/task';
+import { UserError } from '../../runtime/user-error';
 import { writeZip, type ZipFile } from '../zip';
 import { FORMAT_VERSION, getPartName, MANIFEST_ENTRY_NAME } from './layout';
+import { MAX_PROJECT_FILE_BYTE_COUNT, PROJECT_ZIP_LIMITS } from './limits';
 import { packContour } from './packed-contour';
 
 /** Each entry is serialized and parsed in one step, so these bound the length of a step. */
-const GLYPHS_PER_PART = 16;
-const KERNING_ROWS_PER_PART = 4;
+const GLYPHS_PER_PART = 6;
+const KERNING_ROWS_PER_PART = 3;
 
 function packGlyph(glyph: Glyph) {
   const layers = glyph.layers.map((layer) => ({
@@ -39,7 +41,7 @@ function createJsonFile(name: string, value: unknown): ZipFile {
 }
 
 /** Writes `fonts`, the styles of one family, as a `.fontstudio` file. */
-export function writeProjectFile(fonts: readonly Font[]): Task<Uint8Array> {
+export function* writeProjectFile(fonts: readonly Font[]): Task<Uint8Array> {
   const [firstFont] = fonts;
   if (!firstFont) throw new Error('fonts must hold at least one style, received none');
   const family = { id: firstFont.familyId, name: firstFont.familyName };
@@ -68,5 +70,10 @@ export function writeProjectFile(fonts: readonly Font[]): Task<Uint8Array> {
     (sum, style) => sum + style.glyphParts.length + style.kerningParts.length,
     0,
   );
-  return writeZip(generateFiles(), partCount + 1);
+  const bytes = yield* writeZip(generateFiles(), partCount + 1);
+  // A backup that the reader refuses would be worse than none.
+  if (bytes.length > MAX_PROJECT_FILE_BYTE_COUNT || partCount >= PROJECT_ZIP_LIMITS.maxEntryCount) {
+    throw new UserError('This family is too large for one file', 'Share its styles one at a time.');
+  }
+  return bytes;
 }
