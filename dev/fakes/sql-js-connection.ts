@@ -9,7 +9,7 @@ export interface SqlJsConnection extends SqlConnection {
   setDiskFull(isDiskFull: boolean): void;
   /** While on, every SELECT fails. */
   setLoadFailing(isLoadFailing: boolean): void;
-  /** Returns the database file. sql.js reopens the database, which ends an open transaction. */
+  /** Returns the database file. Throws during a transaction. */
   exportBytes(): Uint8Array;
 }
 

@@ -9,7 +9,6 @@ import type { ProjectId } from '@/core/font/types';
 import { useFreshPreviews } from '@/screens/family/use-family';
 import { useOpenFile } from '@/screens/open-file/use-open-file';
 import { getProjectPath } from '@/screens/shared/navigation';
-import { useServices } from '@/services/services-context';
 import { useLibrary, useLibraryState } from '@/store/library-context';
 import type { ProjectSummary } from '@/store/types';
 import { Button } from '@/ui/button';
@@ -23,6 +22,7 @@ import { groupByFamily } from '@/workflows/families';
 import { NewProjectSheet } from './new-project-sheet';
 import { ProjectActionSheets } from './project-action-sheets';
 import { FamilyCard } from './project-card';
+import { useToday } from './use-today';
 import { Welcome } from './welcome';
 
 /** `navigate` ignores the second tap of a double tap, where `push` would open the project twice. */
@@ -94,8 +94,7 @@ interface ProjectListProps {
 }
 
 function ProjectList({ summaries, onShowActions }: ProjectListProps) {
-  const { clock } = useServices();
-  const currentTimestamp = clock.getTimestamp();
+  const currentTimestamp = useToday();
   return (
     <FlatList
       data={groupByFamily(summaries)}

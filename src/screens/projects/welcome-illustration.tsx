@@ -15,7 +15,7 @@ const GUIDE_HEIGHTS = [capHeight, xHeight, 0, descender];
 /** Far beyond the view box, so that the guides reach the edges of any screen. */
 const GUIDE_EXTENT = 20_000;
 const SECOND_LETTER_X = 620;
-const VIEW_BOX = '-40 -740 1240 1000';
+const VIEW_BOX = '-70 -740 1300 1000';
 
 /** "A" and "g" of the sample font, drawn by the Brush. */
 const getLetters = computeOnce(() => {
