@@ -9,6 +9,7 @@ const NO_COLOR_LAYERS: readonly ColorLayer[] = [];
 // The keys are immutable, and changing units per em replaces them, so `unitScale` is not a key.
 const shapeUnions = new WeakMap<readonly Shape[], Outline>();
 const flattenedOutlines = new WeakMap<readonly Layer[], Outline>();
+const outlineLoaders = new WeakMap<readonly Layer[], () => Outline>();
 const colorLayerLists = new WeakMap<readonly Layer[], readonly ColorLayer[]>();
 
 /** The union of one layer's closed shapes, cached by the identity of `shapes`. */
@@ -44,7 +45,7 @@ function applyLayer(below: Outline, layer: Layer, unitScale: number): Outline {
 
 /** The single outline of all visible layers, cached by the identity of `layers`. */
 export function flattenLayers(layers: readonly Layer[], unitScale: number): Outline {
-  let outline = flattenedOutlines.get(layers);
+  let outline = findFlattenedOutline(layers);
   if (!outline) {
     outline = listFilledLayers(layers, unitScale).reduce<Outline>(
       (below, layer) => applyLayer(below, layer, unitScale),
@@ -57,7 +58,17 @@ export function flattenLayers(layers: readonly Layer[], unitScale: number): Outl
 
 /** Returns what `flattenLayers` has cached for `layers`, without computing it. */
 export function findFlattenedOutline(layers: readonly Layer[]): Outline | undefined {
+  const loadOutline = outlineLoaders.get(layers);
+  if (loadOutline) {
+    outlineLoaders.delete(layers);
+    flattenedOutlines.set(layers, loadOutline());
+  }
   return flattenedOutlines.get(layers);
+}
+
+/** Like `primeFlattenedOutline`, but calls `loadOutline` only when the outline is first needed. */
+export function deferFlattenedOutline(layers: readonly Layer[], loadOutline: () => Outline): void {
+  outlineLoaders.set(layers, loadOutline);
 }
 
 /** Fills the cache of `flattenLayers` with a known result, such as one saved with the glyph. */

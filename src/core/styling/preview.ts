@@ -12,6 +12,9 @@ import { offsetGlyph } from './weight';
 /** Outlines are then within 2 units per 1000 em: a tenth of a point at the preview's size. */
 const PREVIEW_TOLERANCE_SCALE = 4;
 
+/** A style, or the factor by which strokes thicken. */
+export type PreviewChange = DerivedStyle | number;
+
 /** The glyphs of `text` with the parts and components that they are made of. */
 function listGlyphsInText(font: Font, text: string): Glyph[] {
   const glyphs = new Set<Glyph>();
@@ -31,15 +34,13 @@ function listGlyphsInText(font: Font, text: string): Glyph[] {
   return Array.from(glyphs);
 }
 
-export function* previewWeight(font: Font, text: string, weightRatio: number): Task<Font> {
-  const distance = getOffsetDistance(font, weightRatio);
-  if (distance === 0) return font;
-  return yield* restyleGlyphs(font, listGlyphsInText(font, text), (glyph) =>
+export function* previewChange(font: Font, text: string, change: PreviewChange): Task<Font> {
+  if (change === 1) return font;
+  const glyphs = listGlyphsInText(font, text);
+  if (change === 'italic')
+    return yield* restyleGlyphs(font, glyphs, (glyph) => slantGlyph(font, glyph));
+  const distance = getOffsetDistance(font, change === 'bold' ? getBoldWeightRatio(font) : change);
+  return yield* restyleGlyphs(font, glyphs, (glyph) =>
     offsetGlyph(font, glyph, distance, PREVIEW_TOLERANCE_SCALE),
   );
-}
-
-export function previewStyle(font: Font, text: string, style: DerivedStyle): Task<Font> {
-  if (style === 'bold') return previewWeight(font, text, getBoldWeightRatio(font));
-  return restyleGlyphs(font, listGlyphsInText(font, text), (glyph) => slantGlyph(font, glyph));
 }
