@@ -1,4 +1,3 @@
-import { compileFont } from '@/core/compiler/compile-font';
 import type { Font } from '@/core/font/types';
 import {
   PROFILE_FILE_EXTENSION,
@@ -8,13 +7,11 @@ import {
 import type { InstallFile } from '@/services/font-installer';
 import type { Services } from '@/services/services';
 
-import { runTask, type RunTaskOptions } from './run-task';
+import { buildFontFile } from './export-font';
+import type { RunTaskOptions } from './run-task';
 
 /** TTF is the format that both systems, and the most apps on them, accept. */
-export function compileInstallableFont({ clock }: Services, font: Font, options: RunTaskOptions) {
-  const timestamp = clock.getTimestamp();
-  return runTask(compileFont(font, { format: 'ttf', includesColor: true, timestamp }), options);
-}
+export const INSTALL_SETTINGS = { format: 'ttf', includesColor: true } as const;
 
 /** Builds what the device's install method needs: a profile that holds the font, or the font. */
 export async function buildInstallFile(
@@ -22,7 +19,7 @@ export async function buildInstallFile(
   font: Font,
   options: RunTaskOptions,
 ): Promise<InstallFile> {
-  const compiledFont = await compileInstallableFont(services, font, options);
+  const compiledFont = await buildFontFile(services, font, INSTALL_SETTINGS, options);
   if (services.fontInstaller.getInstallMethod() === 'file') return compiledFont;
   return {
     fileName: `${compiledFont.postScriptName}.${PROFILE_FILE_EXTENSION}`,

@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { resolveCharacter } from '@/core/font/resolve-glyph';
 import { readSvg } from '@/core/formats/svg/read-svg';
 import { uniteOutlines } from '@/core/geometry/booleans';
+import { formatSvgPath } from '@/core/geometry/svg-path';
+import { transformOutline } from '@/core/geometry/transform';
 import { completeTask } from '@/core/runtime/task';
 
 import { createTestFont } from './fonts';
@@ -45,4 +48,16 @@ export function summarizeSvg(text) {
       bounds: [xMin, yMin, xMax, yMax].map((value) => Math.round(value) + 0),
     };
   });
+}
+
+/** Sets `lines` in `font` as one unnamed path per line, as a vector app outlines text. */
+export function formatOutlinedText(font, lines) {
+  const paths = lines.map((line, lineIndex) => {
+    const outline = [...line].flatMap((character, index) => {
+      const glyph = resolveCharacter(font, character.codePointAt(0));
+      return transformOutline(glyph.outline, [0.1, 0, 0, -0.1, index * 100, 100 + lineIndex * 140]);
+    });
+    return `<path d="${formatSvgPath(outline)}"/>`;
+  });
+  return wrapInSvg(paths.join(''));
 }

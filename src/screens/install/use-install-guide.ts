@@ -5,8 +5,8 @@ import type { Font } from '@/core/font/types';
 import type { InstallResult } from '@/services/font-installer';
 import { useServices } from '@/services/services-context';
 import { hideMessage, showMessage } from '@/ui/message-bar';
-import { buildInstallFile, compileInstallableFont } from '@/workflows/install-font';
-import { shareBytes } from '@/workflows/share-bytes';
+import { shareFont } from '@/workflows/export-font';
+import { buildInstallFile, INSTALL_SETTINGS } from '@/workflows/install-font';
 
 import { useTaskRunner } from '../shared/use-task-runner';
 import { getGuideState } from './guide-state';
@@ -51,8 +51,7 @@ export function useInstallGuide(font: Font) {
     checkAgain: () => void checkAgain(),
     shareFont: () =>
       void runner.run(
-        async (options) =>
-          shareBytes(services, await compileInstallableFont(services, font, options)),
+        (options) => shareFont(services, font, INSTALL_SETTINGS, options),
         'Couldn’t share the font',
       ),
   };

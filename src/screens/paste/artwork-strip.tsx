@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { getGlyphLabel } from '@/core/font/glyph-lookup';
@@ -52,6 +52,7 @@ export function ArtworkStrip({
 }: ArtworkStripProps) {
   const styles = useStyles();
   const listRef = useRef<FlatList<StripItem>>(null);
+  const [hasLayout, setHasLayout] = useState(false);
   const scale = placement.scale * getPreviewScale(metrics, PREVIEW_HEIGHT);
   const widths = items.map(({ artwork }) => {
     const width = Math.round(getWidth(artwork.bounds) * scale) + 2 * CELL_PADDING;
@@ -62,9 +63,9 @@ export function ArtworkStrip({
 
   const visiblePosition = items.findIndex(({ index }) => index === visibleIndex);
   useEffect(() => {
-    if (visiblePosition < 0) return;
+    if (!hasLayout || visiblePosition < 0) return;
     listRef.current?.scrollToIndex({ index: visiblePosition, viewPosition: 0.5 });
-  }, [visiblePosition]);
+  }, [hasLayout, visiblePosition]);
 
   return (
     <FlatList
@@ -74,6 +75,7 @@ export function ArtworkStrip({
       keyExtractor={({ index }) => String(index)}
       keyboardShouldPersistTaps="handled"
       getItemLayout={(_, index) => ({ index, length: widths[index]!, offset: getOffset(index) })}
+      onLayout={() => setHasLayout(true)}
       style={styles.strip}
       contentContainerStyle={styles.content}
       renderItem={({ item: { artwork, index, number }, index: position }) => {

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 
+import type { GlyphId } from '@/core/font/types';
 import {
   type Conflict,
   type ConflictResolutions,
   listConflicts,
+  listPastedArtworks,
 } from '@/core/formats/svg/paste-artworks';
 import { estimatePlacement } from '@/core/formats/svg/placement';
 import { readSvg } from '@/core/formats/svg/read-svg';
+import { findTargetGlyph } from '@/core/formats/svg/targets';
 import type { SvgImport } from '@/core/formats/svg/types';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
@@ -37,8 +40,11 @@ export interface Paste {
   cancel(): void;
 }
 
-/** The steps of Paste and Import SVG file. `PasteSheets` shows its questions and progress. */
-export function usePaste(): Paste {
+/**
+ * The steps of Paste and Import SVG file. `PasteSheets` shows its questions and progress.
+ * `onPasted` receives the ID of the first pasted glyph.
+ */
+export function usePaste(onPasted?: (glyphId: GlyphId) => void): Paste {
   const services = useServices();
   const session = useProjectSession();
   const runner = useTaskRunner();
@@ -51,6 +57,8 @@ export function usePaste(): Paste {
       FAILURE_TITLE,
     );
     if (!originalFont) return;
+    const firstTarget = listPastedArtworks(plan.artworks)[0]!.target;
+    onPasted?.(findTargetGlyph(session.getFont(), firstTarget)!.id);
     services.haptics.playFeedback('success');
     showMessage({
       ...summarizePaste(originalFont, plan),
