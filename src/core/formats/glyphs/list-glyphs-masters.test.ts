@@ -150,6 +150,11 @@ it('reads a path without `closed` as open', () => {
   expect(listContours(font.glyphs.g1)[0].closed).toBe(false);
 });
 
+it('refuses an axis name that a record cannot hold', () => {
+  const source = formatGlyphs3Source().replace('name = Weight', 'name = __proto__');
+  expect(getRefusalCause(source)).toMatch('An axis is named “__proto__”');
+});
+
 it('names an unsupported format version', () => {
   const source = formatGlyphs3Source().replace('.formatVersion = 3', '.formatVersion = 4');
   expect(getRefusalCause(source, 'Quay.glyphs')).toMatch(

@@ -10,7 +10,7 @@ import { convertFeatures } from './convert-features';
 import { convertGlyphs } from './convert-glyphs';
 import { convertKerning } from './convert-kerning';
 import { addNote, type ImportNotes } from './import-notes';
-import { MAX_COORDINATE, MAX_GLYPH_COUNT } from './limits';
+import { MAX_COORDINATE, MAX_GLYPH_COUNT, RESERVED_KEYS } from './limits';
 import type { SourceFont, SourceMaster } from './types';
 
 export type ProjectIdentity = Pick<Font, 'id' | 'familyId' | 'createdAt'>;
@@ -71,15 +71,23 @@ function indexGlyphKinds(features: Features): Map<GlyphId, GlyphKind> {
   return kinds;
 }
 
+function checkMaster({ fileName, glyphCount, source }: SourceMaster): void {
+  if (glyphCount > MAX_GLYPH_COUNT) {
+    throw new UserError(`${fileName} has more glyphs than a font can hold`);
+  }
+  const reservedAxis = source?.designspace.axes.find(({ name }) => RESERVED_KEYS.includes(name));
+  if (reservedAxis) {
+    throw new UserError(`An axis is named “${reservedAxis.name}”`, 'Rename that axis and retry.');
+  }
+}
+
 /** Reads one master into the model, and adds what it leaves out or changes to `notes`. */
 export function* importMaster(
   master: SourceMaster,
   identity: ProjectIdentity,
   notes: ImportNotes,
 ): Task<Font> {
-  if (master.glyphCount > MAX_GLYPH_COUNT) {
-    throw new UserError(`${master.fileName} has more glyphs than a font can hold`);
-  }
+  checkMaster(master);
   const source = yield* scaleProgress(master.readFont(notes), 0, 0.8);
   const metrics = convertMetrics(source.metrics, notes);
   const byName = yield* scaleProgress(convertGlyphs(source.glyphs, notes), 0.8, 0.92);

@@ -6,18 +6,15 @@ import type { Glyph, GlyphId } from '../../font/types';
 import type { Point } from '../../geometry/types';
 import type { Task } from '../../runtime/task';
 import { addNote, type ImportNotes } from './import-notes';
-import { MAX_COORDINATE } from './limits';
+import { MAX_COORDINATE, RESERVED_KEYS } from './limits';
 import { deriveProductionName, isCombiningGlyph } from './name-parts';
 import { createOutlineImporter, type ImportedOutline } from './outlines';
 import { groupIntoShapes } from './shapes';
 import type { SourceGlyph } from './types';
 
-/** Keys of these names would change the prototype of a record, or be dropped by its schema. */
-const RESERVED_ANCHOR_NAMES = ['__proto__', 'constructor', 'prototype'];
-
 function convertAnchors(glyph: SourceGlyph, notes: ImportNotes): Record<string, Point> {
   const anchors: Record<string, Point> = {};
-  const usedNames = new Set(['', ...RESERVED_ANCHOR_NAMES]);
+  const usedNames = new Set(['', ...RESERVED_KEYS]);
   for (const { name, x, y } of glyph.anchors) {
     const isInRange = Math.max(Math.abs(x), Math.abs(y)) <= MAX_COORDINATE;
     if (isInRange && !usedNames.has(name)) anchors[name] = { x, y };

@@ -12,3 +12,5 @@ export const MAX_GLYPH_CONTOUR_COUNT = 2_000;
 export const MAX_NESTING_DEPTH = 100;
 export const MAX_FEATURE_CODE_LENGTH = 20_000_000;
 export const MAX_INCLUDE_COUNT = 500;
+/** As keys of a record, these would change its prototype or be dropped by its schema. */
+export const RESERVED_KEYS = ['__proto__', 'constructor', 'prototype'];

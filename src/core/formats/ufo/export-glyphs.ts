@@ -95,7 +95,8 @@ export function* exportGlyphs(font: Font): Task<Map<GlyphId, SourceGlyph>> {
     const extraCodePoints = source?.extraCodePoints?.filter((one) => !mappedCodePoints.has(one));
     exported.set(id, {
       name: names.get(id)!,
-      productionName: glyph.name,
+      // Compilers rename glyphs to their production names, and need `.notdef` to keep its name.
+      productionName: source?.name === '.notdef' ? source.name : glyph.name,
       codePoints: skippedExport?.codePoints ?? [
         ...(codePoint === null ? [] : [codePoint]),
         ...(extraCodePoints ?? []),

@@ -63,6 +63,11 @@ it('keeps a glyph non-exporting, with its code point', () => {
   expect([glyph.codePoint, glyph.source.skippedExport]).toEqual([null, { codePoints: [65] }]);
 });
 
+it('gives .notdef no production name, because a compiler would rename it', () => {
+  const { fonts } = importSource(createUfoFiles({ glyphs: { '.notdef': formatGlyph({}) } }));
+  expect(writeFiles(fonts)['Test-Regular.ufo/lib.plist']).not.toMatch('postscriptNames');
+});
+
 it('gives glyphs file names that are distinct and valid on every disk', () => {
   const names = ['a_', 'A', 'con', '../x', '.notdef'];
   const glyphs = Object.fromEntries(names.map((name) => [name, formatGlyph({})]));
