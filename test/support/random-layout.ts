@@ -33,7 +33,7 @@ export const ALPHABETS = {
   },
 };
 
-function drawRandomly(random, font, glyphId) {
+export function drawRandomly(random, font, glyphId) {
   const left = pickInteger(random, -20, 90);
   const right = left + pickInteger(random, 60, 500);
   const top = pickInteger(random, 300, 600);

@@ -17,8 +17,13 @@ export interface GlyphPart {
 
 /** How a built glyph is made from other glyphs. */
 export type Construction =
-  /** The base, then each mark in attachment order. */
-  | { readonly kind: 'composite'; readonly parts: readonly GlyphPart[] }
+  | {
+      readonly kind: 'composite';
+      /** The glyph that the last mark was added to: ê for ế. */
+      readonly base: ResolvedGlyph;
+      /** The letter, then each mark in attachment order: e, circumflex and acute for ế. */
+      readonly parts: readonly GlyphPart[];
+    }
   | {
       readonly kind: 'derived';
       readonly sources: readonly ResolvedGlyph[];

@@ -9,8 +9,9 @@ import {
   mapAnchors,
 } from '../font/composition/glyph-geometry';
 import { createTailRemover } from '../font/composition/remove-parts';
-import type { GlyphPart, ResolvedGlyph } from '../font/resolved-types';
-import type { FontMetrics, Glyph } from '../font/types';
+import { findBaseGlyph, resolveGlyph } from '../font/resolve-glyph';
+import type { ResolvedGlyph } from '../font/resolved-types';
+import type { Font, FontMetrics, GlyphId } from '../font/types';
 import { createPolygonContour, reverseContour } from '../geometry/segments';
 import { createScaling, transformOutline, transformPoint } from '../geometry/transform';
 import { memoizeByIdentity } from '../runtime/memoize';
@@ -99,38 +100,27 @@ export const getNarrowForm = memoizeByIdentity((vowel: ResolvedGlyph) => {
   });
 });
 
-const getCompositeVariants = memoizeByIdentity(
-  (_composite: ResolvedGlyph) => new WeakMap<ResolvedGlyph, ResolvedGlyph>(),
-);
+const getCompositeVariants = memoizeByIdentity((_composite: ResolvedGlyph) => new WeakMap<ResolvedGlyph, ResolvedGlyph>());
 
-/** The composite with the same marks on an alternate of its base: é on `e.alt1`. */
-export function getCompositeVariant(
-  composite: ResolvedGlyph,
-  [basePart, ...markParts]: readonly GlyphPart[],
-  alternate: ResolvedGlyph,
-  markOffsets: Glyph['markOffsets'],
-  metrics: FontMetrics,
-): ResolvedGlyph {
+/** Repeats the steps that built `composite`, on an alternate of its base. */
+function rebuildOnAlternate(font: Font, composite: ResolvedGlyph, alternate: ResolvedGlyph): ResolvedGlyph {
+  const { construction } = composite;
+  if (!construction || findBaseGlyph(composite) === composite) return alternate;
+  // The only derived glyphs that keep their source's spacing and take marks are dotless letters.
+  if (construction.kind === 'derived') return getDotlessForm(alternate, font.metrics);
   const variants = getCompositeVariants(composite);
   if (!variants.has(alternate)) {
     const suffix = alternate.name.slice(alternate.name.indexOf('.') + 1);
-    const identity = {
-      id: `${composite.id}.${alternate.id}`,
-      name: `${composite.name}.${suffix}`,
-      generatedFromId: composite.id,
-      codePoint: null,
-      isMark: false,
-    };
-    // The only built base that has a drawn base of its own is a dotless letter.
-    const isDotless = basePart!.glyph.status === 'built';
-    const variant = markParts.reduce(
-      (base, { glyph: mark }, index) => {
-        const offsets = index === markParts.length - 1 ? markOffsets : {};
-        return createResolvedGlyph(identity, 'built', buildComposite(base, mark, offsets, metrics));
-      },
-      isDotless ? getDotlessForm(alternate, metrics) : alternate,
-    );
-    variants.set(alternate, variant);
+    const identity = { id: `${composite.id}.${alternate.id}`, name: `${composite.name}.${suffix}`, generatedFromId: composite.id, codePoint: null, isMark: false };
+    const base = rebuildOnAlternate(font, construction.base, alternate);
+    const mark = construction.parts[construction.parts.length - 1]!.glyph;
+    const markOffsets = font.glyphs[composite.id]?.markOffsets ?? {};
+    variants.set(alternate, createResolvedGlyph(identity, 'built', buildComposite(base, mark, markOffsets, font.metrics)));
   }
   return variants.get(alternate)!;
+}
+
+/** The composite with the same marks on an alternate of its base: é on `e.alt1`. */
+export function getCompositeVariant(font: Font, compositeId: GlyphId, alternateId: GlyphId): ResolvedGlyph {
+  return rebuildOnAlternate(font, resolveGlyph(font, compositeId), resolveGlyph(font, alternateId));
 }

@@ -1,11 +1,5 @@
 /** Lists the glyphs of the exported font: the project's, then the generated ones. */
-import {
-  NIKHAHIT,
-  SARA_AA,
-  SARA_AM,
-  TAILED_CONSONANTS,
-  WIDE_UPPER_VOWELS,
-} from '../characters/thai';
+import { NIKHAHIT, SARA_AA, SARA_AM, TAILED_CONSONANTS, WIDE_UPPER_VOWELS } from '../characters/thai';
 import { DOTTED_CIRCLE } from '../font/composition/missing-parts';
 import { DOTLESS_CODE_POINTS } from '../font/composition/recipes';
 import { SOFT_DOTTED_LETTERS } from '../font/composition/remove-parts';
@@ -13,7 +7,6 @@ import { listSortedGlyphs } from '../font/glyph-lookup';
 import { findBaseGlyph, resolveCharacter, resolveGlyph } from '../font/resolve-glyph';
 import type { ResolvedGlyph } from '../font/resolved-types';
 import type { Features, Font, GlyphId } from '../font/types';
-import { memoizeByIdentity } from '../runtime/memoize';
 import {
   getBlankSpace,
   getCompositeVariant,
@@ -35,105 +28,110 @@ export type GeneratedForm = { readonly sourceId: GlyphId; readonly glyphId: Glyp
   | { readonly kind: 'variant'; readonly baseId: GlyphId; readonly alternateId: GlyphId }
 );
 
+/** Computes one glyph of the inventory, also from a later version of the font. */
+export type GlyphSelector = (font: Font) => ResolvedGlyph;
+
 export interface GlyphInventory {
   readonly glyphs: readonly ResolvedGlyph[];
   readonly glyphsById: ReadonlyMap<GlyphId, ResolvedGlyph>;
+  /** In glyph order. */
+  readonly selectors: ReadonlyMap<GlyphId, GlyphSelector>;
   readonly forms: readonly GeneratedForm[];
 }
 
-/** The glyphs that replace each base in `salt` or in a stylistic set. */
-const indexReplacementIds = memoizeByIdentity(({ alternates, stylisticSets }: Features) => {
-  const index = new Map(
-    alternates.map(({ baseId, alternateIds }) => [baseId, new Set(alternateIds)]),
-  );
-  for (const { substitutions } of stylisticSets) {
-    for (const [baseId, glyphId] of Object.entries(substitutions)) {
-      index.set(baseId, (index.get(baseId) ?? new Set<GlyphId>()).add(glyphId));
-    }
-  }
-  return index;
-});
-
 interface InventoryBuilder {
   readonly font: Font;
-  /** Adds the glyph unless it is listed already. */
-  readonly addGlyph: (glyph: ResolvedGlyph) => void;
+  /** Adds the glyph unless it is listed already, and returns its ID. */
+  readonly addGlyph: (select: GlyphSelector) => GlyphId;
   readonly forms: GeneratedForm[];
 }
 
 /** Shaping engines replace sara am with its two parts, so it works only when they are mapped. */
 function addSaraAmParts({ font, addGlyph }: InventoryBuilder): void {
   if (!resolveCharacter(font, SARA_AM).bounds) return;
-  const parts = [SARA_AA, NIKHAHIT].map((codePoint) => resolveCharacter(font, codePoint));
-  for (const part of parts) if (part.bounds) addGlyph(part);
+  for (const codePoint of [SARA_AA, NIKHAHIT]) {
+    if (resolveCharacter(font, codePoint).bounds) addGlyph((current) => resolveCharacter(current, codePoint));
+  }
 }
 
-function addFormsForMarks({ font, addGlyph, forms }: InventoryBuilder): void {
-  const addForm = (kind: ContextualFormKind, letter: ResolvedGlyph, form: ResolvedGlyph) => {
-    addGlyph(form);
-    forms.push({ kind, sourceId: letter.id, glyphId: form.id });
-  };
-  const listLetters = (codePoints: readonly number[]) =>
-    codePoints.map((codePoint) => resolveCharacter(font, codePoint)).filter(({ bounds }) => bounds);
+function addForms(
+  { font, addGlyph, forms }: InventoryBuilder,
+  kind: ContextualFormKind,
+  codePoints: readonly number[],
+  getForm: (source: ResolvedGlyph, font: Font) => ResolvedGlyph,
+): void {
+  for (const codePoint of codePoints) {
+    const source = resolveCharacter(font, codePoint);
+    if (!source.bounds) continue;
+    const glyphId = addGlyph((current) => getForm(resolveCharacter(current, codePoint), current));
+    forms.push({ kind, sourceId: source.id, glyphId });
+  }
+}
 
-  for (const letter of listLetters(SOFT_DOTTED_LETTERS)) {
-    const codePoint = DOTLESS_CODE_POINTS.get(letter.codePoint!);
-    const form = codePoint
-      ? resolveCharacter(font, codePoint)
-      : getDotlessForm(letter, font.metrics);
-    addForm('dotless', letter, form);
+/** The dotless i and j are characters, which the user may have drawn. */
+function resolveDotless(letter: ResolvedGlyph, font: Font): ResolvedGlyph {
+  const codePoint = DOTLESS_CODE_POINTS.get(letter.codePoint!);
+  return codePoint ? resolveCharacter(font, codePoint) : getDotlessForm(letter, font.metrics);
+}
+
+function addGlyphsForMarks(builder: InventoryBuilder): void {
+  addForms(builder, 'dotless', SOFT_DOTTED_LETTERS, resolveDotless);
+  addForms(builder, 'tailless', TAILED_CONSONANTS, (consonant, font) => getTaillessForm(consonant, font.metrics));
+  addForms(builder, 'narrow', WIDE_UPPER_VOWELS, getNarrowForm);
+  builder.addGlyph((font) => resolveCharacter(font, DOTTED_CIRCLE));
+}
+
+/** The glyphs that replace each base in `salt` or in a stylistic set. */
+function indexReplacementIds({ alternates, stylisticSets }: Features): Map<GlyphId, Set<GlyphId>> {
+  const index = new Map(alternates.map(({ baseId, alternateIds }) => [baseId, new Set(alternateIds)]));
+  for (const { substitutions } of stylisticSets) {
+    for (const [baseId, glyphId] of Object.entries(substitutions)) {
+      index.set(baseId, (index.get(baseId) ?? new Set<GlyphId>()).add(glyphId));
+    }
   }
-  for (const letter of listLetters(TAILED_CONSONANTS)) {
-    addForm('tailless', letter, getTaillessForm(letter, font.metrics));
-  }
-  for (const vowel of listLetters(WIDE_UPPER_VOWELS)) {
-    if (vowel.isMark) addForm('narrow', vowel, getNarrowForm(vowel));
-  }
-  addGlyph(resolveCharacter(font, DOTTED_CIRCLE));
+  return index;
 }
 
 /** An alternate of e brings an alternate of each built é, è and ế with it. */
-function addCompositeVariants(
-  { font, addGlyph, forms }: InventoryBuilder,
-  glyphs: readonly ResolvedGlyph[],
-): void {
+function addCompositeVariants({ font, addGlyph, forms }: InventoryBuilder): void {
   const replacementIds = indexReplacementIds(font.features);
   if (replacementIds.size === 0) return;
-  for (const glyph of glyphs) {
-    if (glyph.construction?.kind !== 'composite' || glyph.isMark) continue;
-    const baseId = findBaseGlyph(glyph).id;
+  for (const { id: sourceId } of listSortedGlyphs(font)) {
+    const composite = resolveGlyph(font, sourceId);
+    if (composite.construction?.kind !== 'composite' || composite.isMark) continue;
+    const baseId = findBaseGlyph(composite).id;
     for (const alternateId of replacementIds.get(baseId) ?? []) {
-      const alternate = font.glyphs[alternateId] && resolveGlyph(font, alternateId);
-      if (!alternate?.bounds) continue;
-      const { markOffsets } = font.glyphs[glyph.id]!;
-      const variant = getCompositeVariant(
-        glyph,
-        glyph.construction.parts,
-        alternate,
-        markOffsets,
-        font.metrics,
-      );
-      addGlyph(variant);
-      forms.push({ kind: 'variant', sourceId: glyph.id, glyphId: variant.id, baseId, alternateId });
+      if (!font.glyphs[alternateId] || !resolveGlyph(font, alternateId).bounds) continue;
+      const glyphId = addGlyph((current) => getCompositeVariant(current, sourceId, alternateId));
+      forms.push({ kind: 'variant', sourceId, glyphId, baseId, alternateId });
     }
   }
 }
 
+/** The glyph as it is exported, which for a mark is in its default position. */
+export function selectGlyph(font: Font, select: GlyphSelector): ResolvedGlyph {
+  const glyph = select(font);
+  return glyph.isMark ? positionMark(font, glyph) : glyph;
+}
+
 export function createGlyphInventory(font: Font): GlyphInventory {
   const glyphsById = new Map<GlyphId, ResolvedGlyph>();
-  const addGlyph = (glyph: ResolvedGlyph) => {
-    if (glyphsById.has(glyph.id)) return;
-    glyphsById.set(glyph.id, glyph.isMark ? positionMark(font, glyph) : glyph);
+  const selectors = new Map<GlyphId, GlyphSelector>();
+  const addGlyph = (select: GlyphSelector) => {
+    const glyph = selectGlyph(font, select);
+    if (!selectors.has(glyph.id)) {
+      selectors.set(glyph.id, select);
+      glyphsById.set(glyph.id, glyph);
+    }
+    return glyph.id;
   };
   const builder: InventoryBuilder = { font, addGlyph, forms: [] };
 
-  addGlyph(getNotdefGlyph(font.metrics));
-  addGlyph(getBlankSpace(resolveCharacter(font, SPACE)));
-  const projectGlyphs = listSortedGlyphs(font).map(({ id }) => resolveGlyph(font, id));
-  projectGlyphs.forEach(addGlyph);
+  addGlyph((current) => getNotdefGlyph(current.metrics));
+  addGlyph((current) => getBlankSpace(resolveCharacter(current, SPACE)));
+  for (const { id } of listSortedGlyphs(font)) addGlyph((current) => resolveGlyph(current, id));
   addSaraAmParts(builder);
-  if ([...glyphsById.values()].some(({ isMark, bounds }) => isMark && bounds))
-    addFormsForMarks(builder);
-  addCompositeVariants(builder, projectGlyphs);
-  return { glyphs: [...glyphsById.values()], glyphsById, forms: builder.forms };
+  if ([...glyphsById.values()].some(({ isMark, bounds }) => isMark && bounds)) addGlyphsForMarks(builder);
+  addCompositeVariants(builder);
+  return { glyphs: [...glyphsById.values()], glyphsById, selectors, forms: builder.forms };
 }

@@ -1,15 +1,17 @@
 /**
  * Previews ask for the rules after every edit and drag step, so each part is kept for as long as
- * its inputs: a kerning edit resolves no glyph, and a drawing edit rebuilds no substitution.
+ * its inputs: a kerning edit resolves no glyph, and a drawing edit resolves only the glyphs
+ * of the text and rebuilds no substitution.
  */
 import { listSortedGlyphs } from '../font/glyph-lookup';
 import { resolveGlyph } from '../font/resolve-glyph';
-import type { Features, Font, FontMetrics } from '../font/types';
+import type { ResolvedGlyph } from '../font/resolved-types';
+import type { Features, Font, FontMetrics, GlyphId } from '../font/types';
 import { computeOnce } from '../runtime/compute-once';
 import { memoizeByIdentity } from '../runtime/memoize';
 import type { Task } from '../runtime/task';
 import { buildAttachmentLookups } from './attachment-rules';
-import { createGlyphInventory } from './glyph-inventory';
+import { selectGlyph } from './glyph-inventory';
 import { getLayoutStructure } from './layout-structure';
 import { computeLineMetrics } from './line-metrics';
 import type { LayoutRules } from './types';
@@ -21,18 +23,19 @@ const lastFactories = new WeakMap<
   { metrics: FontMetrics; features: Features; createRules: CreateRules }
 >();
 
-/** Does all the work that is independent of kerning. Anchors are measured only when a mark is set. */
+/** Does the work that is independent of kerning. A glyph is resolved when a text first needs it. */
 function createRulesFactory(font: Font): CreateRules {
-  const inventory = createGlyphInventory(font);
-  const { characterMap, scriptTags, substitutions, inheritKerning } = getLayoutStructure(
-    font,
-    inventory,
-  );
-  const getAttachmentLookups = computeOnce(() => buildAttachmentLookups(inventory.glyphs));
-  const getLineMetrics = computeOnce(() => computeLineMetrics(inventory.glyphs, font.metrics));
-  const findGlyph: LayoutRules['findGlyph'] = (glyphId) => inventory.glyphsById.get(glyphId);
+  const { selectors, characterMap, scriptTags, substitutions, inheritKerning } = getLayoutStructure(font);
+  const selectedGlyphs = new Map<GlyphId, ResolvedGlyph>();
+  const findGlyph = (glyphId: GlyphId) => {
+    const select = selectors.get(glyphId);
+    if (select && !selectedGlyphs.has(glyphId)) selectedGlyphs.set(glyphId, selectGlyph(font, select));
+    return selectedGlyphs.get(glyphId);
+  };
+  const listGlyphs = computeOnce(() => Array.from(selectors.keys(), (glyphId) => findGlyph(glyphId)!));
+  const getAttachmentLookups = computeOnce(() => buildAttachmentLookups(listGlyphs()));
+  const getLineMetrics = computeOnce(() => computeLineMetrics(listGlyphs(), font.metrics));
   return memoizeByIdentity((kerning: Font['kerning']) => ({
-    glyphs: inventory.glyphs,
     findGlyph,
     characterMap,
     scriptTags,
@@ -40,6 +43,9 @@ function createRulesFactory(font: Font): CreateRules {
     substitutionFeatures: substitutions.features,
     kerning: inheritKerning(kerning),
     metrics: font.metrics,
+    get glyphs() {
+      return listGlyphs();
+    },
     get attachmentLookups() {
       return getAttachmentLookups();
     },

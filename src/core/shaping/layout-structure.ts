@@ -1,13 +1,16 @@
 /** The part of the layout rules that names glyphs but measures none, so it outlives most edits. */
-import type { ResolvedGlyph } from '../font/resolved-types';
+import { SARA_AM } from '../characters/thai';
+import { hasFilledDrawing } from '../font/composition/missing-parts';
+import { resolveGlyph } from '../font/resolve-glyph';
 import type { Features, Font, GlyphId, Kerning } from '../font/types';
 import { buildCharacterMap, listScriptTags } from './character-map';
-import type { GlyphInventory } from './glyph-inventory';
+import { createGlyphInventory, type GlyphInventory } from './glyph-inventory';
 import { createKerningInheritance, type KerningHeir } from './inherit-kerning';
 import type { LookupList } from './lookup-list';
 import { buildSubstitutionRules } from './substitution-rules';
 
 export interface LayoutStructure {
+  readonly selectors: GlyphInventory['selectors'];
   readonly characterMap: ReadonlyMap<number, GlyphId>;
   readonly scriptTags: readonly string[];
   readonly substitutions: LookupList;
@@ -16,7 +19,7 @@ export interface LayoutStructure {
 
 interface CacheEntry {
   readonly font: Font;
-  readonly glyphs: readonly ResolvedGlyph[];
+  readonly glyphCount: number;
   readonly structure: LayoutStructure;
 }
 
@@ -34,44 +37,51 @@ function listKerningHeirs(features: Features, { forms }: GlyphInventory): Kernin
   return [...variants, ...generated];
 }
 
-function buildStructure(font: Font, inventory: GlyphInventory): LayoutStructure {
+function buildStructure(font: Font): LayoutStructure {
+ const inventory = createGlyphInventory(font);
   const characterMap = buildCharacterMap(font, inventory.glyphs);
-  return {
-    characterMap,
+  return { selectors: inventory.selectors, characterMap,
     scriptTags: listScriptTags(characterMap),
     substitutions: buildSubstitutionRules(font.features, inventory, characterMap),
     inheritKerning: createKerningInheritance(listKerningHeirs(font.features, inventory)),
   };
 }
 
-function listAnchorNames({ anchors }: ResolvedGlyph): string {
-  return Object.keys(anchors).join();
-}
-
-/** Compares everything that `buildStructure` reads from a glyph. */
-function hasSameStructure(last: CacheEntry, font: Font, glyphs: readonly ResolvedGlyph[]): boolean {
+/**
+ * Whether the edit only reshaped or moved a letter. A mark's edit may change its anchor names, and
+ * an edit of sara am may add or remove the nikhahit that is derived from it.
+ */
+function isShapeEdit(lastFont: Font, font: Font, glyphId: GlyphId): boolean {
+  const before = lastFont.glyphs[glyphId];
+  const after = font.glyphs[glyphId]!;
   return (
-    glyphs.length === last.glyphs.length &&
-    glyphs.every((glyph, index) => {
-      const lastGlyph = last.glyphs[index]!;
-      return (
-        glyph === lastGlyph ||
-        (glyph.id === lastGlyph.id &&
-          glyph.codePoint === lastGlyph.codePoint &&
-          glyph.status === lastGlyph.status &&
-          glyph.isMark === lastGlyph.isMark &&
-          (!glyph.isMark || listAnchorNames(glyph) === listAnchorNames(lastGlyph)) &&
-          font.glyphs[glyph.id]?.source === last.font.glyphs[glyph.id]?.source)
-      );
-    })
+    before !== undefined &&
+    before.name === after.name &&
+    before.codePoint === after.codePoint &&
+    before.source === after.source &&
+    !before.isMark &&
+    !after.isMark &&
+    after.codePoint !== SARA_AM &&
+    hasFilledDrawing(before) === hasFilledDrawing(after) &&
+    resolveGlyph(lastFont, glyphId).status === resolveGlyph(font, glyphId).status
   );
 }
 
-export function getLayoutStructure(font: Font, inventory: GlyphInventory): LayoutStructure {
-  const { glyphs } = inventory;
+function hasSameStructure({ font: lastFont, glyphCount }: CacheEntry, font: Font): boolean {
+  const glyphIds = Object.keys(font.glyphs);
+  return (
+    font.metrics === lastFont.metrics &&
+    glyphIds.length === glyphCount &&
+    glyphIds.every((id) => font.glyphs[id] === lastFont.glyphs[id] || isShapeEdit(lastFont, font, id))
+  );
+}
+
+export function getLayoutStructure(font: Font): LayoutStructure {
   const last = lastStructures.get(font.features);
-  const structure =
-    last && hasSameStructure(last, font, glyphs) ? last.structure : buildStructure(font, inventory);
-  lastStructures.set(font.features, { font, glyphs, structure });
-  return structure;
+  const entry =
+    last && hasSameStructure(last, font)
+      ? { ...last, font }
+      : { font, glyphCount: Object.keys(font.glyphs).length, structure: buildStructure(font) };
+  lastStructures.set(font.features, entry);
+  return entry.structure;
 }

@@ -80,6 +80,7 @@ export interface LineMetrics {
   readonly yMin: number;
 }
 
+/** `glyphs`, `attachmentLookups` and `lineMetrics` visit every glyph when they are first read. */
 export interface LayoutRules {
   /** In glyph order, generated glyphs included: `.notdef`, then the space, then the rest. */
   readonly glyphs: readonly ResolvedGlyph[];

@@ -99,7 +99,6 @@ function OwnDrawingRow({ glyphId, onDrawingOverChange }: CompositionPanelProps) 
         confirmLabel="Remove my drawing"
         onClose={() => setConfirming(false)}
         onConfirm={() => {
-          setConfirming(false);
           onDrawingOverChange(false);
           applyEdit((font) => clearGlyph(font, glyphId));
         }}

@@ -1,3 +1,4 @@
+import { doBoundsOverlap } from '../../geometry/bounds';
 import type { Bounds, Point } from '../../geometry/types';
 import type { Anchors, GlyphPart, ResolvedGlyph } from '../resolved-types';
 import type { FontMetrics, Glyph } from '../types';
@@ -83,9 +84,16 @@ export function buildComposite(
     return shift ? { glyph: part.glyph, offset: addPoints(part.offset, shift) } : part;
   });
   const placedParts = parts.map((part) => translateGeometry(part.glyph, part.offset));
+  const merged = mergeGeometry(placedParts, base.advanceWidth, unitScale);
+  const placedMark = placedParts[placedParts.length - 1]!;
+  // The five tones of ơ then share its one union of o and the horn.
+  const reusesBaseOutline = baseParts.every(
+    (part, index) => part === parts[index] && !doBoundsOverlap(getPartBounds(part), placedMark.bounds!),
+  );
   return {
-    ...mergeGeometry(placedParts, base.advanceWidth, unitScale),
-    construction: { kind: 'composite', parts },
+    ...merged,
+    getOutline: reusesBaseOutline ? () => [...base.outline, ...placedMark.getOutline()] : merged.getOutline,
+    construction: { kind: 'composite', base, parts },
     getAnchors: () => combineAnchors(base, parts[parts.length - 1]!),
   };
 }

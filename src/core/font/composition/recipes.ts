@@ -23,7 +23,7 @@ import {
   deriveQuote,
   deriveSpacingAccent,
 } from './derive-punctuation';
-import { deriveGeometry, deriveSubstituteGeometry, type GlyphGeometry } from './glyph-geometry';
+import { deriveGeometry,  type GlyphGeometry } from './glyph-geometry';
 import { isSoftDotted } from './remove-parts';
 
 export interface Recipe {
@@ -136,9 +136,6 @@ export const listRecipes = memoizeByCodePoint((codePoint): readonly Recipe[] => 
   if (mark !== undefined)
     return getCategory(mark) === 'mark' ? listCompositeRecipes(base, mark) : [];
   // A second code point for the same character, such as the ångström sign for Å.
-  const build: Recipe['build'] = ([source]) => ({
-    ...deriveSubstituteGeometry(source!, (outline) => outline),
-    getAnchors: () => source!.anchors,
-  });
+  const build: Recipe['build'] = ([source], metrics) => ({ ...copySource(source!, metrics), getAnchors: () => source!.anchors });
   return [{ partCodePoints: [base], requiresDrawnSource: false, build }];
 });
