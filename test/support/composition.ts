@@ -10,7 +10,12 @@ import { createRectangle, createTestFont, drawCharacter } from './fonts';
 /** Draws `{ character: [[xMin, yMin, xMax, yMax], ...] }` as rectangles. */
 export function drawRectangles(font, rectanglesByCharacter) {
   return Object.entries(rectanglesByCharacter).reduce(
-    (current, [character, rectangles]) => drawCharacter(current, character, rectangles.map((corners) => createRectangle(...corners))),
+    (current, [character, rectangles]) =>
+      drawCharacter(
+        current,
+        character,
+        rectangles.map((corners) => createRectangle(...corners)),
+      ),
     font,
   );
 }
@@ -25,7 +30,9 @@ export function resolveText(font, character) {
 
 /** The outlines of a composite's parts, in position. */
 export function listPartOutlines(font, character) {
-  return resolveText(font, character).construction.parts.map(({ glyph, offset }) => translateOutline(glyph.outline, offset.x, offset.y));
+  return resolveText(font, character).construction.parts.map(({ glyph, offset }) =>
+    translateOutline(glyph.outline, offset.x, offset.y),
+  );
 }
 
 export function listPartBounds(font, character) {
@@ -33,7 +40,9 @@ export function listPartBounds(font, character) {
 }
 
 export function listShapedOutlines(font, text, switches = {}) {
-  return shapeText(buildLayoutRules(font), text, switches).map(({ glyph, x, y }) => translateOutline(glyph.outline, x, y));
+  return shapeText(buildLayoutRules(font), text, switches).map(({ glyph, x, y }) =>
+    translateOutline(glyph.outline, x, y),
+  );
 }
 
 export function listShapedBounds(font, text, switches = {}) {
@@ -50,13 +59,37 @@ export function doOutlinesOverlap(first, second) {
 
 /** A block-letter Thai font with an ascender, a descender, a loose tail and a joined tail. */
 export const THAI_RECTANGLES = {
-  ก: [[60, 0, 130, 550], [60, 480, 520, 550], [450, 0, 520, 550]],
-  ป: [[60, 0, 130, 550], [60, 0, 540, 70], [470, 0, 540, 800]],
-  ฎ: [[60, 0, 130, 550], [60, 480, 520, 550], [450, -260, 520, 550]],
-  ญ: [[60, 0, 760, 550], [450, -220, 760, -80]],
-  ฐ: [[60, 0, 500, 550], [400, -240, 500, 10]],
-  า: [[40, 480, 380, 550], [310, 0, 380, 550]],
-  '\u0E35': [[80, 620, 500, 690], [430, 620, 500, 790]],
+  ก: [
+    [60, 0, 130, 550],
+    [60, 480, 520, 550],
+    [450, 0, 520, 550],
+  ],
+  ป: [
+    [60, 0, 130, 550],
+    [60, 0, 540, 70],
+    [470, 0, 540, 800],
+  ],
+  ฎ: [
+    [60, 0, 130, 550],
+    [60, 480, 520, 550],
+    [450, -260, 520, 550],
+  ],
+  ญ: [
+    [60, 0, 560, 550],
+    [250, -220, 560, -80],
+  ],
+  ฐ: [
+    [60, 0, 500, 550],
+    [400, -240, 500, 10],
+  ],
+  า: [
+    [40, 480, 380, 550],
+    [310, 0, 380, 550],
+  ],
+  '\u0E35': [
+    [80, 620, 500, 690],
+    [430, 620, 500, 790],
+  ],
   '\u0E38': [[200, -260, 320, -70]],
   '\u0E48': [[250, 620, 310, 790]],
   '\u0E49': [[120, 620, 440, 800]],

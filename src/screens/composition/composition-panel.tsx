@@ -19,6 +19,9 @@ import { PartTiles } from './part-tiles';
 import { StarterRow } from './starter-row';
 import { useGlyphEdit } from './use-glyph-edit';
 
+/** By the number of source glyphs; the dotted circle has none. */
+const BUILT_MESSAGES = ['Built for you', 'Built from this'];
+
 interface CompositionPanelProps {
   readonly glyphId: GlyphId;
   /** The user chose "Draw it myself": the built glyph is only a guide until the first stroke. */
@@ -49,7 +52,7 @@ function BuiltRow({
       {sourceIds.length > 0 && (
         <PartTiles font={font} glyphIds={sourceIds} verb="Open" onPress={onOpenGlyph} />
       )}
-      <PanelMessage>{sourceIds.length > 0 ? 'Built from these' : 'Built for you'}</PanelMessage>
+      <PanelMessage>{BUILT_MESSAGES[sourceIds.length] ?? 'Built from these'}</PanelMessage>
       <PanelAction
         label="Adjust"
         accessibilityLabel="Adjust built glyph"
@@ -76,7 +79,7 @@ function ComponentsRow({ glyphId, onOpenGlyph }: CompositionPanelProps) {
         verb="Open"
         onPress={onOpenGlyph}
       />
-      <PanelMessage>Uses these</PanelMessage>
+      <PanelMessage>Reused here</PanelMessage>
       <PanelAction
         label="Decompose"
         onPress={() => applyEdit((current) => decomposeGlyph(current, glyphId))}

@@ -5,7 +5,7 @@ import { FontText } from '@/screens/shared/font-text';
 import { createThemedStyles } from '@/ui/theme';
 import { RADII } from '@/ui/tokens';
 
-const FONT_SIZE = 54;
+const FONT_SIZE = 68;
 
 /** Shows the effect of a sheet's controls, since the sheet covers much of the canvas. */
 export function PreviewCard({ font, text }: { readonly font: Font; readonly text: string }) {
@@ -19,8 +19,7 @@ export function PreviewCard({ font, text }: { readonly font: Font; readonly text
 const useStyles = createThemedStyles((colors) => ({
   card: {
     paddingHorizontal: 16,
-    paddingTop: 18,
-    paddingBottom: 8,
+    paddingTop: 16,
     borderRadius: RADII.card,
     backgroundColor: colors.background,
     overflow: 'hidden',

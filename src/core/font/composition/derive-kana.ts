@@ -12,7 +12,7 @@ import type { FontMetrics } from '../types';
 import { getUnitScale } from '../units';
 import { deriveGeometry, mapColorLayers, type GlyphGeometry } from './glyph-geometry';
 import { getKanaFrame } from './guides';
-import { estimateStrokeWidth } from './stroke-width';
+import { measureStrokeWidth } from '../../geometry/stroke-width';
 
 /** The outline's scale. Restoring the stroke width brings the result to about 80%. */
 const SMALL_KANA_SCALE = 0.78;
@@ -26,7 +26,7 @@ export function deriveSmallKana(source: ResolvedGlyph, metrics: FontMetrics): Gl
   const { xMin, yMin, xMax, yMax } = source.bounds!;
   const pivot = { x: source.advanceWidth / 2, y: getKanaFrame(metrics).inner.yMin };
   const scaling = createScaling(SMALL_KANA_SCALE, SMALL_KANA_SCALE, pivot);
-  const distance = (estimateStrokeWidth(source.outline, unitScale) * (1 - SMALL_KANA_SCALE)) / 2;
+  const distance = (measureStrokeWidth(source.outline, unitScale) * (1 - SMALL_KANA_SCALE)) / 2;
   const shrink = (outline: Outline) =>
     offsetOutline(transformOutline(outline, scaling), distance, unitScale);
   const margin = distance / SMALL_KANA_SCALE;

@@ -1,16 +1,25 @@
-import { createRectangleFont, doOutlinesOverlap, listPartOutlines, listShapedNames, resolveText } from '../../../../test/support/composition';
+import {
+  createRectangleFont,
+  doOutlinesOverlap,
+  listPartOutlines,
+  listShapedNames,
+  resolveText,
+} from '../../../../test/support/composition';
 import { getSampleFont } from '../../../../test/support/sample-font';
 import { CHARACTER_SETS } from '../../characters/character-sets';
 import { getOutlineBounds } from '../../geometry/bounds';
 import { getSideBearings } from '../side-bearings';
 import { isBuildable } from './missing-parts';
-import { estimateStrokeWidth } from './stroke-width';
+import { measureStrokeWidth } from '../../geometry/stroke-width';
 
 describe('punctuation', () => {
   const font = createRectangleFont({
     '-': [[40, 250, 300, 310]],
     '.': [[40, 0, 120, 80]],
-    '!': [[60, 0, 140, 80], [60, 200, 140, 700]],
+    '!': [
+      [60, 0, 140, 80],
+      [60, 200, 140, 700],
+    ],
     "'": [[60, 500, 120, 700]],
     '\u0301': [[230, 570, 330, 700]],
   });
@@ -27,7 +36,9 @@ describe('punctuation', () => {
   });
 
   it('turns ! so that its dot is at the x-height', () => {
-    const dot = resolveText(font, '¡').outline.map((contour) => getOutlineBounds([contour])).find(({ yMin }) => yMin > 0);
+    const dot = resolveText(font, '¡')
+      .outline.map((contour) => getOutlineBounds([contour]))
+      .find(({ yMin }) => yMin > 0);
     expect(dot).toMatchObject({ yMin: 420, yMax: 500 });
   });
 
@@ -49,7 +60,10 @@ describe('punctuation', () => {
   });
 
   it('gives a spacing accent an advance', () => {
-    expect(resolveText(font, '´')).toMatchObject({ advanceWidth: 220, bounds: { xMin: 60, yMin: 570 } });
+    expect(resolveText(font, '´')).toMatchObject({
+      advanceWidth: 220,
+      bounds: { xMin: 60, yMin: 570 },
+    });
   });
 });
 
@@ -60,19 +74,32 @@ it('builds accented letters from a drawn spacing accent', () => {
 
 it('leaves no glyph of the sample font empty but the space', () => {
   const font = getSampleFont();
-  const codePoints = Object.values(font.glyphs).map(({ codePoint }) => String.fromCodePoint(codePoint));
+  const codePoints = Object.values(font.glyphs).map(({ codePoint }) =>
+    String.fromCodePoint(codePoint),
+  );
   expect(codePoints.filter((character) => !resolveText(font, character).bounds)).toEqual([' ']);
 });
 
 describe('kana', () => {
-  const FULL_WIDTH_BAR = [[100, 700, 900, 760], [470, 0, 530, 760]];
+  const FULL_WIDTH_BAR = [
+    [100, 700, 900, 760],
+    [470, 0, 530, 760],
+  ];
   const font = createRectangleFont(
-    { て: FULL_WIDTH_BAR, つ: FULL_WIDTH_BAR, は: [[100, 0, 900, 760]], '\u3099': [[750, 650, 930, 800]], '\u309A': [[700, 560, 960, 820]] },
+    {
+      て: FULL_WIDTH_BAR,
+      つ: FULL_WIDTH_BAR,
+      は: [[100, 0, 900, 760]],
+      '\u3099': [[750, 650, 930, 800]],
+      '\u309A': [[700, 560, 960, 820]],
+    },
     ['kana'],
   );
 
   it('builds the 56 voiced and the 24 small kana', () => {
-    const letters = CHARACTER_SETS.kana.codePoints.filter((codePoint) => /\p{Lo}/u.test(String.fromCodePoint(codePoint)));
+    const letters = CHARACTER_SETS.kana.codePoints.filter((codePoint) =>
+      /\p{Lo}/u.test(String.fromCodePoint(codePoint)),
+    );
     expect(letters.filter(isBuildable)).toHaveLength(56 + 24);
   });
 
@@ -94,7 +121,9 @@ describe('kana', () => {
   });
 
   it('keeps the stroke width in a small kana', () => {
-    const [small, full] = [...'っつ'].map((kana) => estimateStrokeWidth(resolveText(font, kana).outline, 1));
+    const [small, full] = [...'っつ'].map((kana) =>
+      measureStrokeWidth(resolveText(font, kana).outline, 1),
+    );
     expect(small / full).toBeCloseTo(1, 1);
   });
 });

@@ -11,7 +11,7 @@ import type { Font, FontMetrics, GlyphId } from '../types';
 import { getUnitScale } from '../units';
 import { appendPlacedGlyphs, createShapes } from './decompose';
 import { interpolateHeight, measureRegion, sampleOutline } from './outline-samples';
-import { estimateStrokeWidth } from './stroke-width';
+import { measureStrokeWidth } from '../../geometry/stroke-width';
 
 type Bar = readonly [start: Point, end: Point];
 type ListBars = (letter: ResolvedGlyph, metrics: FontMetrics) => Bar[];
@@ -56,7 +56,7 @@ function crossStem(heightFractions: readonly number[], rightReach: number, slope
   return ({ outline, bounds }, metrics) => {
     const unitScale = getUnitScale(metrics);
     const samples = sampleOutline(outline, unitScale);
-    const strokeWidth = estimateStrokeWidth(outline, unitScale);
+    const strokeWidth = measureStrokeWidth(outline, unitScale);
     return heightFractions.map((fraction) => {
       const y = interpolateHeight(bounds!, fraction);
       const stem = measureRegion(
@@ -78,7 +78,7 @@ const listDongBars: ListBars = (letter, metrics) => {
   const { xMin, xMax, yMin } = letter.bounds!;
   const unitScale = getUnitScale(metrics);
   const y = yMin - BAR_OVERHANG * unitScale;
-  const inset = estimateStrokeWidth(letter.outline, unitScale) / 2;
+  const inset = measureStrokeWidth(letter.outline, unitScale) / 2;
   return [
     ...crossStem([0.84], BAR_OVERHANG)(letter, metrics),
     [
@@ -131,7 +131,7 @@ function findJoinOffset(first: ResolvedGlyph, second: ResolvedGlyph, unitScale: 
     );
   return (
     measureMiddle(first).xMax -
-    estimateStrokeWidth(first.outline, unitScale) -
+    measureStrokeWidth(first.outline, unitScale) -
     measureMiddle(second).xMin
   );
 }
@@ -159,7 +159,7 @@ export function startFromParts(font: Font, glyphId: GlyphId): Font {
     transform: createTranslation(index * secondX, 0),
   }));
 
-  const width = BAR_WIDTH_RATIO * estimateStrokeWidth(first.outline, unitScale);
+  const width = BAR_WIDTH_RATIO * measureStrokeWidth(first.outline, unitScale);
   const barShapes = (listBars?.(first, font.metrics) ?? []).flatMap((ends) => {
     const path = { closed: false, points: ends.map((end) => ({ ...end, type: 'on' as const })) };
     return createShapes(
