@@ -136,6 +136,12 @@ const SCENARIOS = {
   },
 };
 
+/** Cases of the full run that once failed, which the quick run therefore includes. */
+const REGRESSION_CASES = [
+  ['even-odd pen paths', 823],
+  ['retraced strokes', 494],
+];
+
 const SEEDS = repeat(
   Math.ceil(CASE_COUNT / Object.keys(SCENARIOS).length),
   (_, index) => index + 1,
@@ -149,6 +155,11 @@ describe.each(Object.entries(SCENARIOS))('booleans of %s', (_, runScenario) => {
     });
     expect(deviations.filter(({ deviation }) => deviation > MAX_DEVIATION)).toEqual([]);
   });
+});
+
+it.each(REGRESSION_CASES)('booleans of %s agree with the oracle for seed %i', (name, seed) => {
+  const { result, operands, isFilled } = SCENARIOS[name](createRandom(seed));
+  expect(measureDeviation(result, operands, isFilled)).toBeLessThanOrEqual(MAX_DEVIATION);
 });
 
 describe.each(Object.entries(CLEAN_SCENARIOS))('booleans of %s', (_, runScenario) => {

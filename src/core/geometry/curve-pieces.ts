@@ -131,18 +131,22 @@ function isOutsideStrip(piece: CurvePiece, other: CurvePiece, margin: number): b
     : offset1 < lowerLimit && offset2 < lowerLimit && offset3 < lowerLimit;
 }
 
-/** Whether a line through the point where `before` ends and `after` starts separates them. */
-function isSeparatedAtJoint(before: CurvePiece, after: CurvePiece): boolean {
+/**
+ * Whether a line through the point where `before` ends and `after` starts separates them, with
+ * their far ends more than `margin` from it.
+ */
+function isSeparatedAtJoint(before: CurvePiece, after: CurvePiece, margin: number): boolean {
   const normalX = before.directionX + after.directionX;
   const normalY = before.directionY + after.directionY;
+  const clearance = margin * Math.sqrt(normalX * normalX + normalY * normalY);
   const { x0: x, y0: y } = after;
   return (
-    (before.x0 - x) * normalX + (before.y0 - y) * normalY < 0 &&
+    (before.x0 - x) * normalX + (before.y0 - y) * normalY < -clearance &&
     (before.x1 - x) * normalX + (before.y1 - y) * normalY <= 0 &&
     (before.x2 - x) * normalX + (before.y2 - y) * normalY <= 0 &&
     (after.x1 - x) * normalX + (after.y1 - y) * normalY >= 0 &&
     (after.x2 - x) * normalX + (after.y2 - y) * normalY >= 0 &&
-    (after.x3 - x) * normalX + (after.y3 - y) * normalY > 0
+    (after.x3 - x) * normalX + (after.y3 - y) * normalY > clearance
   );
 }
 
@@ -159,7 +163,9 @@ export function arePiecesSeparated(first: CurvePiece, second: CurvePiece, margin
   ) {
     return true;
   }
-  if (first.x3 === second.x0 && first.y3 === second.y0) return isSeparatedAtJoint(first, second);
-  if (second.x3 === first.x0 && second.y3 === first.y0) return isSeparatedAtJoint(second, first);
+  if (first.x3 === second.x0 && first.y3 === second.y0)
+    return isSeparatedAtJoint(first, second, margin);
+  if (second.x3 === first.x0 && second.y3 === first.y0)
+    return isSeparatedAtJoint(second, first, margin);
   return isOutsideStrip(first, second, margin) || isOutsideStrip(second, first, margin);
 }

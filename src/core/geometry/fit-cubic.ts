@@ -3,13 +3,16 @@ import { getDistance, getDistanceToLine, movePointAlong } from './points';
 import { createCubic, evaluateSegment, type CubicSegment } from './segments';
 import type { Point } from './types';
 
-const MAX_ITERATION_COUNT = 8;
+const MAX_ITERATION_COUNT = 16;
 /** Iterations usually stop reducing the error by then, so a fit that is still far off is lost. */
 const TRIAL_ITERATION_COUNT = 2;
 const HOPELESS_ERROR_RATIO = 5;
 /** Levenberg-Marquardt damping: on an arc, one handle can grow while the other shrinks. */
-const RELATIVE_DAMPING = 0.001;
-const ABSOLUTE_DAMPING = 1e-5;
+const INITIAL_DAMPING = 0.001;
+/** The factor by which the damping falls after a step that reduced the error. */
+const DAMPING_DECAY = 0.4;
+/** Per vertex. It damps a nearly straight cubic, whose handle lengths have almost no effect. */
+const MIN_SENSITIVITY = 0.01;
 /** Handle lengths as fractions of the polyline's length. The limits rule out cusps and loops. */
 const MIN_HANDLE_RATIO = 0.04;
 const MAX_HANDLE_RATIO = 0.8;
@@ -40,6 +43,7 @@ function computeCorrection(
   { start, control1, control2, end }: CubicSegment,
   { x: startTangentX, y: startTangentY }: Point,
   { x: endTangentX, y: endTangentY }: Point,
+  relativeDamping: number,
 ): Correction {
   // The power basis: B(t) - start = ((a t + b) t + c) t.
   const { x: startX, y: startY } = start;
@@ -86,7 +90,7 @@ function computeCorrection(
     startResidual += startEffect * residual;
     endResidual += endEffect * residual;
   }
-  const damping = RELATIVE_DAMPING * (startStart + endEnd) + ABSOLUTE_DAMPING * points.length;
+  const damping = relativeDamping * (startStart + endEnd + MIN_SENSITIVITY * points.length);
   const determinant = (startStart + damping) * (endEnd + damping) - startEnd * startEnd;
   return {
     error: Math.sqrt(largestSquaredError),
@@ -118,11 +122,19 @@ export function fitCubic(
   // Close to the best handle length for a circular arc of up to a half turn.
   let startLength = length / 3 + (length - getDistance(start, end)) / 5;
   let endLength = startLength;
+  let damping = INITIAL_DAMPING;
   let best: CubicFit | null = null;
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     const control1 = movePointAlong(start, startTangent, startLength);
     const cubic = createCubic(start, control1, movePointAlong(end, endTangent, -endLength), end);
-    const correction = computeCorrection(points, parameters, cubic, startTangent, endTangent);
+    const correction = computeCorrection(
+      points,
+      parameters,
+      cubic,
+      startTangent,
+      endTangent,
+      damping,
+    );
     const { error } = correction;
     const previousError: number = best?.error ?? Infinity;
     if (!best || error < previousError) best = { cubic, error, parameters: parameters.slice() };
@@ -131,6 +143,7 @@ export function fitCubic(
       const isLost = error > HOPELESS_ERROR_RATIO * tolerance || error > 0.9 * previousError;
       if (iteration >= TRIAL_ITERATION_COUNT && isLost) break;
     }
+    damping = error < previousError ? damping * DAMPING_DECAY : INITIAL_DAMPING;
     startLength = clampHandle(startLength + correction.startChange);
     endLength = clampHandle(endLength + correction.endChange);
   }

@@ -19,7 +19,7 @@ export function offsetPolygons(polygons: GridPolygon[], distance: number): GridP
   return solution;
 }
 
-function flattenToGrid(outline: Outline, unitScale: number): GridPolygon[] {
+export function flattenToGrid(outline: Outline, unitScale: number): GridPolygon[] {
   return outline
     .filter((contour) => contour.closed)
     .map((contour) =>

@@ -1,6 +1,7 @@
 /** Turns runs along rings back into parts of the source curves. Nothing is refitted. */
 import { getSignedArea } from './area';
-import { GRID_RESOLUTION, MIN_CONTOUR_WIDTH } from './clipping';
+import { GRID_RESOLUTION, MIN_CONTOUR_WIDTH, unitePolygons } from './clipping';
+import { flattenToGrid, offsetPolygons } from './offset';
 import { getDistance } from './points';
 import { getPolygonPerimeter } from './polygon';
 import { wrapIndex, type Ring, type Run } from './rings';
@@ -103,7 +104,10 @@ function assembleContour(runs: readonly Run[], unitScale: number): Contour {
 function isSliver(contour: Contour, unitScale: number): boolean {
   if (contour.points.length === 0) return true;
   const meanWidth = (2 * Math.abs(getSignedArea(contour))) / getPolygonPerimeter(contour.points);
-  return !(meanWidth >= MIN_CONTOUR_WIDTH * unitScale);
+  if (meanWidth >= MIN_CONTOUR_WIDTH * unitScale) return false;
+  // A long, thin tail lowers the mean width of a contour that is wide elsewhere.
+  const region = unitePolygons(flattenToGrid([contour], unitScale));
+  return offsetPolygons(region, -MIN_CONTOUR_WIDTH * GRID_RESOLUTION).length === 0;
 }
 
 function isWholeRing({ ring, startPosition, endPosition }: Run): boolean {

@@ -8,13 +8,15 @@ import {
 import type { Font } from '../font/types';
 import type { Task } from '../runtime/task';
 import { UserError } from '../runtime/user-error';
-import { assertDrawn, changeWeight, getMaxWeightRatio, restyleFont } from './restyle-font';
+import { assertDrawn, changeWeight, getWeightRatioForGrowth, restyleFont } from './restyle-font';
 import { ITALIC_DEGREES, slantGlyph } from './slant';
 
 export const DERIVED_STYLES = ['bold', 'italic'] as const;
 export type DerivedStyle = (typeof DERIVED_STYLES)[number];
 
 const BOLD_WEIGHT_RATIO = 1.6;
+/** Units per 1000 em. A heavy font has little white left in e, a and s, so its stems gain less. */
+const MAX_BOLD_GROWTH = 46;
 
 type StyleIdentity = Pick<Font, 'styleName' | 'weightClass' | 'italicAngle'>;
 
@@ -28,7 +30,7 @@ export function canDeriveStyle(font: StyleIdentity, style: DerivedStyle): boolea
 }
 
 export function getBoldWeightRatio(font: Font): number {
-  return Math.min(BOLD_WEIGHT_RATIO, getMaxWeightRatio(font));
+  return Math.min(BOLD_WEIGHT_RATIO, getWeightRatioForGrowth(font, MAX_BOLD_GROWTH));
 }
 
 /** Such as "Bold Italic" for the bold of "Italic", or "Light Italic" for the italic of "Light". */

@@ -30,10 +30,14 @@ function getStemWidth(font: Font): number {
   return measureStemWidth(font)!;
 }
 
+/** The factor by which the font's strokes thicken when they gain `growth` units per 1000 em. */
+export function getWeightRatioForGrowth(font: Font, growth: number): number {
+  return 1 + (growth * getUnitScale(font.metrics)) / getStemWidth(font);
+}
+
 /** The largest factor by which the strokes of `font` can thicken. */
 export function getMaxWeightRatio(font: Font): number {
-  const maxGrowth = MAX_STEM_GROWTH * getUnitScale(font.metrics);
-  return Math.min(MAX_WEIGHT_RATIO, 1 + maxGrowth / getStemWidth(font));
+  return Math.min(MAX_WEIGHT_RATIO, getWeightRatioForGrowth(font, MAX_STEM_GROWTH));
 }
 
 /** How far each edge moves when the font's strokes become `weightRatio` times as wide. */

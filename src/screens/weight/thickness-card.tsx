@@ -12,7 +12,6 @@ import { usePreviewFont } from './use-preview-font';
 export const UNCHANGED_PERCENT = 100;
 const PERCENT_STEP = 5;
 const PREVIEW_FONT_SIZE = 46;
-/** Room for two lines. It is fixed, so that the slider stays under the finger when text wraps. */
 const PREVIEW_HEIGHT = 128;
 
 interface ThicknessCardProps {
@@ -23,6 +22,13 @@ interface ThicknessCardProps {
   readonly onChange: (percent: number) => void;
 }
 
+/** A fixed line break keeps words from jumping between lines while the letters widen. */
+function breakInTwo(text: string): string {
+  const words = text.split(' ');
+  const middleIndex = Math.ceil(words.length / 2);
+  return `${words.slice(0, middleIndex).join(' ')}\n${words.slice(middleIndex).join(' ')}`.trim();
+}
+
 export function ThicknessCard({ font, text, percent, onChange }: ThicknessCardProps) {
   const previewFont = usePreviewFont(font, text, percent / 100);
   const maxPercent = Math.floor((100 * getMaxWeightRatio(font)) / PERCENT_STEP) * PERCENT_STEP;
@@ -31,9 +37,9 @@ export function ThicknessCard({ font, text, percent, onChange }: ThicknessCardPr
       <View style={styles.preview}>
         <FontText
           font={previewFont}
-          text={text}
+          text={breakInTwo(text)}
           fontSize={PREVIEW_FONT_SIZE}
-          maxLineCount={2}
+          overflow="shrink"
           isCentered
         />
       </View>
@@ -49,7 +55,7 @@ export function ThicknessCard({ font, text, percent, onChange }: ThicknessCardPr
           onChange={onChange}
         />
         <Text variant="caption" color="textSecondary">
-          Changes every letter in {font.styleName}, and your Brush to match.
+          Changes all your letters, and the Brush to match.
         </Text>
       </View>
     </Card>

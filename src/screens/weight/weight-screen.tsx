@@ -11,7 +11,7 @@ import { getProjectPath, goBackInProject } from '@/screens/shared/navigation';
 import { ProjectHeader } from '@/screens/shared/project-header';
 import { TaskProgress } from '@/screens/shared/task-progress';
 import { choosePreviewText } from '@/store/preview-text';
-import { useFont, useProjectSession, useUndoState } from '@/store/session-context';
+import { useFont, useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -91,20 +91,18 @@ function WeightControls({ font, onWeightApplied }: WeightControlsProps) {
 export function WeightScreen() {
   const font = useFont();
   const session = useProjectSession();
-  const { canUndo } = useUndoState('grid');
-  // The grid shares this undo scope, so Undo is offered only for a change made here.
-  const [hasAppliedWeight, setHasAppliedWeight] = useState(false);
+  // The grid shares this undo scope, so Undo is offered only for the change made here.
+  const [appliedGlyphs, setAppliedGlyphs] = useState<Font['glyphs'] | null>(null);
 
   function undoWeight() {
     hideMessage();
     session.undo('grid');
-    setHasAppliedWeight(false);
   }
 
   return (
     <Screen>
       <ProjectHeader title="Weight and slant" onBack={() => goBackInProject(font.id)}>
-        {hasAppliedWeight && canUndo && (
+        {appliedGlyphs === font.glyphs && (
           <IconButton icon={Undo2} accessibilityLabel="Undo thickness" onPress={undoWeight} />
         )}
       </ProjectHeader>
@@ -122,7 +120,10 @@ export function WeightScreen() {
           </EmptyState>
         </ScreenBody>
       ) : (
-        <WeightControls font={font} onWeightApplied={() => setHasAppliedWeight(true)} />
+        <WeightControls
+          font={font}
+          onWeightApplied={() => setAppliedGlyphs(session.getFont().glyphs)}
+        />
       )}
     </Screen>
   );
