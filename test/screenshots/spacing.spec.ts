@@ -1,6 +1,4 @@
 import { setKerningValue } from '@/core/font/kerning-edits';
-import { completeTask } from '@/core/runtime/task';
-import { autoKernFont } from '@/core/spacing/auto-kern';
 
 import { createTestFont } from '../support/fonts';
 import { getSampleFont } from '../support/sample-font';
@@ -8,7 +6,7 @@ import { createLetterFont, getGlyphIds } from '../support/spacing-fonts';
 import { test } from './capture';
 
 const font = {
-  ...completeTask(autoKernFont(getSampleFont())),
+  ...getSampleFont(),
   sampleText: 'AVATAR Type Today.\nWavy fjords, minimum fuss.\nTiếng Việt น้ำใจ',
 };
 

@@ -2,6 +2,7 @@ import { createTestFont, getGlyphId } from '../../../test/support/fonts';
 import { addClassPair, getGlyphIds, getPairValue } from '../../../test/support/spacing-fonts';
 import { deleteKerningClass, saveKerningClass, validateKerningClass } from './kerning-classes';
 import { removeKerningPair, setKerningPairLock, setKerningValue } from './kerning-edits';
+import { filterPairsByGlyphs, getKerningKeyLabel, listKerningPairs } from './kerning-list';
 import { countAffectedPairs, getKerningTarget } from './kerning-target';
 
 const emptyFont = createTestFont();
@@ -113,5 +114,32 @@ describe('kerning classes', () => {
   ])('validates %j', (changes, expectedErrors) => {
     const draft = createDraft('B', changes);
     expect(validateKerningClass(classFont.kerning, draft)).toEqual(expectedErrors);
+  });
+});
+
+describe('the list of pairs', () => {
+  const [period, T] = getGlyphIds(emptyFont, '.T');
+  const font = [
+    [period, T],
+    [T, A],
+    [A, V],
+  ].reduce((result, pair) => setKerningValue(result, ...pair, -10), kernedFont);
+  const formatPairs = (pairs) =>
+    pairs.map(
+      ({ left, right }) => getKerningKeyLabel(font, left) + getKerningKeyLabel(font, right),
+    );
+
+  it('starts with letters, each after its class', () => {
+    expect(formatPairs(listKerningPairs(font))).toEqual(['@A@V', 'AV', 'TA', '.T']);
+  });
+
+  it.each([
+    ['T', ['TA', '.T']],
+    ['ÁW', ['@A@V']],
+    ['VA', []],
+  ])('finds the pairs that apply to %s', (characters, expectedPairs) => {
+    const glyphIds = getGlyphIds(font, characters);
+    const pairs = filterPairsByGlyphs(font.kerning, listKerningPairs(font), glyphIds);
+    expect(formatPairs(pairs)).toEqual(expectedPairs);
   });
 });

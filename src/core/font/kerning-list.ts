@@ -1,10 +1,21 @@
+import { getCategory } from '../characters/properties';
 import { getGlyphLabel, listSortedGlyphs } from './glyph-lookup';
 import { findKerningClass, isClassKey, type KerningMatch } from './kerning-lookup';
-import type { Font, Kerning, KerningKey } from './types';
+import type { Font, Glyph, Kerning, KerningKey } from './types';
 
-/** Lists the stored pairs in grid order. A class sorts just before its first glyph. */
+function isDigitOrPunctuation({ codePoint }: Glyph): boolean {
+  return codePoint !== null && ['punctuation', 'digit'].includes(getCategory(codePoint));
+}
+
+/** Lists the stored pairs in grid order, letters first. A class sorts before its first glyph. */
 export function listKerningPairs(font: Font): KerningMatch[] {
-  const ranks = new Map<KerningKey, number>(listSortedGlyphs(font).map(({ id }, i) => [id, i]));
+  const glyphs = listSortedGlyphs(font);
+  const ranks = new Map<KerningKey, number>(
+    glyphs.map((glyph, index) => [
+      glyph.id,
+      isDigitOrPunctuation(glyph) ? glyphs.length + index : index,
+    ]),
+  );
   for (const { id, glyphIds } of font.kerning.classes) {
     ranks.set(id, (ranks.get(glyphIds[0] ?? '') ?? 0) - 0.5);
   }

@@ -1,7 +1,7 @@
 import Group from 'lucide-react-native/icons/group';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
 import {
@@ -82,7 +82,7 @@ function ClassList({ side, onChangeSide, onEdit }: ClassListProps) {
           />
         ) : (
           <View>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.description}>
               {SIDE_DESCRIPTIONS[side]}
             </Text>
             <RowList>
@@ -184,3 +184,5 @@ export function ClassesSheet({ isOpen, onClose }: ClassesSheetProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ description: { marginBottom: 6 } });

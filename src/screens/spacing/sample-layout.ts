@@ -6,9 +6,9 @@ import type { Line } from './selection';
 
 /** Points on each side of the text, which overhanging glyphs may use. */
 export const PARAGRAPH_PADDING = 16;
-/** The em in points, on phones and on wider screens. */
-const FONT_SIZES = { compact: 26, regular: 36 };
-const REGULAR_WIDTH = 500;
+/** The em as a share of the width, which fits about 28 letters on a line, up to a limit. */
+const EM_PER_WIDTH = 0.073;
+const MAX_EM_SIZE = 36;
 /** Ems added to each line for accents and stacked marks. */
 const LINE_PADDING = 0.36;
 
@@ -27,7 +27,7 @@ export interface SampleLayout {
 
 export function layoutSample(font: Font, text: string, width: number): SampleLayout {
   const { metrics } = font;
-  const scale = FONT_SIZES[width < REGULAR_WIDTH ? 'compact' : 'regular'] / metrics.unitsPerEm;
+  const scale = Math.min(width * EM_PER_WIDTH, MAX_EM_SIZE) / metrics.unitsPerEm;
   const maxLineWidth = (width - 2 * PARAGRAPH_PADDING) / scale;
   const padding = LINE_PADDING * metrics.unitsPerEm;
   return {

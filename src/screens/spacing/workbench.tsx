@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { NO_SIDE_BEARING_CHANGE } from '@/core/font/side-bearings';
@@ -27,7 +27,8 @@ import type { PairOnlyMode } from './use-pair-only-mode';
 
 const NO_PREVIEW: SpacingPreview = {};
 /** A longer text scrolls, so that the values below it stay in view. The half line shows that. */
-const VISIBLE_LINE_COUNT = 3.5;
+const VISIBLE_LINE_COUNTS = { short: 2.5, tall: 3.5 };
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface WorkbenchProps {
   readonly font: Font;
@@ -43,6 +44,7 @@ export function Workbench({ font, width, isEditingText, pairOnlyMode }: Workbenc
   const [selection, setSelection] = useState<(Selection & { originX: number | null }) | null>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
 
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const text = getSampleText(font);
   const layout = layoutSample(font, text, width);
   const itemsByLine = layout.lines.map((line, lineIndex) => listLineItems(font, line, lineIndex));
@@ -112,7 +114,11 @@ export function Workbench({ font, width, isEditingText, pairOnlyMode }: Workbenc
         )}
         <ScrollView
           nestedScrollEnabled
-          style={{ maxHeight: VISIBLE_LINE_COUNT * layout.lineHeight * layout.scale + 12 }}
+          style={{
+            maxHeight:
+              VISIBLE_LINE_COUNTS[isTall ? 'tall' : 'short'] * layout.lineHeight * layout.scale +
+              12,
+          }}
           contentContainerStyle={styles.paragraph}
         >
           <SelectableParagraph

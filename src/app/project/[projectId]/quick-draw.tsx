@@ -1,0 +1,1 @@
+export { QuickDrawScreen as default } from '@/screens/quick-draw/quick-draw-screen';
