@@ -50,10 +50,12 @@ export function createAnchorResolver(
       // Ends a cycle of components, which the conversion refuses afterwards.
       resolved.set(glyph, []);
       const parts = glyph.components.map(({ baseName, transform }) =>
-        resolveAnchors(glyphsByName.get(baseName), depth + 1).map((anchor) => {
-          const { x, y } = transformPoint(anchor, transform);
-          return { name: anchor.name, x: x + 0, y: y + 0 };
-        }),
+        resolveAnchors(glyphsByName.get(baseName), depth + 1)
+          .slice(0, MAX_ANCHOR_COUNT)
+          .map((anchor) => {
+            const { x, y } = transformPoint(anchor, transform);
+            return { name: anchor.name, x: x + 0, y: y + 0 };
+          }),
       );
       resolved.set(glyph, combineAnchors(glyph, parts));
     }

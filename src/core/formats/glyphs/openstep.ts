@@ -9,11 +9,11 @@ import { MAX_NESTING_DEPTH } from '../sources/limits';
 import { createDictionary, SAVE_AGAIN_ADVICE } from '../sources/plist-values';
 
 /**
- * Groups: the items of a list without spaces, such as the node `(10,20,l)`; a quoted string; a bare
- * word or data; a bracket; and the separator that follows.
+ * Groups: the items of a list without spaces, such as the node `(10,20,l)`; a quoted string
+ * without escapes; a bare word or data; a bracket or an opening quote; and the separator that follows.
  */
 const TOKEN_SOURCE =
-  /\s*(?:\(([\w.-]+(?:,[\w.-]+)*)\)|"([^"\\]*(?:\\[^][^"\\]*)*)"|(<[^<>]*>|[^\s"(){}=;,]+)|([(){}]))\s*([=;,]?)/
+  /\s*(?:\(([\w.-]+(?:,[\w.-]+)*)\)|"([^"\\]*)"|(<[^<>]*>|[^\s"(){}=;,]+)|([(){}"]))\s*([=;,]?)/
     .source;
 const ESCAPE_PATTERN = /\\(?:([0-7]{1,3})|U([0-9a-fA-F]{4})|([^]))/g;
 const ESCAPED_CHARACTERS: Readonly<Record<string, string>> = { n: '\n', r: '\r', t: '\t' };
@@ -30,11 +30,19 @@ interface Frame {
 }
 
 function unescapeText(text: string): string {
-  if (!text.includes('\\')) return text;
   return text.replace(ESCAPE_PATTERN, (_, octal?: string, hex?: string, character?: string) => {
     if (character !== undefined) return ESCAPED_CHARACTERS[character] ?? character;
     return String.fromCharCode(octal ? parseInt(octal, 8) : parseInt(hex!, 16));
   });
+}
+
+/** A pattern for a string with many escapes would overflow the stack of the regular expression engine. */
+function findClosingQuote(source: string, start: number): number {
+  const pattern = /\\[^]|"/g;
+  pattern.lastIndex = start;
+  let match = pattern.exec(source);
+  while (match && match[0] !== '"') match = pattern.exec(source);
+  return match?.index ?? -1;
 }
 
 function createFrame(bracket: string): Frame {
@@ -62,6 +70,7 @@ function addValue(frame: Frame, value: unknown, separator: string): boolean {
 
 export function* readOpenStep(source: string, fileLabel: string): Task<unknown> {
   const tokenPattern = new RegExp(TOKEN_SOURCE, 'y');
+  const separatorPattern = /\s*([=;,]?)/y;
   const top = createFrame('(');
   const ancestors: Frame[] = [];
   let frame = top;
@@ -71,7 +80,7 @@ export function* readOpenStep(source: string, fileLabel: string): Task<unknown> 
     const match = tokenPattern.exec(source);
     if (!match) break;
     const bracket = match[4];
-    const separator = match[5]!;
+    let separator = match[5]!;
     let value: unknown;
     if (bracket === '(' || bracket === '{') {
       if (separator !== '') break;
@@ -80,12 +89,20 @@ export function* readOpenStep(source: string, fileLabel: string): Task<unknown> 
       }
       frame = createFrame(bracket);
       continue;
+    } else if (bracket === '"') {
+      const start = source.indexOf('"', match.index) + 1;
+      const end = findClosingQuote(source, start);
+      if (end < 0) break;
+      value = unescapeText(source.slice(start, end));
+      separatorPattern.lastIndex = end + 1;
+      separator = separatorPattern.exec(source)![1]!;
+      tokenPattern.lastIndex = separatorPattern.lastIndex;
     } else if (bracket !== undefined) {
       value = bracket === ')' ? frame.items : frame.entries;
       if (frame === top || value === null || frame.key !== null) break;
       frame = ancestors.pop()!;
     } else {
-      value = match[3] ?? (match[1] ? match[1].split(',') : unescapeText(match[2]!));
+      value = match[3] ?? (match[1] ? match[1].split(',') : match[2]);
     }
     if (!addValue(frame, value, separator)) break;
     offset = tokenPattern.lastIndex;

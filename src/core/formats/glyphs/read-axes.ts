@@ -1,7 +1,7 @@
 /** Derives a designspace from the axes, masters and instances of a Glyphs file. */
 import type { DesignAxis, DesignLocation, Designspace } from '../../font/source-types';
 import { inferWeightClass } from '../../font/style-names';
-import { convertToUser } from '../sources/axis-mapping';
+import { checkDesignspaceSize, convertToUser } from '../sources/axes';
 import {
   getArray,
   getDictionary,
@@ -118,6 +118,7 @@ export interface GlyphsDesignspace {
 /** Leaves out the axes on which all masters agree. `origin` is the default master. */
 export function deriveDesignspace(document: GlyphsDocument, origin: Dictionary): GlyphsDesignspace {
   const declaredAxes = listDeclaredAxes(document);
+  checkDesignspaceSize(document.fileName, declaredAxes.length, listInstances(document).length);
   const indexedAxes = (declaredAxes.length > 0 ? declaredAxes : DEFAULT_AXES)
     .map((axis, index) => ({ axis: createAxis(document, axis, index, origin), index }))
     .filter(({ axis }) => axis.minimum < axis.maximum);

@@ -81,3 +81,8 @@ it('reports features that the model cannot express', () => {
   const code = 'feature dlig { sub f i by f_i; } dlig; feature kern { pos a b -5; } kern;';
   expect(convert(code)).toMatchObject({ ligatures: [], omitted: ['dlig', 'kern'] });
 });
+
+it('refuses classes that double each other', () => {
+  const classes = Array.from({ length: 40 }, () => '@x = [@x @x];');
+  expect(() => convert(`@x = [a]; ${classes.join('')}`)).toThrow('too many rules');
+});

@@ -42,9 +42,9 @@ export function* convertFeatures(
 
   const addAlternates: RuleHandler = ([baseId, ...otherIds], outputIds) => {
     if (!baseId || otherIds.length > 0) return false;
-    const alternateIds = [...(alternates.get(baseId) ?? []), ...outputIds];
-    const distinctIds = new Set(alternateIds.filter((id) => id !== baseId));
-    if (distinctIds.size > 0) alternates.set(baseId, distinctIds);
+    const alternateIds = alternates.get(baseId) ?? new Set();
+    for (const id of outputIds) if (id !== baseId) alternateIds.add(id);
+    if (alternateIds.size > 0) alternates.set(baseId, alternateIds);
     return true;
   };
 

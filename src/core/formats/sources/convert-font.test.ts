@@ -24,7 +24,7 @@ describe('glyphs', () => {
       uni306F: formatGlyph({}),
     });
     expect(Object.values(font.glyphs).map((glyph) => glyph.name)).toEqual([
-      'uni306F.2',
+      'uni306F.1',
       'uni306F.alt',
       'uni306F_uni306F',
       '_1st_part',

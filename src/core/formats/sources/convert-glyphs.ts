@@ -1,13 +1,12 @@
 import { isSurrogate, MAX_CODE_POINT } from '../../characters/code-points';
 import { createLayer } from '../../font/create-glyph';
-import { isValidGlyphName, makeUniqueGlyphName } from '../../font/glyph-names';
 import type { GlyphSource } from '../../font/source-types';
 import type { Glyph, GlyphId } from '../../font/types';
 import type { Point } from '../../geometry/types';
 import type { Task } from '../../runtime/task';
 import { addNote, type ImportNotes } from './import-notes';
 import { MAX_COORDINATE, RESERVED_KEYS } from './limits';
-import { deriveProductionName, isCombiningGlyph } from './name-parts';
+import { createGlyphNamer, isCombiningGlyph } from './name-parts';
 import { createOutlineImporter, type ImportedOutline } from './outlines';
 import { groupIntoShapes } from './shapes';
 import type { SourceGlyph } from './types';
@@ -67,17 +66,13 @@ export function* convertGlyphs(
   const names = [...glyphsByName.keys()];
   const idsByName = new Map(names.map((name, index): [string, GlyphId] => [name, `g${index + 1}`]));
   const importOutline = createOutlineImporter(glyphsByName, notes);
-  const usedNames = new Set(names.filter(isValidGlyphName));
+  const createName = createGlyphNamer(glyphsByName);
   const usedCodePoints = new Set<number>();
   const glyphs = new Map<string, Glyph>();
 
   for (const glyph of glyphsByName.values()) {
-    let name = glyph.name;
-    if (!isValidGlyphName(name)) {
-      name = makeUniqueGlyphName(deriveProductionName(glyph, glyphsByName), usedNames);
-      usedNames.add(name);
-      addNote(notes, 'renamedGlyphs', glyph.name);
-    }
+    const name = createName(glyph);
+    if (name !== glyph.name) addNote(notes, 'renamedGlyphs', glyph.name);
     if (!glyph.isExported) addNote(notes, 'skippedGlyphs', glyph.name);
     const advanceWidth = Math.min(Math.max(glyph.advanceWidth, 0), MAX_COORDINATE);
     if (advanceWidth !== glyph.advanceWidth) {

@@ -1,8 +1,8 @@
 /** Collects the substitutions that each feature applies in the default language. */
 import { scaleProgress, type Task } from '../../runtime/task';
-import { UserError } from '../../runtime/user-error';
 import { parseFeatureBlocks, splitWords, type FeatureBlock } from './feature-blocks';
 import {
+  countExpandedNames,
   defineClass,
   parseSubstitutions,
   type FeatureScope,
@@ -18,7 +18,6 @@ export interface RuleList {
 
 /** Statements that hold no rule of their own. */
 const SETTING_KEYWORDS = ['lookupflag', 'subtable', 'languagesystem'];
-const MAX_SUBSTITUTION_COUNT = 200_000;
 
 function createRuleList(): RuleList {
   return { substitutions: [], hasOtherRules: false, label: undefined };
@@ -40,18 +39,16 @@ export function* readFeatureCode(
   hasGlyph: FeatureScope['hasGlyph'],
 ): Task<Map<string, RuleList>> {
   const root = yield* scaleProgress(parseFeatureBlocks(code), 0, 0.5);
-  const scope: FeatureScope = { hasGlyph, classes: new Map() };
+  const scope: FeatureScope = { hasGlyph, classes: new Map(), expandedNameCount: 0 };
   const features = new Map<string, RuleList>();
   const lookups = new Map<string, RuleList>();
-  let substitutionCount = 0;
 
   function addRules(rules: RuleList, added: readonly Substitution[] | null | undefined): void {
     if (!added) rules.hasOtherRules = true;
-    substitutionCount += added?.length ?? 0;
-    if (substitutionCount > MAX_SUBSTITUTION_COUNT) {
-      throw new UserError('The feature code has too many rules');
+    for (const substitution of added ?? []) {
+      countExpandedNames(scope, substitution.inputs.length + substitution.outputs.length);
+      rules.substitutions.push(substitution);
     }
-    for (const substitution of added ?? []) rules.substitutions.push(substitution);
   }
 
   function* readBlock(block: FeatureBlock, rules: RuleList): Task<void> {

@@ -1,5 +1,7 @@
 /** Reads the single, alternate and ligature substitutions of the OpenType feature file syntax. */
 import { listCodePointRange } from '../../characters/code-points';
+import { UserError } from '../../runtime/user-error';
+import { MAX_FEATURE_NAME_COUNT } from './limits';
 
 export interface Substitution {
   /** One glyph name, or the components of a ligature. */
@@ -11,11 +13,20 @@ export interface Substitution {
 export interface FeatureScope {
   readonly hasGlyph: (name: string) => boolean;
   readonly classes: Map<string, readonly string[]>;
+  expandedNameCount: number;
 }
 
-const MAX_CLASS_SIZE = 65_535;
+const MAX_SEQUENCE_LENGTH = 32;
 /** Classes in a ligature rule multiply. */
 const MAX_SEQUENCE_COUNT = 2_000;
+
+/** Classes and lookups that refer to each other grow exponentially, so their total is bounded. */
+export function countExpandedNames(scope: FeatureScope, nameCount: number): void {
+  scope.expandedNameCount += nameCount;
+  if (scope.expandedNameCount > MAX_FEATURE_NAME_COUNT) {
+    throw new UserError('The feature code has too many rules');
+  }
+}
 
 /** Expands `a-z` or `a.sc-z.sc`: the two names differ in one character. */
 function expandRange(first: string, last: string): string[] | null {
@@ -52,7 +63,8 @@ function parseGlyphLists(words: readonly string[], scope: FeatureScope): string[
     if (isSpacedRange) index += 2;
     if (!isInBrackets) lists.push([]);
     const list = lists[lists.length - 1]!;
-    if (!names || list.length + names.length > MAX_CLASS_SIZE) return null;
+    if (!names) return null;
+    countExpandedNames(scope, names.length);
     for (const name of names) list.push(name);
   }
   return lists;
@@ -88,7 +100,7 @@ export function parseSubstitutions(
 
   const outputs = outputLists[0]!;
   if (inputLists.length > 1) {
-    if (outputs.length !== 1) return null;
+    if (outputs.length !== 1 || inputLists.length > MAX_SEQUENCE_LENGTH) return null;
     return listSequences(inputLists)?.map((inputs) => ({ inputs, outputs })) ?? null;
   }
   const inputs = inputLists[0];

@@ -6,7 +6,12 @@ import type { Bounds, Contour, Transform } from '../../geometry/types';
 import { UserError } from '../../runtime/user-error';
 import { importContour, type ImportedContour } from './contours';
 import { addNote, type ImportNotes } from './import-notes';
-import { MAX_COORDINATE, MAX_GLYPH_CONTOUR_COUNT, MAX_GLYPH_POINT_COUNT } from './limits';
+import {
+  MAX_CONTOUR_COUNT,
+  MAX_COORDINATE,
+  MAX_GLYPH_CONTOUR_COUNT,
+  MAX_GLYPH_POINT_COUNT,
+} from './limits';
 import { getContourExtent, type ContourExtent } from './shapes';
 import type { SourceComponent, SourceGlyph } from './types';
 
@@ -84,6 +89,7 @@ export function createOutlineImporter(
 ): (glyphName: string) => ImportedOutline {
   const outlines = new Map<string, ImportedOutline>();
   const pendingNames = new Set<string>();
+  let totalContourCount = 0;
 
   function expandComponent({ baseName, transform }: SourceComponent): Contour[] {
     const base = importOutline(baseName);
@@ -117,6 +123,10 @@ export function createOutlineImporter(
     if (pointCount > MAX_GLYPH_POINT_COUNT || contourCount > MAX_GLYPH_CONTOUR_COUNT) {
       refuseGlyph(glyph.name, 'has too many points');
     }
+
+    totalContourCount += contourCount;
+    if (totalContourCount > MAX_CONTOUR_COUNT)
+      throw new UserError('This font has too many contours');
 
     const parts = [
       contours.map(({ contour }) => getContourExtent(contour)),

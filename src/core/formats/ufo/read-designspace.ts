@@ -2,7 +2,7 @@
 import type { DesignAxis, DesignLocation, DesignRule, Designspace } from '../../font/source-types';
 import type { Task } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
-import { convertToDesign } from '../sources/axis-mapping';
+import { checkDesignspaceSize, convertToDesign } from '../sources/axes';
 import {
   getDictionary,
   getNumber,
@@ -95,6 +95,9 @@ export function* readDesignspace(text: string, fileName: string): Task<Designspa
   }
   const listItems = (parentName: string, name: string) =>
     listChildren(findChild(root, parentName), name);
+  const locationCount =
+    listItems('sources', 'source').length + listItems('instances', 'instance').length;
+  checkDesignspaceSize(fileName, listItems('axes', 'axis').length, locationCount);
   const axes = listItems('axes', 'axis').map((axis) => readAxis(axis, fileName));
   const libElement = findChild(root, 'lib')?.children[0];
   const lib = getDictionary(libElement && convertPlistElement(libElement, fileName));

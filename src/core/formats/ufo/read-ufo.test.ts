@@ -178,6 +178,12 @@ it.each([
     { glyphs: { A: formatGlyph({ width: '1,5' }) } },
   ],
   ['fontinfo.plist is not UTF-8', { files: { 'fontinfo.plist': Uint8Array.of(0x3c, 0xe9) } }],
+  [
+    'too many axes',
+    {
+      files: { 'a.designspace': `<designspace><axes>${'<axis/>'.repeat(65)}</axes></designspace>` },
+    },
+  ],
   ['includes itself', { files: { 'features.fea': 'include(features.fea);' } }],
   ['uses designspace version 6.0', { files: { 'a.designspace': '<designspace format="6.0"/>' } }],
 ])('refuses with the cause: %s', (cause, options) => {

@@ -1,6 +1,6 @@
 /** Writes an imported designspace again, for the masters that are in the export. */
 import type { DesignAxis, DesignLocation, DesignRule, Designspace } from '../../font/source-types';
-import { convertToDesign, convertToUser } from '../sources/axis-mapping';
+import { convertToDesign, convertToUser } from '../sources/axes';
 import { formatDocument, formatElement } from './format-xml';
 
 export interface ExportedMaster {

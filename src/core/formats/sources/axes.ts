@@ -1,6 +1,19 @@
 import type { DesignAxis } from '../../font/source-types';
+import { UserError } from '../../runtime/user-error';
+import { MAX_AXIS_COUNT, MAX_INSTANCE_COUNT } from './limits';
 
 type Mapping = DesignAxis['map'];
+
+/** Each source and each instance holds a coordinate per axis, so the counts multiply. */
+export function checkDesignspaceSize(
+  fileName: string,
+  axisCount: number,
+  locationCount: number,
+): void {
+  if (axisCount > MAX_AXIS_COUNT || locationCount > MAX_INSTANCE_COUNT) {
+    throw new UserError(`${fileName} has too many axes or instances`);
+  }
+}
 
 /** Piecewise linear; beyond its ends, `mapping` continues with slope 1. */
 function applyMapping(mapping: Mapping, value: number): number {
