@@ -8,6 +8,7 @@ const CORE_LAYERS = [
   'compiler',
   'formats',
   'sample',
+  'quick-draw',
   'styling',
   'tools',
   'spacing',

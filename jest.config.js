@@ -11,6 +11,10 @@ const transformedPackages = [
   'clipper2-ts',
   'brotli-lib',
   'fontkit',
+  'brotli',
+  'dfa',
+  'restructure',
+  'unicode-(properties|trie)',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${transformedPackages.join('|')})/)`];
 

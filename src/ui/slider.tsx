@@ -51,7 +51,8 @@ export function Slider({
       <NativeSlider
         aria-label={label}
         aria-valuetext={valueText}
-        value={value}
+        // The library treats 0 as no value, and would show the minimum.
+        value={value || Number.EPSILON}
         minimumValue={min}
         maximumValue={max}
         step={step}

@@ -1,5 +1,6 @@
 /** Jest transform for the Node project. esbuild starts several times faster than Babel. */
 const { transformSync } = require('esbuild');
+const { pathToFileURL } = require('node:url');
 
 module.exports = {
   process(source, filename) {
@@ -9,6 +10,7 @@ module.exports = {
       target: 'node20',
       sourcemap: 'both',
       sourcefile: filename,
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(filename).href) },
     });
   },
 };

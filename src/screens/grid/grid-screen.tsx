@@ -19,6 +19,7 @@ import { GlyphActions } from './glyph-actions';
 import { GlyphList } from './glyph-list';
 import { GridEmptyState } from './grid-empty-state';
 import { GridHeader } from './grid-header';
+import { QuickDrawOffer } from './quick-draw-offer';
 import { SearchBar } from './search-bar';
 
 const HIGHLIGHT_MS = 2500;
@@ -27,7 +28,6 @@ export function GridScreen() {
   const { haptics } = useServices();
   const session = useProjectSession();
   const font = useFont();
-  const paste = usePaste();
   const openGlyph = useOpenGlyph();
   const [filter, setFilter] = useState<GlyphFilter>('all');
   /** `null` while the search bar is closed. */
@@ -52,6 +52,8 @@ export function GridScreen() {
     setQuery(null);
     setHighlightedId(glyphId ?? null);
   }
+
+  const paste = usePaste(revealGlyph);
 
   function addAndReveal(codePoints: readonly number[], setIds: readonly CharacterSetId[]) {
     const requested = [...codePoints, ...setIds.flatMap((id) => CHARACTER_SETS[id].codePoints)];
@@ -93,6 +95,7 @@ export function GridScreen() {
         onOpen={openGlyph}
         onShowActions={showGlyphActions}
       />
+      {query === null && <QuickDrawOffer font={font} />}
       <AddCharactersSheet
         isOpen={isAdding}
         font={font}
