@@ -1,6 +1,7 @@
 import { compileFont } from '@/core/compiler/compile-font';
 import { getFontNames } from '@/core/compiler/font-names';
 import { FONT_FORMATS } from '@/core/compiler/types';
+import { copyProject } from '@/core/font/family';
 import type { Font } from '@/core/font/types';
 import { PROJECT_FILE_EXTENSION } from '@/core/formats/project/layout';
 import { writeProjectFile } from '@/core/formats/project/write-project-file';
@@ -9,13 +10,12 @@ import { completeTask } from '@/core/runtime/task';
 import { UserError } from '@/core/runtime/user-error';
 import { autoKernFont } from '@/core/spacing/auto-kern';
 import { autoSpaceFont } from '@/core/spacing/auto-space';
-
-export const DERIVED_STYLES = ['bold', 'italic'] as const;
+import { deriveStyle, type DerivedStyle } from '@/core/styling/derive-style';
 
 export interface BuildOptions {
   readonly autoSpaces: boolean;
   readonly autoKerns: boolean;
-  readonly derivedStyles: readonly (typeof DERIVED_STYLES)[number][];
+  readonly derivedStyles: readonly DerivedStyle[];
 }
 
 export interface OutputFile {
@@ -30,12 +30,10 @@ function applySpacing(font: Font, { autoSpaces, autoKerns }: BuildOptions): Font
 
 /** Derived styles start from the Regular, or else from the first style. */
 function deriveStyles(fonts: readonly Font[], options: BuildOptions, context: ImportContext) {
-  if (options.derivedStyles.length > 0)
-    throw new UserError(
-      '--derive-style is not available yet',
-      String(fonts.length + context.timestamp),
-    );
-  return [];
+  const source = fonts.find((font) => getFontNames(font).styleName === 'Regular') ?? fonts[0]!;
+  return options.derivedStyles.map((style) =>
+    copyProject(completeTask(deriveStyle(source, style)), context.createId(), context.timestamp),
+  );
 }
 
 function refuseRepeatedStyle(fonts: readonly Font[]): void {

@@ -5,8 +5,9 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { UserError } from '@/core/runtime/user-error';
+import { DERIVED_STYLES } from '@/core/styling/derive-style';
 
-import { buildFiles, DERIVED_STYLES } from './build-files';
+import { buildFiles } from './build-files';
 import { readInput } from './read-input';
 
 const USAGE =
