@@ -1,8 +1,7 @@
 /** The iOS configuration profile that installs one font for all apps. */
-import { fromByteArray } from 'base64-js';
 import { strToU8 } from 'fflate';
 
-import { escapeXml } from './xml';
+import { type PlistValue, writePlist } from './ufo/plist';
 
 export const PROFILE_FILE_EXTENSION = 'mobileconfig';
 export const PROFILE_MIME_TYPE = 'application/x-apple-aspen-config';
@@ -16,18 +15,8 @@ export interface ProfileFont {
   readonly postScriptName: string;
 }
 
-function formatString(key: string, value: string): string {
-  return `<key>${key}</key><string>${escapeXml(value)}</string>`;
-}
-
-function formatPayloadKeys(type: string, identifier: string, uuid: string, name: string): string[] {
-  return [
-    formatString('PayloadType', type),
-    '<key>PayloadVersion</key><integer>1</integer>',
-    formatString('PayloadIdentifier', identifier),
-    formatString('PayloadUUID', uuid.toUpperCase()),
-    formatString('PayloadDisplayName', name),
-  ];
+function createPayload(entries: Readonly<Record<string, PlistValue>>): PlistValue {
+  return new Map(Object.entries(entries));
 }
 
 /**
@@ -37,20 +26,24 @@ function formatPayloadKeys(type: string, identifier: string, uuid: string, name:
 export function writeFontProfile(font: ProfileFont, createUuid: () => string): Uint8Array {
   const { bytes, fullName, postScriptName } = font;
   const identifier = `${IDENTIFIER_PREFIX}.${postScriptName}`;
-  const lines = [
-    '<?xml version="1.0" encoding="UTF-8"?>',
-    '<!DOCTYPE plist PUBLIC "-//Apple//DTD PLIST 1.0//EN" "http://www.apple.com/DTDs/PropertyList-1.0.dtd">',
-    '<plist version="1.0"><dict>',
-    ...formatPayloadKeys('Configuration', identifier, createUuid(), fullName),
-    formatString('PayloadOrganization', 'Font Creation Studio'),
-    formatString('PayloadDescription', `Adds the font “${fullName}” and changes nothing else.`),
-    '<key>PayloadContent</key><array><dict>',
-    ...formatPayloadKeys('com.apple.font', `${identifier}.font`, createUuid(), fullName),
-    formatString('Name', fullName),
-    `<key>Font</key><data>${fromByteArray(bytes)}</data>`,
-    '</dict></array>',
-    '</dict></plist>',
-    '',
-  ];
-  return strToU8(lines.join('\n'));
+  const fontPayload = createPayload({
+    PayloadType: 'com.apple.font',
+    PayloadVersion: 1,
+    PayloadIdentifier: `${identifier}.font`,
+    PayloadUUID: createUuid().toUpperCase(),
+    PayloadDisplayName: fullName,
+    Name: fullName,
+    Font: bytes,
+  });
+  const profile = createPayload({
+    PayloadType: 'Configuration',
+    PayloadVersion: 1,
+    PayloadIdentifier: identifier,
+    PayloadUUID: createUuid().toUpperCase(),
+    PayloadDisplayName: fullName,
+    PayloadOrganization: 'Font Creation Studio',
+    PayloadDescription: `Adds the font “${fullName}” and changes nothing else.`,
+    PayloadContent: [fontPayload],
+  });
+  return strToU8(writePlist(profile));
 }

@@ -19,6 +19,7 @@ import { applyPaste, type PastePlan, readClipboardSvg, readPickedSvg } from '@/w
 import { runTask } from '@/workflows/run-task';
 
 import { useTaskRunner } from '../shared/use-task-runner';
+import { createUndoAction } from '../shared/use-undoable-edit';
 import { summarizePaste } from './paste-summary';
 
 const FAILURE_TITLE = 'Couldn’t paste the outlines';
@@ -63,7 +64,7 @@ export function usePaste(onPasted?: (glyphId: GlyphId) => void): Paste {
     showMessage({
       ...summarizePaste(originalFont, plan),
       tone: 'success',
-      action: { label: 'Undo', onPress: () => session.undo('grid') },
+      action: createUndoAction(session),
     });
   }
 

@@ -44,11 +44,18 @@ function getUnclippedRegion(paint: Paint, unitScale: number): Outline {
   return removeOverlaps(transformOutline(closedContours, transform), unitScale, fillRule);
 }
 
-function getClipRegion({ paints, usesLuminance }: Clip, unitScale: number): Outline {
-  return paints.reduce((region: Outline, paint) => {
-    const operation = usesLuminance && isDark(paint.color) ? 'subtract' : 'unite';
-    return combineOutlines(region, getRegion(paint, unitScale), operation, unitScale);
-  }, []);
+/** All paints of a group share its clip, and a document has one `unitScale`. */
+const clipRegions = new WeakMap<Clip, Outline>();
+
+function getClipRegion(clip: Clip, unitScale: number): Outline {
+  const clipRegion =
+    clipRegions.get(clip) ??
+    clip.paints.reduce((region: Outline, paint) => {
+      const operation = clip.usesLuminance && isDark(paint.color) ? 'subtract' : 'unite';
+      return combineOutlines(region, getRegion(paint, unitScale), operation, unitScale);
+    }, []);
+  clipRegions.set(clip, clipRegion);
+  return clipRegion;
 }
 
 /** True for the usual frame or artboard clip, which cuts nothing from `bounds`. */

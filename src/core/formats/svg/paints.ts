@@ -2,7 +2,6 @@
 import type { Color } from '../../font/types';
 import { getSignedArea } from '../../geometry/area';
 import { getOutlineBounds } from '../../geometry/bounds';
-import { getDistance } from '../../geometry/points';
 import type { PathStrokeStyle } from '../../geometry/stroke-path';
 import { getDeterminant, transformOutline } from '../../geometry/transform';
 import type { Bounds, Contour, Outline, Transform } from '../../geometry/types';
@@ -11,12 +10,7 @@ import { BLACK, parseColor } from './colors';
 import { splitIntoDashes } from './dashes';
 import type { SvgDocument } from './document';
 import { getHeight, getWidth } from './extents';
-import {
-  createComplexityError,
-  createDamageError,
-  MAX_COORDINATE,
-  MAX_PATH_DENSITY,
-} from './limits';
+import { createDamageError, MAX_COORDINATE } from './limits';
 import { computeStyle, type Style } from './styles';
 import type { Clip, Paint } from './types';
 import {
@@ -93,24 +87,12 @@ function checkRange(value: number): void {
   if (!(Math.abs(value) <= MAX_COORDINATE)) throw createDamageError('a number that is too large');
 }
 
-/** Throws if a coordinate is not finite, or if the path is too dense for overlap removal. */
+/** Throws if a coordinate is not finite. */
 function measureBounds(outline: Outline): Bounds | null {
-  let length = 0;
   for (const { points } of outline) {
-    points.forEach((point, index) => {
-      checkRange(point.x);
-      checkRange(point.y);
-      length += getDistance(points[index - 1] ?? point, point);
-    });
+    for (const { x, y } of points) checkRange(Math.max(Math.abs(x), Math.abs(y)));
   }
-  const bounds = getOutlineBounds(outline);
-  if (!bounds) return null;
-  const diagonal = getDistance(
-    { x: bounds.xMin, y: bounds.yMin },
-    { x: bounds.xMax, y: bounds.yMax },
-  );
-  if (length > MAX_PATH_DENSITY * diagonal) throw createComplexityError();
-  return bounds;
+  return getOutlineBounds(outline);
 }
 
 /** Whether the paint's path is one axis-aligned rectangle. */

@@ -3,6 +3,7 @@ import type { Font } from '../../font/types';
 import { scaleProgress, type Task } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
 import { readXmlInSteps, type XmlElement } from '../xml';
+import { checkCrossings } from './crossings';
 import { indexDocument } from './document';
 import { clusterLetters, createCluster } from './letter-clusters';
 import { createComplexityError, MAX_ARTWORK_COUNT, MAX_SHAPES_PER_GLYPH } from './limits';
@@ -75,8 +76,10 @@ function* createArtworks(groups: readonly PaintGroup[]): Task<UnorderedArtwork[]
 /** Throws a `UserError` if `text` is not SVG, exceeds a limit, or has no outlines. */
 export function* readSvg(text: string, font: Font): Task<SvgImport> {
   const root = yield* scaleProgress(readRoot(text), 0, 0.1);
-  const scene = yield* scaleProgress(readScene(indexDocument(root)), 0.1, 0.3);
-  const artworks = yield* scaleProgress(createArtworks(groupPaints(font, scene)), 0.3, 1);
+  const scene = yield* scaleProgress(readScene(indexDocument(root)), 0.1, 0.2);
+  const groups = groupPaints(font, scene);
+  yield* scaleProgress(checkCrossings(groups), 0.2, 0.3);
+  const artworks = yield* scaleProgress(createArtworks(groups), 0.3, 1);
   const { unsupportedContent } = scene;
   if (artworks.length === 0) throw createNoOutlinesError(unsupportedContent);
   if (

@@ -31,6 +31,17 @@ it.each([
   ['exponentially many instances', wrapInSvg(formatNestedInstances(12)), 'too complex'],
   ['a dense scribble', wrapInSvg(`<polygon points="${scribble.join(' ')}"/>`), 'too complex'],
   [
+    'a scribble beside a distant shape',
+    wrapInSvg(`<path d="M1e5 1e5h1v1zM${scribble.join(' ')}z"/>`),
+    'too complex',
+  ],
+  ['a pile of shapes', wrapInSvg(formatRectangle('').repeat(900)), 'too complex'],
+  [
+    'repeated style rules',
+    wrapInSvg(`<style>${'rect{fill:red}'.repeat(500)}</style>`),
+    'too complex',
+  ],
+  [
     'microscopic dashes',
     wrapInSvg('<path d="M0 0H900" stroke="#000" stroke-dasharray="1e-6"/>'),
     'too complex',

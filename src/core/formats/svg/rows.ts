@@ -1,6 +1,7 @@
 /** Finds the lines of a drawing, which SVG does not record. */
 import type { Bounds } from '../../geometry/types';
 import { getHeight, getVerticalOverlap } from './extents';
+import { createComplexityError, MAX_ROW_COUNT } from './limits';
 
 /** The fraction of an item's height that must lie within a row's tallest item. */
 const MIN_OVERLAP_RATIO = 0.4;
@@ -47,6 +48,7 @@ export function groupIntoRows<Item extends { readonly bounds: Bounds }>(
     }
     if (bestRow) bestRow.items.push(item);
     else rows.push({ band: item.bounds, items: [item] });
+    if (rows.length > MAX_ROW_COUNT) throw createComplexityError();
   }
   return rows
     .sort((first, second) => first.band.yMin - second.band.yMin)

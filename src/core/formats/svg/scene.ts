@@ -8,8 +8,10 @@ import { readElementName } from './element-names';
 import {
   createComplexityError,
   createDamageError,
+  MAX_ATTRIBUTE_LENGTH,
   MAX_ELEMENT_COUNT,
   MAX_POINT_COUNT,
+  MAX_POINTS_PER_ELEMENT,
   MAX_RENDER_DEPTH,
 } from './limits';
 import { createPaints, hasPatternFill, type RenderState } from './paints';
@@ -48,6 +50,7 @@ interface Traversal {
   readonly svg: SvgDocument;
   readonly unsupportedContent: Set<UnsupportedContent>;
   elementCount: number;
+  attributeLength: number;
   pointCount: number;
 }
 
@@ -59,12 +62,21 @@ function isRendered(element: XmlElement): boolean {
   return RENDERED_TAGS.has(getTagName(element));
 }
 
-function enterElement(element: XmlElement, parent: RenderState, traversal: Traversal): RenderState {
-  if (parent.lineage.includes(element)) throw createDamageError('a shape that contains itself');
+function countElement(element: XmlElement, traversal: Traversal): void {
   traversal.elementCount += 1;
-  if (traversal.elementCount > MAX_ELEMENT_COUNT || parent.lineage.length > MAX_RENDER_DEPTH) {
+  // An embedded picture is a long attribute that is never parsed.
+  const values = getTagName(element) === 'image' ? [] : Object.values(element.attributes);
+  for (const value of values) traversal.attributeLength += value.length;
+  const { elementCount, attributeLength } = traversal;
+  if (elementCount > MAX_ELEMENT_COUNT || attributeLength > MAX_ATTRIBUTE_LENGTH) {
     throw createComplexityError();
   }
+}
+
+function enterElement(element: XmlElement, parent: RenderState, traversal: Traversal): RenderState {
+  if (parent.lineage.includes(element)) throw createDamageError('a shape that contains itself');
+  if (parent.lineage.length > MAX_RENDER_DEPTH) throw createComplexityError();
+  countElement(element, traversal);
   const lineage = [element, ...parent.lineage];
   const style = computeStyle(lineage, parent.style, traversal.svg.styleSheet);
   const transform = composeTransforms(parseTransform(style.transform), parent.transform);
@@ -139,8 +151,11 @@ function* readClips(state: RenderState, traversal: Traversal): Task<readonly Cli
 }
 
 function countPoints(contours: readonly Contour[], traversal: Traversal): void {
-  for (const { points } of contours) traversal.pointCount += points.length;
-  if (traversal.pointCount > MAX_POINT_COUNT) throw createComplexityError();
+  const count = contours.reduce((sum, { points }) => sum + points.length, 0);
+  traversal.pointCount += count;
+  if (count > MAX_POINTS_PER_ELEMENT || traversal.pointCount > MAX_POINT_COUNT) {
+    throw createComplexityError();
+  }
 }
 
 function readPaints(element: XmlElement, state: RenderState, traversal: Traversal): Paint[] {
@@ -150,8 +165,10 @@ function readPaints(element: XmlElement, state: RenderState, traversal: Traversa
   if (content) unsupportedContent.add(content);
   const contours = readShapeContours(element, state.viewport);
   if (contours.length > 0 && hasPatternFill(state.style, svg)) unsupportedContent.add('image');
+  countPoints(contours, traversal);
   const paints = createPaints(contours, state, svg);
-  countPoints(paints.length > 0 ? paints.flatMap((paint) => paint.contours) : contours, traversal);
+  const dashedPaint = paints.find((paint) => paint.contours.length > contours.length);
+  if (dashedPaint) countPoints(dashedPaint.contours, traversal);
   return paints;
 }
 
@@ -183,6 +200,7 @@ export function* readScene(svg: SvgDocument): Task<Scene> {
     svg,
     unsupportedContent: new Set(),
     elementCount: 0,
+    attributeLength: 0,
     pointCount: 0,
   };
   const initialState: RenderState = {

@@ -2,7 +2,7 @@
 import { parseSvgPath } from '../../geometry/svg-path';
 import type { Contour } from '../../geometry/types';
 import type { XmlElement } from '../xml';
-import { createDamageError } from './limits';
+import { createComplexityError, createDamageError, MAX_PATH_DATA_LENGTH } from './limits';
 import { getTagName, parseLength, parseNumbers, type Size } from './values';
 
 function formatEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
@@ -66,6 +66,7 @@ function getPathData(element: XmlElement, viewport: Size): string {
 /** Returns no contours for an element that is not a shape. Percentages refer to `viewport`. */
 export function readShapeContours(element: XmlElement, viewport: Size): Contour[] {
   const pathData = getPathData(element, viewport);
+  if (pathData.length > MAX_PATH_DATA_LENGTH) throw createComplexityError();
   try {
     return parseSvgPath(pathData);
   } catch {

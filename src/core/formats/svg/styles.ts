@@ -1,6 +1,6 @@
 /** The CSS cascade for presentation attributes, `style` elements and `style` attributes. */
 import type { XmlElement } from '../xml';
-import { createComplexityError, MAX_STYLE_RULE_COUNT } from './limits';
+import { createComplexityError, MAX_RULES_PER_SELECTOR, MAX_STYLE_RULE_COUNT } from './limits';
 import { getTagName } from './values';
 
 const INHERITED_PROPERTIES = [
@@ -106,6 +106,7 @@ export function parseStyleSheet(css: string): StyleSheet {
       const specificity = compounds.flat().reduce((sum, part) => sum + getSpecificity(part), 0);
       const key = compounds[0]![0]!;
       const rules = styleSheet.get(key) ?? [];
+      if (rules.length === MAX_RULES_PER_SELECTOR) throw createComplexityError();
       rules.push({
         compounds,
         declarations,
