@@ -1,7 +1,7 @@
 /** A project as TinyBase rows: one per glyph, per kerning left key, and per other font field. */
 import { createStore, type Row, type Store } from 'tinybase/store';
 
-import { findFlattenedOutline, primeFlattenedOutline } from '@/core/font/layer-resolution';
+import { deferFlattenedOutline, findFlattenedOutline } from '@/core/font/layer-resolution';
 import type { Font, Glyph } from '@/core/font/types';
 import type { Task } from '@/core/runtime/task';
 
@@ -92,7 +92,7 @@ export function* loadProjectRows(
     tables[tableId][rowId] = value;
     stagedValues[tableId].set(rowId, value);
     store.setRow(tableId, rowId, outline === null ? { json } : { json, outline });
-    if (outline !== null) primeFlattenedOutline((value as Glyph).layers, JSON.parse(outline));
+    if (outline !== null) deferFlattenedOutline((value as Glyph).layers, () => JSON.parse(outline));
     yield index / storedRows.length;
   }
   return { font: joinFont(tables), rows: createRowStore(store, stagedValues) };

@@ -1,17 +1,21 @@
-import { copyProject, nameStyle } from '@/core/font/family';
+import { copyProject } from '@/core/font/family';
 import { completeTask } from '@/core/runtime/task';
-import { createSampleFont } from '@/core/sample/create-sample-font';
+import { deriveStyle } from '@/core/styling/derive-style';
 
-import { createTestFont, TEST_TIMESTAMP } from '../support/fonts';
+import { createTestFont, getGlyphId, TEST_TIMESTAMP } from '../support/fonts';
+import { getSampleFont } from '../support/sample-font';
 import { expect, test } from './capture';
 
-const LONG_NAME = 'The Extraordinarily Long Handwriting of Great-Aunt Wilhelmina';
+const LONG_NAME = 'The Extraordinarily Long Handwriting of a Very Patient Letterer';
+
+function createFamily() {
+  const bold = completeTask(deriveStyle(getSampleFont(), 'bold'));
+  return [getSampleFont(), copyProject(bold, 'bold', TEST_TIMESTAMP)];
+}
 
 function createProjects() {
-  const regular = completeTask(createSampleFont({ id: 'regular', timestamp: TEST_TIMESTAMP }));
-  const light = nameStyle(copyProject(regular, 'light', TEST_TIMESTAMP), 'Light');
   const postcard = {
-    ...regular,
+    ...getSampleFont(),
     id: 'postcard',
     familyId: 'postcard',
     familyName: 'Postcard',
@@ -20,9 +24,9 @@ function createProjects() {
   const empty = createTestFont({
     familyName: LONG_NAME,
     styleName: 'Condensed Semibold Italic',
-    timestamp: 0,
+    timestamp: Date.UTC(2025, 11, 18),
   });
-  return [postcard, regular, light, empty];
+  return [postcard, ...createFamily(), empty];
 }
 
 test('first launch', async ({ app, page, capture }) => {
@@ -40,6 +44,23 @@ test('first launch', async ({ app, page, capture }) => {
   await capture('projects-new-errors');
 });
 
+test('failed load', async ({ app, page, capture }) => {
+  // The switch must be on before the app's first query, so it is set as the dev entry publishes it.
+  await page.addInitScript(() => {
+    let controls;
+    Object.defineProperty(window, 'devControls', {
+      get: () => controls,
+      set: (value) => (controls = value).setLoadFailing(true),
+    });
+  });
+  await app.open();
+  await expect(page.getByText('Couldn’t load your fonts')).toBeVisible();
+  await capture('projects-load-failed');
+  await page.evaluate(() => window.devControls.setLoadFailing(false));
+  await app.tapButton('Try again');
+  await expect(app.getButton('Create your first font')).toBeVisible();
+});
+
 test('list and actions', async ({ app, page, capture }) => {
   await app.open({ fonts: createProjects() });
   await app.getButton('Postcard Regular').waitFor();
@@ -50,15 +71,16 @@ test('list and actions', async ({ app, page, capture }) => {
   await app.tapButton('More actions for Sample Hand Regular');
   await capture('projects-menu');
   await app.tapButton('Close');
-  for (const [action, name] of [
-    ['Rename', 'rename'],
-    ['Add a style', 'add-style'],
-    ['Share project', 'share'],
-    ['Delete', 'delete'],
-  ]) {
+  const sheetNames = {
+    Rename: 'rename',
+    'Add a style': 'add-style',
+    'Share project': 'share',
+    Delete: 'delete',
+  };
+  for (const [action, sheetName] of Object.entries(sheetNames)) {
     await app.tapButton('More actions for Sample Hand Regular');
     await app.tapButton(action);
-    await capture(`projects-${name}`);
+    await capture(`projects-${sheetName}`);
     await app.tapButton('Close');
   }
 
@@ -69,4 +91,15 @@ test('list and actions', async ({ app, page, capture }) => {
   await app.tapButton('Save');
   await expect(page.getByText('Storage is full')).toBeVisible();
   await capture('projects-disk-full');
+});
+
+test('styles in the editor', async ({ app, page, capture }) => {
+  const fonts = createFamily();
+  await app.open({ fonts, path: `/project/sample/glyph/${getGlyphId(fonts[0], 'g')}` });
+  await app.tapButton('More');
+  await page.getByRole('dialog').getByRole('button', { name: 'Styles' }).tap();
+  await page.getByRole('checkbox', { name: 'Bold' }).tap();
+  await capture('family-styles');
+  await app.tapButton('Close');
+  await capture('family-background');
 });
