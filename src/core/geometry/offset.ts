@@ -6,7 +6,7 @@ import { flattenContour } from './flatten';
 import type { Contour, Outline } from './types';
 
 /** Per 1000 em. */
-export const OFFSET_FLATNESS = 0.05;
+export const OFFSET_FLATNESS = 0.1;
 /** A corner stays sharp until its tip would move this many times the offset distance. */
 const MITER_LIMIT = 2;
 

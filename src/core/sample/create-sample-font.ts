@@ -28,11 +28,14 @@ function* drawSampleGlyphs(font: Font): Task<Font> {
   for (const [character, pathData] of drawings) {
     const glyph = findGlyphByCharacter(font, character);
     if (!glyph) throw new Error(`character must be in the sample's sets, received ${character}`);
-    const shapes = drawCenterLines(pathData, glyph.isMark);
+    const shapes = yield* scaleProgress(
+      drawCenterLines(pathData, glyph.isMark),
+      glyphs.length / drawings.length,
+      (glyphs.length + 1) / drawings.length,
+    );
     const bounds = getOutlineBounds(shapes.flatMap((shape) => shape.contours))!;
     const advanceWidth = Math.round(bounds.xMin + bounds.xMax);
     glyphs.push({ ...glyph, advanceWidth, layers: [{ ...createLayer(1), shapes }] });
-    yield glyphs.length / drawings.length;
   }
   return putGlyphs(font, glyphs);
 }

@@ -5,6 +5,7 @@ import { outlineStroke } from '../geometry/stroke';
 import { parseSvgPath } from '../geometry/svg-path';
 import { transformOutline } from '../geometry/transform';
 import type { Contour, StrokeStyle, Transform } from '../geometry/types';
+import type { Task } from '../runtime/task';
 
 export const SAMPLE_BRUSH: StrokeStyle = { size: 70, taper: 0, smoothing: 0.25 };
 
@@ -27,7 +28,13 @@ function drawStroke(centerLine: Contour, size: number): Shape {
 }
 
 /** Draws each subpath of `pathData` with the Brush, at 1000 units per em. */
-export function drawCenterLines(pathData: string, isMark: boolean): Shape[] {
+export function* drawCenterLines(pathData: string, isMark: boolean): Task<Shape[]> {
   const size = isMark ? MARK_SIZE : SAMPLE_BRUSH.size;
-  return transformOutline(parseSvgPath(pathData), PLACEMENT).map((line) => drawStroke(line, size));
+  const centerLines = transformOutline(parseSvgPath(pathData), PLACEMENT);
+  const shapes: Shape[] = [];
+  for (const centerLine of centerLines) {
+    shapes.push(drawStroke(centerLine, size));
+    yield shapes.length / centerLines.length;
+  }
+  return shapes;
 }
