@@ -76,6 +76,9 @@ test('share as an image', async ({ app, page, capture }) => {
     .tap();
   await page.getByRole('radio', { name: 'SVG' }).tap();
   await capture('share-image-transparent');
+  await app.tapButton('Other background colour');
+  await capture('share-image-picker');
+  await app.tapButton('Close');
   await app.getField('Message').fill('');
   await capture('share-image-empty');
 });

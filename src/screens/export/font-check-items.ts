@@ -8,7 +8,7 @@ import { formatCount, formatList } from '@/ui/format';
 
 /** Up to this many names stand in a title. */
 const MAX_TITLE_NAME_COUNT = 3;
-const MAX_DETAIL_NAME_COUNT = 60;
+const MAX_DETAIL_NAME_COUNT = 32;
 
 export type CheckAction = { readonly label: string } & (
   | { readonly type: 'drawCharacter'; readonly codePoint: number }

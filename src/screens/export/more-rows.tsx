@@ -46,7 +46,7 @@ export function MoreRows({ font, settings, onShareSpecimen }: MoreRowsProps) {
           <Row
             icon={Bold}
             title="Weight and slant"
-            subtitle="Change the weight, or make a Bold or an Italic"
+            subtitle="Change the weight, add Bold or Italic"
             hasChevron
             onPress={() => router.navigate(getProjectPath(font.id, 'weight'))}
           />

@@ -12,7 +12,7 @@ import { Checkerboard } from './checkerboard';
 import { isLightColor } from './swatches';
 
 /** Leaves room for the message field above the keyboard. */
-const WINDOW_HEIGHT_RATIO = 0.26;
+const WINDOW_HEIGHT_RATIO = 0.24;
 
 interface ImagePreviewProps {
   readonly image: TextImage;
@@ -45,9 +45,7 @@ export function ImagePreview({
       aria-label="Preview of the image"
       style={[styles.card, { height }, backgroundColor !== null && { backgroundColor }]}
     >
-      {backgroundColor === null && (
-        <Checkerboard squareSize={12} isDark={isLightColor(textColor)} />
-      )}
+      {backgroundColor === null && <Checkerboard isDark={isLightColor(textColor)} />}
       <View style={styles.drawing}>
         <Svg
           width="100%"

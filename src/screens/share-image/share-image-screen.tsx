@@ -95,7 +95,6 @@ export function ShareImageScreen() {
                 ? `Not drawn yet, so left out: ${missingCharacters.join(' ')}`
                 : null
             }
-            style={styles.field}
           />
           <SwatchRow
             label="Text colour"
@@ -104,7 +103,7 @@ export function ShareImageScreen() {
             onChange={(color) => setColors(setTextColor(colors, color))}
           />
           <SwatchRow
-            label="Background"
+            label="Background colour"
             swatches={BACKGROUND_SWATCHES}
             value={colors.backgroundColor}
             onChange={(color) => setColors(setBackgroundColor(colors, color))}
@@ -143,7 +142,6 @@ export function ShareImageScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 0, paddingTop: 12, paddingBottom: 8, gap: 8 },
-  field: { marginHorizontal: 12 },
+  card: { padding: 12, paddingBottom: 4, gap: 6 },
   hint: { marginTop: -6, paddingHorizontal: 4 },
 });

@@ -1,79 +1,82 @@
-import Check from 'lucide-react-native/icons/check';
-import { ScrollView, View } from 'react-native';
+import Pipette from 'lucide-react-native/icons/pipette';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Color } from '@/core/font/types';
+import { ColorPicker } from '@/ui/color-picker';
+import { ColorSwatch } from '@/ui/color-swatch';
+import { IconButton } from '@/ui/icon-button';
+import { Sheet, SheetBody } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { createThemedStyles } from '@/ui/theme';
-import { LIGHT_COLORS, MIN_TOUCH_SIZE, RADII } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
 
-import { Checkerboard } from './checkerboard';
-import { getContrastingColor, type Swatch } from './swatches';
+import type { Swatch } from './swatches';
+
+/** Keeps the preview visible above the sheet. */
+const SHEET_HEIGHT_RATIO = 0.62;
 
 interface SwatchRowProps<Value extends Color | null> {
   readonly label: string;
   readonly swatches: readonly Swatch<Value>[];
   readonly value: Value;
-  readonly onChange: (color: Value) => void;
+  readonly onChange: (color: Value | Color) => void;
 }
 
+/** Ready-made colors, and a picker for any other. */
 export function SwatchRow<Value extends Color | null>({
   label,
   swatches,
   value,
   onChange,
 }: SwatchRowProps<Value>) {
-  const styles = useStyles();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isCustom = swatches.every(({ color }) => color !== value);
+  const shownSwatches = isCustom ? [{ name: 'Custom', color: value }, ...swatches] : swatches;
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View>
       <Text variant="captionStrong" color="textSecondary" aria-hidden style={styles.label}>
         {label}
       </Text>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.swatches}
+      <View style={styles.row}>
+        <ScrollView
+          role="radiogroup"
+          aria-label={label}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
+          {shownSwatches.map(({ name, color }) => (
+            <ColorSwatch
+              key={name}
+              color={color}
+              isSelected={color === value}
+              accessibilityLabel={name}
+              onPress={() => onChange(color)}
+            />
+          ))}
+        </ScrollView>
+        <IconButton
+          icon={Pipette}
+          color="accent"
+          accessibilityLabel={`Other ${label.toLowerCase()}`}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
+      <Sheet
+        isOpen={isPickerOpen}
+        title={label}
+        backdrop="clear"
+        maxHeightRatio={SHEET_HEIGHT_RATIO}
+        onClose={() => setIsPickerOpen(false)}
       >
-        {swatches.map(({ name, color }) => (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-checked={color === value}
-            accessibilityLabel={name}
-            onPress={() => onChange(color)}
-            style={styles.target}
-          >
-            <View style={[styles.swatch, color !== null && { backgroundColor: color }]}>
-              {color === null && <Checkerboard squareSize={6} />}
-              {color === value && (
-                <View>
-                  <Check
-                    size={18}
-                    strokeWidth={3}
-                    color={color === null ? LIGHT_COLORS.textPrimary : getContrastingColor(color)}
-                  />
-                </View>
-              )}
-            </View>
-          </Touchable>
-        ))}
-      </ScrollView>
+        <SheetBody>
+          <ColorPicker color={value} onPreview={onChange} onCommit={onChange} />
+        </SheetBody>
+      </Sheet>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  label: { paddingHorizontal: 16 },
-  swatches: { paddingHorizontal: 12 },
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 4 },
-  swatch: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.full,
-    borderWidth: 1,
-    borderColor: colors.placeholder,
-    overflow: 'hidden',
-  },
-}));
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: 4 },
+  row: { flexDirection: 'row', marginHorizontal: -4 },
+});

@@ -37,7 +37,7 @@ export function isLightColor(color: Color): boolean {
   return 0.299 * getChannel(1) + 0.587 * getChannel(3) + 0.114 * getChannel(5) > 0.6;
 }
 
-export function getContrastingColor(color: Color): Color {
+function getContrastingColor(color: Color): Color {
   return isLightColor(color) ? BLACK : WHITE;
 }
 

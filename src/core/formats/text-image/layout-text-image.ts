@@ -2,6 +2,7 @@ import type { ResolvedGlyph } from '../../font/resolved-types';
 import { uniteBounds } from '../../geometry/bounds';
 import type { Bounds } from '../../geometry/types';
 import { layoutParagraph, type ShapedLine } from '../../shaping/layout-paragraph';
+import { shapeText } from '../../shaping/shape-text';
 import type { LayoutRules } from '../../shaping/types';
 
 /** Long text wraps into a block about this many times as wide as it is tall. */
@@ -28,7 +29,7 @@ export interface TextImage {
   readonly glyphs: readonly PlacedGlyph[];
   /** The outlines with a margin around them; `null` when there is nothing to show. */
   readonly frame: Bounds | null;
-  /** The characters that the font lacks, each once. They leave a gap. */
+  /** The characters that the font lacks, each once. The image leaves them out. */
   readonly missingCharacters: readonly string[];
 }
 
@@ -59,30 +60,36 @@ function getFrame(glyphs: readonly PlacedGlyph[], margin: number): Bounds | null
   );
 }
 
+function listMissingCharacters(rules: LayoutRules, text: string): string[] {
+  const missingGlyphs = shapeText(rules, text).filter(
+    (shaped) => shaped.glyph === null && shaped.text.trim() !== '',
+  );
+  return [...new Set(missingGlyphs.map((shaped) => shaped.text))];
+}
+
 export function layoutTextImage(
   rules: LayoutRules,
-  text: string,
+  message: string,
   alignment: TextAlignment,
 ): TextImage {
   const { unitsPerEm } = rules.metrics;
   const { ascender, descender, lineGap } = rules.lineMetrics;
   const lineHeight = Math.max(ascender - descender + lineGap, MIN_LINE_HEIGHT_EM * unitsPerEm);
+  const missingCharacters = listMissingCharacters(rules, message);
+  const text = missingCharacters.reduce(
+    (rest, character) => rest.split(character).join(''),
+    message,
+  );
   const textWidth = layoutParagraph(rules, text, Infinity).reduce(
-    (sum, { width }) => sum + width,
+    (sum, line) => sum + line.width,
     0,
   );
   const wrapWidth = Math.max(
     Math.sqrt(textWidth * lineHeight * ASPECT_RATIO),
     MIN_WRAP_WIDTH_EM * unitsPerEm,
   );
-  const lines = layoutParagraph(rules, text, wrapWidth);
-  const glyphs = lines.flatMap((line, index) =>
+  const glyphs = layoutParagraph(rules, text, wrapWidth).flatMap((line, index) =>
     placeLine(line, -line.width * ALIGNMENT_RATIOS[alignment], -index * lineHeight),
   );
-  const missingCharacters = lines
-    .flatMap((line) => line.glyphs)
-    .filter((shaped) => shaped.glyph === null && shaped.text.trim() !== '')
-    .map((shaped) => shaped.text);
-  const frame = getFrame(glyphs, MARGIN_EM * unitsPerEm);
-  return { glyphs, frame, missingCharacters: [...new Set(missingCharacters)] };
+  return { glyphs, frame: getFrame(glyphs, MARGIN_EM * unitsPerEm), missingCharacters };
 }
