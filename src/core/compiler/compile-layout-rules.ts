@@ -6,6 +6,7 @@ import { assembleSfnt } from './containers/sfnt';
 import { wrapWoff } from './containers/woff';
 import { wrapWoff2 } from './containers/woff2';
 import { getFontNames } from './font-names';
+import { requireInt16 } from './format-limits';
 import { createGlyphOrder, type ColorGlyph } from './glyph-order';
 import { getGlyphIndex, sortIntegers, type GlyphIndices } from './layout/glyph-indices';
 import { writeLayoutTables } from './layout/write-layout-tables';
@@ -39,6 +40,9 @@ function writeRequiredTables(
   { glyphMetrics, bounds, hasLongOffsets, transformedGlyf }: OutlineTables,
   timestamp: number,
 ): FontTables {
+  for (const value of [...Object.values(font.metrics), ...Object.values(rules.lineMetrics)]) {
+    requireInt16(value, 'A metric');
+  }
   const names = getFontNames(font);
   const codePoints = sortIntegers([...rules.characterMap.keys()]);
   const mappings = codePoints.map((codePoint): CharacterMapping => [

@@ -1,7 +1,8 @@
-import type { Bounds } from '../../geometry/types';
-import { UserError } from '../../runtime/user-error';
-import { MAX_INT16, MAX_UINT16 } from '../binary/words';
-import type { ExportGlyph, GlyphMetrics } from '../types';
+/** Refusals of values that the fields of a font file cannot hold. */
+import type { Bounds } from '../geometry/types';
+import { UserError } from '../runtime/user-error';
+import { MAX_INT16, MAX_UINT16 } from './binary/words';
+import type { ExportGlyph, GlyphMetrics } from './types';
 
 function getLargestMagnitude({ xMin, yMin, xMax, yMax }: Bounds, advanceWidth: number): number {
   return Math.max(-xMin, -yMin, xMax, yMax, xMax - xMin, yMax - yMin, advanceWidth - xMax);
@@ -26,5 +27,21 @@ export function assertGlyphLength({ name }: ExportGlyph, length: number): void {
   throw new UserError(
     `The glyph “${name}” has too many nodes for a font file`,
     'Open it and use Simplify in the Nodes tool.',
+  );
+}
+
+const ADVICE_BY_SUBJECT = {
+  'A metric': 'Choose smaller metrics, or fewer units per em, in Font info.',
+  'A kerning value':
+    'Remove the largest pairs in Spacing, or choose fewer units per em in Font info.',
+  'An anchor position': 'Move the anchors that lie far outside their glyph back to it.',
+};
+
+/** Returns `value` when it fits a signed 16-bit field. */
+export function requireInt16(value: number, subject: keyof typeof ADVICE_BY_SUBJECT): number {
+  if (value >= -MAX_INT16 && value <= MAX_INT16) return value;
+  throw new UserError(
+    `${subject} of ${value} is too large for a font file`,
+    ADVICE_BY_SUBJECT[subject],
   );
 }

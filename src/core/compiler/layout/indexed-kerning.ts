@@ -1,6 +1,7 @@
 /** Kerning by glyph index, in the two levels that GPOS has: glyph pairs over class pairs. */
 import type { Kerning, KerningKey, KerningRow, KerningSide } from '../../font/types';
 import { scaleProgress, type Task } from '../../runtime/task';
+import { requireInt16 } from '../format-limits';
 import { mapInBatches, mapInSteps } from '../map-in-steps';
 import type { GlyphIndices } from './glyph-indices';
 
@@ -36,7 +37,7 @@ function indexRow(row: KerningRow, rightClasses: GlyphClasses, indices: GlyphInd
   const glyphValues = new Map<number, number>();
   const classValues = new Map<GlyphClass, number>();
   for (const rightKey in row) {
-    const { value } = row[rightKey]!;
+    const value = requireInt16(row[rightKey]!.value, 'A kerning value');
     const rightIndex = indices.get(rightKey);
     if (rightIndex !== undefined) glyphValues.set(rightIndex, value);
     else if (rightClasses.has(rightKey)) classValues.set(rightClasses.get(rightKey)!, value);

@@ -6,6 +6,7 @@ import type { Bounds } from '../../geometry/types';
 import type { Task } from '../../runtime/task';
 import { transformGlyph, writeTransformedGlyf } from '../containers/woff2-glyf';
 import type { FontNames } from '../font-names';
+import { assertGlyphLength, createGlyphMetrics } from '../format-limits';
 import { mapInBatches } from '../map-in-steps';
 import { writeCffTable } from '../tables/cff';
 import { writeGaspTable } from '../tables/gasp';
@@ -14,7 +15,6 @@ import { writeCffMaxpTable, writeTrueTypeMaxpTable } from '../tables/maxp';
 import { writePostTable } from '../tables/post';
 import type { ExportGlyph, FontTables, GlyphMetrics } from '../types';
 import { encodeCharstring } from './charstring';
-import { assertGlyphLength, createGlyphMetrics } from './glyph-limits';
 import { convertToQuadratic, createQuadraticOutline, getControlBounds } from './quadratic-outline';
 import { roundOutline } from './round-outline';
 

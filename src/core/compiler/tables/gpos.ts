@@ -4,6 +4,7 @@ import { scaleProgress, type Task } from '../../runtime/task';
 import type { AttachmentLookup, LayoutRules } from '../../shaping/types';
 import { packTable, splitIntoSubtables } from '../binary/offset-table';
 import type { Words } from '../binary/words';
+import { requireInt16 } from '../format-limits';
 import { packEntryCoverage } from '../layout/coverage';
 import { indexEntries, type GlyphIndices } from '../layout/glyph-indices';
 import type { IndexedKerning } from '../layout/indexed-kerning';
@@ -20,8 +21,12 @@ const WORDS_PER_TARGET = 10;
 
 type FeatureLookup = Lookup & { readonly featureTag: string };
 
+function roundCoordinate(value: number): number {
+  return requireInt16(Math.round(value), 'An anchor position');
+}
+
 function packAnchor({ x, y }: Point): Words {
-  return [1, Math.round(x), Math.round(y)];
+  return [1, roundCoordinate(x), roundCoordinate(y)];
 }
 
 /** Mark-to-base and mark-to-mark subtables have the same layout. */

@@ -7,6 +7,8 @@ import type { GlyphMetrics } from '../types';
 import { countLongMetrics } from './hmtx';
 
 const CARET_RISE = 1000;
+/** In degrees. A steeper slope's run would overflow 16 bits. */
+const MAX_CARET_ANGLE = 85;
 
 export function writeHheaTable(
   font: Font,
@@ -20,7 +22,8 @@ export function writeHheaTable(
     maxAdvanceWidth = Math.max(maxAdvanceWidth, advanceWidth);
     if (bounds) minRightSideBearing = Math.min(minRightSideBearing, advanceWidth - bounds.xMax);
   }
-  const caretRun = Math.round(CARET_RISE * Math.tan((-font.italicAngle * Math.PI) / 180));
+  const caretAngle = Math.min(Math.max(-font.italicAngle, -MAX_CARET_ANGLE), MAX_CARET_ANGLE);
+  const caretRun = Math.round(CARET_RISE * Math.tan((caretAngle * Math.PI) / 180));
   return encodeWords([
     ...splitFixed(1),
     lineMetrics.ascender,
