@@ -117,7 +117,9 @@ export function createRandomLayoutFont(random, { bases, marks, composites }) {
     const drawingChance = isBuildable(codePoint) ? 0.25 : 0.92;
     if (name === 'space' || codePoint === 0xa0 || random() > drawingChance) continue;
     font = drawRandomly(random, font, glyphId);
-    if (random() < 0.2) {
+    if (random() < 0.3)
+      font = updateGlyph(font, glyphId, (glyph) => ({ ...glyph, source: { name } }));
+    if (random() < 0.3) {
       const point = { x: pickInteger(random, 0, 400), y: pickInteger(random, 0, 800) };
       font = moveAnchor(
         font,

@@ -11,6 +11,7 @@ import { createDottedCircle } from './composition/derive-dotted-circle';
 import { createDrawnGeometry, type ResolvedComponent } from './composition/drawn-geometry';
 import { createResolvedGlyph, type GlyphGeometry } from './composition/glyph-geometry';
 import { getImplicitGlyph } from './composition/implicit-glyphs';
+import { resolveStoredAnchors } from './composition/imported-anchors';
 import { DOTTED_CIRCLE, isCharacterDrawn } from './composition/missing-parts';
 import { listRecipes } from './composition/recipes';
 import { findGlyphByCodePoint, getGlyph } from './glyph-lookup';
@@ -83,7 +84,7 @@ function computeResolvedGlyph(glyph: Glyph, metrics: FontMetrics, read: ReadFont
     getAnchors: () => ({
       ...(geometry.getAnchors?.() ??
         computeDefaultAnchors(resolved.outline, codePoint, glyph.isMark, metrics)),
-      ...glyph.anchors,
+      ...resolveStoredAnchors(glyph),
     }),
   });
   return resolved;

@@ -50,7 +50,7 @@ export interface ResolvedGlyph {
   readonly colorLayers: readonly ColorLayer[];
   /** `null` for an empty outline. */
   readonly bounds: Bounds | null;
-  /** Default anchors, overridden by the stored ones. */
+  /** Default anchors, overridden by moved ones. Imported ones are added beside them. */
   readonly anchors: Anchors;
   /** Set on a glyph that is built from other glyphs. */
   readonly construction?: Construction | undefined;

@@ -8,6 +8,7 @@ import {
   deriveSubstituteGeometry,
   mapAnchors,
 } from '../font/composition/glyph-geometry';
+import { replaceAnchors } from '../font/composition/imported-anchors';
 import { createTailRemover } from '../font/composition/remove-parts';
 import { findBaseGlyph, resolveGlyph } from '../font/resolve-glyph';
 import type { ResolvedGlyph } from '../font/resolved-types';
@@ -79,7 +80,7 @@ export const getTaillessForm = memoizeLetterForm((consonant, metrics) => {
     ...geometry,
     getAnchors: () => {
       const { bottom } = computeDefaultAnchors(geometry.getOutline(), codePoint, false, metrics);
-      return { ...consonant.anchors, ...(bottom && { bottom }) };
+      return replaceAnchors(consonant.anchors, bottom ? { bottom } : {});
     },
   });
 });
@@ -100,10 +101,16 @@ export const getNarrowForm = memoizeByIdentity((vowel: ResolvedGlyph) => {
   });
 });
 
-const getCompositeVariants = memoizeByIdentity((_composite: ResolvedGlyph) => new WeakMap<ResolvedGlyph, ResolvedGlyph>());
+const getCompositeVariants = memoizeByIdentity(
+  (_composite: ResolvedGlyph) => new WeakMap<ResolvedGlyph, ResolvedGlyph>(),
+);
 
 /** Repeats the steps that built `composite`, on an alternate of its base. */
-function rebuildOnAlternate(font: Font, composite: ResolvedGlyph, alternate: ResolvedGlyph): ResolvedGlyph {
+function rebuildOnAlternate(
+  font: Font,
+  composite: ResolvedGlyph,
+  alternate: ResolvedGlyph,
+): ResolvedGlyph {
   const { construction } = composite;
   if (!construction || findBaseGlyph(composite) === composite) return alternate;
   // The only derived glyphs that keep their source's spacing and take marks are dotless letters.
@@ -111,16 +118,29 @@ function rebuildOnAlternate(font: Font, composite: ResolvedGlyph, alternate: Res
   const variants = getCompositeVariants(composite);
   if (!variants.has(alternate)) {
     const suffix = alternate.name.slice(alternate.name.indexOf('.') + 1);
-    const identity = { id: `${composite.id}.${alternate.id}`, name: `${composite.name}.${suffix}`, generatedFromId: composite.id, codePoint: null, isMark: false };
+    const identity = {
+      id: `${composite.id}.${alternate.id}`,
+      name: `${composite.name}.${suffix}`,
+      generatedFromId: composite.id,
+      codePoint: null,
+      isMark: false,
+    };
     const base = rebuildOnAlternate(font, construction.base, alternate);
     const mark = construction.parts[construction.parts.length - 1]!.glyph;
     const markOffsets = font.glyphs[composite.id]?.markOffsets ?? {};
-    variants.set(alternate, createResolvedGlyph(identity, 'built', buildComposite(base, mark, markOffsets, font.metrics)));
+    variants.set(
+      alternate,
+      createResolvedGlyph(identity, 'built', buildComposite(base, mark, markOffsets, font.metrics)),
+    );
   }
   return variants.get(alternate)!;
 }
 
 /** The composite with the same marks on an alternate of its base: é on `e.alt1`. */
-export function getCompositeVariant(font: Font, compositeId: GlyphId, alternateId: GlyphId): ResolvedGlyph {
+export function getCompositeVariant(
+  font: Font,
+  compositeId: GlyphId,
+  alternateId: GlyphId,
+): ResolvedGlyph {
   return rebuildOnAlternate(font, resolveGlyph(font, compositeId), resolveGlyph(font, alternateId));
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { isDefaultAnchorName } from '@/core/font/composition/attachment';
 import { listEditableAnchors } from '@/core/font/composition/editor-parts';
 import { moveAnchor, resetAnchor } from '@/core/font/composition/edits';
 import { createAnchorPreviewText, createMarkPreview } from '@/core/font/composition/mark-previews';
@@ -26,9 +27,8 @@ const ANCHOR_LABELS: Readonly<Record<string, string>> = {
 
 /** An imported anchor keeps its name. */
 function getAnchorLabel(name: string): string {
-  const isDefaultName = (candidate: string) => Object.keys(ANCHOR_LABELS).includes(candidate);
-  if (isDefaultName(name)) return ANCHOR_LABELS[name]!;
-  return name.startsWith('_') && isDefaultName(name.slice(1)) ? 'On the letter' : name;
+  if (!isDefaultAnchorName(name)) return name;
+  return ANCHOR_LABELS[name] ?? 'On the letter';
 }
 
 function AnchorControls({ glyphId }: { readonly glyphId: GlyphId }) {

@@ -5,7 +5,7 @@ import type { Point } from '../../geometry/types';
 import type { Anchors } from '../resolved-types';
 import { subtractPoints } from './glyph-geometry';
 
-export const DEFAULT_ANCHOR_NAMES = [
+const DEFAULT_ANCHOR_NAMES = [
   'top',
   'bottom',
   'center',
@@ -47,12 +47,16 @@ export function findMarkAnchorName(codePoint: number): DefaultAnchorName | null 
   return ANCHOR_NAME_BY_COMBINING_CLASS[getCombiningClass(codePoint)] ?? null;
 }
 
+/** Whether `name` is a default anchor of a base, like `top`, or of a mark, like `_top`. */
+export function isDefaultAnchorName(name: string): boolean {
+  return DEFAULT_ANCHOR_NAMES.some((candidate) => name === candidate || name === `_${candidate}`);
+}
+
 /** In ascending priority: an imported name such as `topUC` overrides the default names. */
 export function sortAnchorNames(names: readonly string[]): string[] {
-  const defaultNames: readonly string[] = DEFAULT_ANCHOR_NAMES;
   return [
-    ...defaultNames.filter((name) => names.includes(name)),
-    ...names.filter((name) => !defaultNames.includes(name)).sort(),
+    ...DEFAULT_ANCHOR_NAMES.filter((name) => names.includes(name)),
+    ...names.filter((name) => !isDefaultAnchorName(name)).sort(),
   ];
 }
 

@@ -12,6 +12,7 @@ import {
   ZERO_OFFSET,
   type GlyphGeometry,
 } from './glyph-geometry';
+import { replaceAnchors } from './imported-anchors';
 import { mergeGeometry } from './merge-geometry';
 import { isSoftDotted } from './remove-parts';
 
@@ -47,15 +48,15 @@ function findMarkOffset(base: ResolvedGlyph, mark: ResolvedGlyph): Point {
 
 /** The mark's own anchors replace the base's, so that a further mark stacks on it. */
 function combineAnchors(base: ResolvedGlyph, mark: GlyphPart): Anchors {
-  const anchors = { ...base.anchors };
+  const replacements: Record<string, Point> = {};
   // The `top` of i ignores its dot, which ị keeps.
-  if (isSoftDotted(base.codePoint) && anchors.top) {
-    anchors.top = { x: anchors.top.x, y: base.bounds!.yMax };
+  if (isSoftDotted(base.codePoint) && base.anchors.top) {
+    replacements.top = { x: base.anchors.top.x, y: base.bounds!.yMax };
   }
   for (const [name, anchor] of Object.entries(mark.glyph.anchors)) {
-    if (!name.startsWith('_')) anchors[name] = addPoints(anchor, mark.offset);
+    if (!name.startsWith('_')) replacements[name] = addPoints(anchor, mark.offset);
   }
-  return anchors;
+  return replaceAnchors(base.anchors, replacements);
 }
 
 /** A composite base contributes its own parts, so each of its marks can be moved separately. */
@@ -88,11 +89,14 @@ export function buildComposite(
   const placedMark = placedParts[placedParts.length - 1]!;
   // The five tones of ơ then share its one union of o and the horn.
   const reusesBaseOutline = baseParts.every(
-    (part, index) => part === parts[index] && !doBoundsOverlap(getPartBounds(part), placedMark.bounds!),
+    (part, index) =>
+      part === parts[index] && !doBoundsOverlap(getPartBounds(part), placedMark.bounds!),
   );
   return {
     ...merged,
-    getOutline: reusesBaseOutline ? () => [...base.outline, ...placedMark.getOutline()] : merged.getOutline,
+    getOutline: reusesBaseOutline
+      ? () => [...base.outline, ...placedMark.getOutline()]
+      : merged.getOutline,
     construction: { kind: 'composite', base, parts },
     getAnchors: () => combineAnchors(base, parts[parts.length - 1]!),
   };

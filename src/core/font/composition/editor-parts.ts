@@ -8,8 +8,9 @@ import { findGlyphByCodePoint, getGlyph } from '../glyph-lookup';
 import { resolveGlyph } from '../resolve-glyph';
 import type { ResolvedGlyph } from '../resolved-types';
 import type { Font, GlyphId } from '../types';
-import { findMarkAnchorName } from './attachment';
+import { findMarkAnchorName, isDefaultAnchorName } from './attachment';
 import { findBaseCodePoint } from './base-character';
+import { roundPoint } from './glyph-geometry';
 
 const CEDILLA = 0x0327;
 const LETTER_CATEGORIES = ['lowercase', 'uppercase', 'caselessLetter'];
@@ -88,7 +89,12 @@ export function listEditableAnchors(font: Font, glyphId: GlyphId): EditableAncho
     (takesMarks &&
       listUsedAnchorNames(font.glyphs).has(name) &&
       (name !== 'cedilla' || takesCedilla));
-  return Object.entries(anchors)
-    .map(([name, point]) => ({ name, point, isMoved: glyph.anchors[name] !== undefined }))
+  const defaultAnchors = Object.entries(anchors).filter(([name]) => isDefaultAnchorName(name));
+  return Object.entries({ ...Object.fromEntries(defaultAnchors), ...glyph.anchors })
+    .map(([name, point]) => ({
+      name,
+      point: roundPoint(point),
+      isMoved: glyph.anchors[name] !== undefined,
+    }))
     .filter(({ name, isMoved }) => isMoved || isUsed(name));
 }

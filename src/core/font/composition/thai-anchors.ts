@@ -17,7 +17,7 @@ const ASCENDER_CLEARANCE = 40;
 /** The share of an ascender consonant's width, from the left, that gives its body height. */
 const BODY_WIDTH_FRACTION = 0.45;
 /** With less of the width free of the ascender, as under the curl of some ฬ, marks go above it. */
-const MIN_ROOM_FRACTION = 0.55;
+const MIN_ROOM_FRACTION = 0.48;
 
 /** Left of the ascender, at the height of the body; `null` when the design has no such room. */
 function findAnchorBesideAscender(samples: OutlineSamples, unitScale: number): Point | null {
