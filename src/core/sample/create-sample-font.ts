@@ -8,7 +8,7 @@ import { scaleProgress, type Task } from '../runtime/task';
 import { autoKernFont } from '../spacing/auto-kern';
 import { autoSpaceFont } from '../spacing/auto-space';
 import { DIGITS } from './digits';
-import { drawCenterLines, SAMPLE_BRUSH } from './draw-center-lines';
+import { drawCenterLinesInSteps, SAMPLE_BRUSH } from './draw-center-lines';
 import { LOWERCASE } from './lowercase';
 import { MARKS } from './marks';
 import { SYMBOLS } from './symbols';
@@ -29,7 +29,7 @@ function* drawSampleGlyphs(font: Font): Task<Font> {
     const glyph = findGlyphByCharacter(font, character);
     if (!glyph) throw new Error(`character must be in the sample's sets, received ${character}`);
     const shapes = yield* scaleProgress(
-      drawCenterLines(pathData, glyph.isMark),
+      drawCenterLinesInSteps(pathData, glyph.isMark),
       glyphs.length / drawings.length,
       (glyphs.length + 1) / drawings.length,
     );

@@ -5,7 +5,7 @@ import { outlineStroke } from '../geometry/stroke';
 import { parseSvgPath } from '../geometry/svg-path';
 import { transformOutline } from '../geometry/transform';
 import type { Contour, StrokeStyle, Transform } from '../geometry/types';
-import type { Task } from '../runtime/task';
+import { completeTask, type Task } from '../runtime/task';
 
 export const SAMPLE_BRUSH: StrokeStyle = { size: 70, taper: 0, smoothing: 0.25 };
 
@@ -28,7 +28,7 @@ function drawStroke(centerLine: Contour, size: number): Shape {
 }
 
 /** Draws each subpath of `pathData` with the Brush, at 1000 units per em. */
-export function* drawCenterLines(pathData: string, isMark: boolean): Task<Shape[]> {
+export function* drawCenterLinesInSteps(pathData: string, isMark: boolean): Task<Shape[]> {
   const size = isMark ? MARK_SIZE : SAMPLE_BRUSH.size;
   const centerLines = transformOutline(parseSvgPath(pathData), PLACEMENT);
   const shapes: Shape[] = [];
@@ -37,4 +37,8 @@ export function* drawCenterLines(pathData: string, isMark: boolean): Task<Shape[
     yield shapes.length / centerLines.length;
   }
   return shapes;
+}
+
+export function drawCenterLines(pathData: string, isMark: boolean): Shape[] {
+  return completeTask(drawCenterLinesInSteps(pathData, isMark));
 }
