@@ -72,15 +72,29 @@ function formatValue(value: PlistValue, indent: string): string {
     const items = value.map((item) => formatValue(item, childIndent));
     return `${indent}<array>\n${items.join('')}${indent}</array>\n`;
   }
-  const entries: string[] = [];
-  value.forEach((item, key) => {
-    if (item === undefined) return;
-    entries.push(`${childIndent}<key>${escapeXml(key)}</key>\n${formatValue(item, childIndent)}`);
-  });
+  const entries = Array.from(value, (entry) => formatEntry(entry[0], entry[1], childIndent));
   return `${indent}<dict>\n${entries.join('')}${indent}</dict>\n`;
 }
 
-export function writePlist(value: PlistValue): string {
-  const body = formatValue(value, '  ');
+function formatEntry(key: string, value: PlistValue | undefined, indent: string): string {
+  if (value === undefined) return '';
+  return `${indent}<key>${escapeXml(key)}</key>\n${formatValue(value, indent)}`;
+}
+
+function formatDocument(body: string): string {
   return `${XML_DECLARATION}\n${PLIST_DOCTYPE}\n<plist version="1.0">\n${body}</plist>\n`;
+}
+
+export function writePlist(value: PlistValue): string {
+  return formatDocument(formatValue(value, '  '));
+}
+
+/** `writePlist` for a large dictionary, with one step per entry. */
+export function* writePlistInSteps(dictionary: ReadonlyMap<string, PlistValue>): Task<string> {
+  const entries: string[] = [];
+  for (const [key, value] of dictionary) {
+    entries.push(formatEntry(key, value, '    '));
+    yield entries.length / dictionary.size;
+  }
+  return formatDocument(`  <dict>\n${entries.join('')}  </dict>\n`);
 }

@@ -6,10 +6,10 @@ import type { Font, GlyphId } from '../../font/types';
 import { scaleProgress, type Task } from '../../runtime/task';
 import type { SourceGlyph } from '../sources/types';
 import { writeZip, type ZipFile } from '../zip';
-import { exportGlyphs } from './export-glyphs';
+import { convertToUfoGlyphs } from './convert-to-ufo-glyphs';
 import { createFileNamer } from './file-names';
 import { writeDesignspace, type ExportedMaster } from './write-designspace';
-import { FIXED_FILE_COUNT, writeUfo } from './write-ufo';
+import { writeUfo, type UfoFile } from './write-ufo';
 
 export interface UfoArchive {
   readonly fileName: string;
@@ -20,6 +20,7 @@ interface ExportedStyle {
   readonly font: Font;
   readonly fileName: string;
   readonly glyphs: ReadonlyMap<GlyphId, SourceGlyph>;
+  readonly files: readonly UfoFile[];
 }
 
 function removeSpaces(name: string): string {
@@ -49,9 +50,9 @@ function* listFiles(styles: readonly ExportedStyle[]): Generator<ZipFile> {
     const name = `${createFileName(designspace.name)}.designspace`;
     yield { name, bytes: strToU8(writeDesignspace(designspace, masters)) };
   }
-  for (const { font, fileName, glyphs } of styles) {
-    for (const [path, text] of writeUfo(font, glyphs)) {
-      yield { name: `${fileName}/${path}`, bytes: strToU8(text) };
+  for (const { fileName, files } of styles) {
+    for (const [path, writeText] of files) {
+      yield { name: `${fileName}/${path}`, bytes: strToU8(writeText()) };
     }
   }
 }
@@ -62,11 +63,13 @@ export function* writeUfoArchive(fonts: readonly Font[]): Task<UfoArchive> {
   const styles: ExportedStyle[] = [];
   for (const font of fonts) {
     const start = (0.2 * styles.length) / fonts.length;
-    const glyphs = yield* scaleProgress(exportGlyphs(font), start, start + 0.2 / fonts.length);
+    const middle = start + 0.1 / fonts.length;
+    const glyphs = yield* scaleProgress(convertToUfoGlyphs(font), start, middle);
+    const files = yield* scaleProgress(writeUfo(font, glyphs), middle, start + 0.2 / fonts.length);
     const stem = createFileName(removeSpaces(`${font.familyName}-${font.styleName}`));
-    styles.push({ font, fileName: `${stem}.ufo`, glyphs });
+    styles.push({ font, fileName: `${stem}.ufo`, glyphs, files });
   }
-  const fileCount = styles.reduce((sum, { glyphs }) => sum + glyphs.size + FIXED_FILE_COUNT + 1, 0);
+  const fileCount = styles.reduce((sum, { files }) => sum + files.length + 1, 0);
   const bytes = yield* scaleProgress(writeZip(listFiles(styles), fileCount), 0.2, 1);
   return { fileName: `${createFileName(removeSpaces(`${fonts[0]!.familyName}-UFO`))}.zip`, bytes };
 }

@@ -1,22 +1,22 @@
 /** Writes one style as the files of a UFO 3. */
 import { makeUniqueGlyphName } from '../../font/glyph-names';
 import type { Font, GlyphId, KerningKey } from '../../font/types';
+import { scaleProgress, type Task } from '../../runtime/task';
 import { LEFT_GROUP_PREFIX, RIGHT_GROUP_PREFIX, type SourceGlyph } from '../sources/types';
 import { createFileNamer, markCapitals } from './file-names';
 import { createFontInfo } from './font-info';
 import { LIB_KEYS } from './lib-keys';
-import { writePlist, type PlistValue } from './plist';
+import { writePlist, writePlistInSteps, type PlistValue } from './plist';
 import { writeFeatures } from './write-features';
 import { writeGlif } from './write-glif';
 
-/** The files of a UFO besides its glyphs. */
-export const FIXED_FILE_COUNT = 8;
-
 const CREATOR = 'app.fontcreationstudio';
+
+export type UfoFile = readonly [path: string, writeText: () => string];
 
 type ExportedGlyphs = ReadonlyMap<GlyphId, SourceGlyph>;
 
-function createKerning({ kerning }: Font, glyphs: ExportedGlyphs) {
+function* createKerning({ kerning }: Font, glyphs: ExportedGlyphs) {
   const names = new Map<KerningKey, string>(Array.from(glyphs, ([id, { name }]) => [id, name]));
   const groups = new Map<string, string[]>();
   const usedNames = new Set<string>();
@@ -37,11 +37,12 @@ function createKerning({ kerning }: Font, glyphs: ExportedGlyphs) {
       if (names.has(rightKey)) values.set(names.get(rightKey)!, row[rightKey]!.value);
     }
     if (names.has(leftKey) && values.size > 0) pairs.set(names.get(leftKey)!, values);
+    yield 0;
   }
   return { groups, pairs };
 }
 
-function createLib(glyphs: readonly SourceGlyph[]): PlistValue {
+function createLib(glyphs: readonly SourceGlyph[]): Map<string, PlistValue> {
   const renamed = glyphs.filter(({ name, productionName }) => name !== productionName);
   const skipped = glyphs.filter(({ isExported }) => !isExported);
   // Once a font lists any category, compilers attach marks only to the glyphs listed as bases.
@@ -65,27 +66,38 @@ function createLib(glyphs: readonly SourceGlyph[]): PlistValue {
   );
 }
 
-/** Yields each file's path inside the UFO and its text, writing it only when it is asked for. */
-export function* writeUfo(font: Font, glyphs: ExportedGlyphs): Generator<[string, string]> {
+/** Returns each file's path inside the UFO and its text, which is written only when asked for. */
+export function* writeUfo(font: Font, glyphs: ExportedGlyphs): Task<UfoFile[]> {
+  const createFileName = createFileNamer();
+  const contents = new Map<string, string>();
+  const glyphFiles: UfoFile[] = [];
+  for (const glyph of glyphs.values()) {
+    const fileName = `${createFileName(markCapitals(glyph.name))}.glif`;
+    contents.set(glyph.name, fileName);
+    glyphFiles.push([`glyphs/${fileName}`, () => writeGlif(glyph)]);
+    yield 0;
+  }
+  const { groups, pairs } = yield* createKerning(font, glyphs);
+  const kerningText = yield* scaleProgress(writePlistInSteps(pairs), 0, 0.6);
+  const libText = yield* scaleProgress(
+    writePlistInSteps(createLib([...glyphs.values()])),
+    0.6,
+    0.8,
+  );
+  const contentsText = yield* scaleProgress(writePlistInSteps(contents), 0.8, 1);
   const metaInfo = new Map<string, PlistValue>([
     ['creator', CREATOR],
     ['formatVersion', 3],
   ]);
-  yield ['metainfo.plist', writePlist(metaInfo)];
-  yield ['fontinfo.plist', writePlist(createFontInfo(font))];
-  yield ['layercontents.plist', writePlist([['public.default', 'glyphs']])];
-  yield ['lib.plist', writePlist(createLib([...glyphs.values()]))];
-  yield ['features.fea', writeFeatures(font, glyphs)];
-  const { groups, pairs } = createKerning(font, glyphs);
-  yield ['groups.plist', writePlist(groups)];
-  yield ['kerning.plist', writePlist(pairs)];
-
-  const createFileName = createFileNamer();
-  const contents = new Map<string, string>();
-  for (const glyph of glyphs.values()) {
-    const fileName = `${createFileName(markCapitals(glyph.name))}.glif`;
-    contents.set(glyph.name, fileName);
-    yield [`glyphs/${fileName}`, writeGlif(glyph)];
-  }
-  yield ['glyphs/contents.plist', writePlist(contents)];
+  return [
+    ['metainfo.plist', () => writePlist(metaInfo)],
+    ['fontinfo.plist', () => writePlist(createFontInfo(font))],
+    ['layercontents.plist', () => writePlist([['public.default', 'glyphs']])],
+    ['lib.plist', () => libText],
+    ['features.fea', () => writeFeatures(font, glyphs)],
+    ['groups.plist', () => writePlist(groups)],
+    ['kerning.plist', () => kerningText],
+    ['glyphs/contents.plist', () => contentsText],
+    ...glyphFiles,
+  ];
 }

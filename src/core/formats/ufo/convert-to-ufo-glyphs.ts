@@ -81,7 +81,7 @@ function* selectGlyphs(font: Font): Task<Glyph[]> {
 }
 
 /** Returns the glyphs in their order, by ID. A built glyph is written as its outline. */
-export function* exportGlyphs(font: Font): Task<Map<GlyphId, SourceGlyph>> {
+export function* convertToUfoGlyphs(font: Font): Task<Map<GlyphId, SourceGlyph>> {
   const glyphs = yield* selectGlyphs(font);
   const names = assignNames(font, glyphs);
   const mappedCodePoints = new Set(glyphs.map((glyph) => glyph.codePoint));
