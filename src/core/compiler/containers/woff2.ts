@@ -8,7 +8,10 @@ import { HEADER_TRAILER, packHeaderStart } from './woff';
 const HEADER_BYTE_COUNT = 48;
 /** `EncoderMode.FONT`, which is a const enum and so cannot be imported. */
 const BROTLI_FONT_MODE = 2;
-/** Larger data gets a faster quality. Quality 11 takes Hermes many seconds for any real font. */
+/**
+ * Larger data gets quality 7, the fastest that models the context of a byte, which saves about 7%.
+ * Quality 11 takes Hermes many seconds for any real font.
+ */
 const MAX_HIGH_QUALITY_BYTE_COUNT = 0x10000;
 
 /** The start of the format's table of known tags, which covers every table that is written. */
@@ -46,7 +49,7 @@ export function wrapWoff2(sfnt: Sfnt, transformedGlyf: Uint8Array): Uint8Array {
     return [KNOWN_TAGS.indexOf(tag), ...lengths.flatMap(encodeBase128)];
   });
   const stream = concatenateBytes(tables.map(({ tag, data }) => transformedTables[tag] ?? data));
-  const quality = stream.length <= MAX_HIGH_QUALITY_BYTE_COUNT ? 9 : 5;
+  const quality = stream.length <= MAX_HIGH_QUALITY_BYTE_COUNT ? 9 : 7;
   const compressed = brotliEncode(stream, { quality, mode: BROTLI_FONT_MODE });
 
   const byteCount = HEADER_BYTE_COUNT + directory.length + compressed.length;
