@@ -36,7 +36,7 @@ test('switching the style in the editor stays on the glyph, above that style’s
 
 test('Export shares the fonts of all styles', async ({ app }) => {
   await openFamily(app, 'export');
-  const file = await app.captureSharedFile(() => app.tapButton('Share all 2 fonts'));
+  const file = await app.captureSharedFile(() => app.tapButton('Share all fonts'));
   expect(Object.keys(unzipSync(file.bytes)).map((name) => name.slice(0, -4))).toEqual([
     'SampleHand-Regular',
     'SampleHand-Bold',

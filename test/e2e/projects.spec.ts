@@ -102,7 +102,7 @@ test('Share project writes the whole family', async ({ app }) => {
   const fonts = createFeaturedFamily().map((font) => ({ ...font, familyName: 'A/B: ไทย' }));
   await app.open({ fonts });
   await chooseAction(app, 'A/B: ไทย Bold', 'Share project');
-  const file = await app.captureSharedFile(() => app.tapButton('Share all 2 styles'));
+  const file = await app.captureSharedFile(() => app.tapButton('Share the whole family'));
   expect(file.name).toBe('A B ไทย.fontstudio');
   expect(completeTask(readProjectFile(file.bytes))).toEqual(fonts);
 });

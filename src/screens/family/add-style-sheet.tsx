@@ -116,7 +116,7 @@ function AddStyleForm({ source, onClose, onAdded }: AddStyleFormProps) {
               icon={WandSparkles}
               titleColor="accent"
               title="Make Bold or Italic for me"
-              subtitle="Thickens or slants the letters you drew"
+              subtitle="Thickens or slants your letters"
               hasChevron
               onPress={() => {
                 onClose();

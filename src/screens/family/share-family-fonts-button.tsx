@@ -32,7 +32,7 @@ export function ShareFamilyFontsButton({ format, includesColor }: Omit<FamilyExp
   return (
     <Row
       icon={Files}
-      title={`Share all ${styleNames.length} fonts`}
+      title="Share all fonts"
       subtitle={`${formatList(styleNames)} as ${format.toUpperCase()}, in one zip`}
       hasChevron
       onPress={share}

@@ -64,11 +64,7 @@ function ShareChoices({
         )}
         {progress === null && styleIds.length > 1 && (
           <>
-            <Button
-              label={`Share all ${styleIds.length} styles`}
-              icon={Package}
-              onPress={() => share(styleIds)}
-            />
+            <Button label="Share the whole family" icon={Package} onPress={() => share(styleIds)} />
             <Button
               label={`Share ${project.styleName} only`}
               variant="secondary"

@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { validateLinkedStyleName } from '@/core/font/family';
 import { validateFamilyName } from '@/core/font/validation';
 import { TextField } from '@/ui/text-field';
 import type { ProjectNames } from '@/workflows/projects';
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
 
 export interface NameForm {
   readonly names: ProjectNames;
@@ -40,13 +42,14 @@ interface NameFieldsProps {
 }
 
 export function NameFields({ form, familyHint }: NameFieldsProps) {
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const inputProps = {
     autoCapitalize: 'words',
     autoCorrect: false,
     returnKeyType: 'done',
   } as const;
   return (
-    <View style={styles.fields}>
+    <View style={isStacked ? styles.column : styles.row}>
       <TextField
         {...inputProps}
         label="Family name"
@@ -55,7 +58,7 @@ export function NameFields({ form, familyHint }: NameFieldsProps) {
         onChangeText={(name) => form.setName('familyName', name)}
         error={form.errors.familyName}
         hint={familyHint}
-        style={styles.familyField}
+        style={!isStacked && styles.familyField}
       />
       <TextField
         {...inputProps}
@@ -63,14 +66,15 @@ export function NameFields({ form, familyHint }: NameFieldsProps) {
         value={form.names.styleName}
         onChangeText={(name) => form.setName('styleName', name)}
         error={form.errors.styleName}
-        style={styles.styleField}
+        style={!isStacked && styles.styleField}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: 8 },
+  column: { gap: 8 },
+  row: { flexDirection: 'row', gap: 8 },
   familyField: { flex: 5 },
   styleField: { flex: 3 },
 });

@@ -91,7 +91,7 @@ function NewProjectForm({ onCreated }: Pick<NewProjectSheetProps, 'onCreated'>) 
 
 function SetSample({ setId }: { readonly setId: CharacterSetId }) {
   return (
-    <Text aria-hidden color="textSecondary" style={styles.sample}>
+    <Text aria-hidden allowFontScaling={false} color="textSecondary" style={styles.sample}>
       {CHARACTER_SETS[setId].sample}
     </Text>
   );

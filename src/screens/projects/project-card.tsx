@@ -10,7 +10,7 @@ import { IconButton } from '@/ui/icon-button';
 import { ProgressRing } from '@/ui/progress';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
-import { MIN_TOUCH_SIZE, RADII } from '@/ui/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { formatEditDate } from './format-edit-date';
@@ -64,12 +64,10 @@ function ProjectRow({
   const styles = useStyles();
   const { preview } = project;
   const label = getProjectLabel(project);
-  const details = [
-    preview && `${preview.drawnGlyphCount} of ${formatCount(preview.glyphCount, 'glyph')}`,
-    `Edited ${formatEditDate(project.updatedAt, currentTimestamp)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const counts =
+    preview && `${preview.drawnGlyphCount} of ${formatCount(preview.glyphCount, 'glyph')} · `;
+  const editDate = `Edited ${formatEditDate(project.updatedAt, currentTimestamp)}`;
+  const details = (counts ?? '') + editDate;
   return (
     <View>
       <Touchable
@@ -96,9 +94,14 @@ function ProjectRow({
               </Text>
               {styleCount > 1 && <StyleCountBadge styleCount={styleCount} />}
             </View>
-            <Text variant="caption" color="textSecondary">
-              {details}
-            </Text>
+            <View style={styles.details}>
+              <Text variant="caption" color="textSecondary">
+                {counts}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {editDate}
+              </Text>
+            </View>
           </View>
           <View aria-hidden style={styles.ring}>
             <ProgressRing
@@ -124,7 +127,7 @@ function EmptyPreview() {
   const styles = useStyles();
   return (
     <View style={styles.ruledLines}>
-      <Text color="textSecondary" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+      <Text color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1}>
         Tap to draw your first letter
       </Text>
     </View>
@@ -163,6 +166,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   texts: { flex: 1, gap: 2 },
   names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   badge: {
     flexDirection: 'row',

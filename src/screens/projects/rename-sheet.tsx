@@ -51,7 +51,7 @@ function RenameForm({
       <SheetBody>
         <NameFields
           form={form}
-          familyHint={siblings.length > 0 ? `Renames all ${siblings.length + 1} styles` : undefined}
+          familyHint={siblings.length > 0 ? 'Renames every style' : undefined}
         />
       </SheetBody>
       <SheetFooter>

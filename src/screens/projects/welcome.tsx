@@ -36,11 +36,11 @@ export function Welcome({ onCreate, onSampleCreated }: WelcomeProps) {
         <WelcomeIllustration />
         <View style={styles.texts}>
           <Text role="heading" variant="largeTitle" isCentered style={styles.title}>
-            Your hand, as a real font
+            Your hand, as a&nbsp;real&nbsp;font
           </Text>
           <Text color="textSecondary" isCentered style={styles.message}>
-            Draw letters with your finger and type with them in other apps. Everything stays on this
-            device.
+            Draw letters with your finger and type with them in other apps. Everything stays on
+            this&nbsp;device.
           </Text>
         </View>
       </ScrollView>
