@@ -160,6 +160,16 @@ describe('changeWeight', () => {
     expect(getKerningValue(font.kerning, glyphId, glyphId)).toBe(-33);
   });
 
+  it('keeps the gaps of a mark to its stored anchors', () => {
+    const drawnFont = brushCharacter(createStemFont(), '\u0301', 'M100 600L160 680');
+    const glyphId = getGlyphId(drawnFont, '\u0301');
+    const anchors = { _top: { x: 100, y: 500 }, top: { x: 100, y: 720 } };
+    const font = updateGlyph(drawnFont, glyphId, (glyph) => ({ ...glyph, anchors }));
+    const mark = resolveLetter(change(font, 2), '\u0301');
+    expect(mark.bounds.yMin - mark.anchors._top.y).toBeCloseTo(70, -0.3);
+    expect(mark.anchors.top.y - mark.bounds.yMax).toBeCloseTo(10, -0.3);
+  });
+
   it('keeps the advance of kana', () => {
     const font = brushCharacter(createStemFont(), 'い', 'M300 600L300 100M700 600L700 250');
     expect(resolveLetter(change(font, 2), 'い').advanceWidth).toBe(1000);

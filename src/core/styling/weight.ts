@@ -5,6 +5,7 @@ import { createShapes } from '../font/composition/decompose';
 import { getKanaFrame, getThaiConsonantHeight } from '../font/composition/guides';
 import { isSpaceGlyph } from '../font/glyph-lookup';
 import { uniteShapes } from '../font/layer-resolution';
+import { resolveGlyph } from '../font/resolve-glyph';
 import type { Font, Glyph, Layer } from '../font/types';
 import { getUnitScale } from '../font/units';
 import { splitIntoShapes } from '../geometry/booleans';
@@ -31,16 +32,17 @@ interface Body {
   readonly hasAccents: boolean;
 }
 
+/** For one shape: its vertical shift at height `y` before the offset, per unit of distance. */
+type ShiftSelector = (shape: Outline) => (y: number) => number;
+
 function isKana(font: Font, glyph: Glyph): boolean {
   const codePoint = findBaseCodePoint(font, glyph);
   return codePoint !== null && getScript(codePoint) === 'kana';
 }
 
-/** A mark has no body: it grows in all directions. */
-function findBody(font: Font, glyph: Glyph): Body | null {
+function findBody(font: Font, glyph: Glyph): Body {
   const { metrics } = font;
   const codePoint = findBaseCodePoint(font, glyph);
-  if (glyph.isMark) return null;
   if (isKana(font, glyph)) {
     const { yMin, yMax } = getKanaFrame(metrics).inner;
     return { bottom: yMin, top: yMax, hasAccents: false };
@@ -65,16 +67,28 @@ function getHorizontalTransform(font: Font, glyph: Glyph, distance: number): Tra
   return createScaling(1 - (2 * distance) / (xMax - xMin), 1, { x: glyph.advanceWidth / 2, y: 0 });
 }
 
-/** The shift at height `y` that the offset takes back at the guides. */
-function getVerticalShift(y: number, body: Body, distance: number): number {
-  const heightRatio = Math.min(1, Math.max(0, (y - body.bottom) / (body.top - body.bottom)));
-  return distance * (1 - 2 * heightRatio);
+/** 1 for a mark above the letters, -1 for one below them and 0 for one across them. */
+function findMarkSide(font: Font, glyph: Glyph): number {
+  const { bounds } = resolveGlyph(font, glyph.id);
+  const middleY = font.metrics.xHeight / 2;
+  if (!bounds) return 0;
+  return Number(bounds.yMin > middleY) - Number(bounds.yMax < middleY);
+}
+
+function createBodyShift(font: Font, glyph: Glyph): ShiftSelector {
+  const { bottom, top, hasAccents } = findBody(font, glyph);
+  return (shape) => {
+    // An accent rises, which keeps its gap to the letter.
+    if (hasAccents && getOutlineBounds(shape)!.yMin > ACCENT_HEIGHT_RATIO * top) return () => 1;
+    // The offset takes this shift back at both guides.
+    return (y) => 1 - 2 * Math.min(1, Math.max(0, (y - bottom) / (top - bottom)));
+  };
 }
 
 function planShapeOffset(
   contours: Outline,
-  body: Body | null,
   horizontal: Transform,
+  getShift: (y: number) => number,
   requestedDistance: number,
   unitScale: number,
 ): ShapeOffset {
@@ -82,13 +96,9 @@ function planShapeOffset(
     requestedDistance > 0
       ? requestedDistance
       : Math.max(requestedDistance, -MAX_THINNING_RATIO * measureStrokeWidth(contours, unitScale));
-  const isAccent =
-    body?.hasAccents && getOutlineBounds(contours)!.yMin > ACCENT_HEIGHT_RATIO * body.top;
   const warpPoint = (point: Point) => {
     const { x, y } = transformPoint(point, horizontal);
-    if (!body) return { x, y };
-    // An accent rises, which keeps its gap to the letter.
-    return { x, y: y + (isAccent ? distance : getVerticalShift(y, body, distance)) };
+    return { x, y: y + distance * getShift(y) };
   };
   return { contours, warpPoint, distance };
 }
@@ -97,20 +107,37 @@ function listOpenContours(layer: Layer): Contour[] {
   return layer.shapes.flatMap((shape) => shape.contours).filter((contour) => !contour.closed);
 }
 
+/** Moves the anchors that further marks stack on. A name with `_` attaches the mark itself. */
+function shiftStackingAnchors(anchors: Glyph['anchors'], deltaY: number): Glyph['anchors'] {
+  return Object.fromEntries(
+    Object.entries(anchors).map(([name, { x, y }]) => [
+      name,
+      { x, y: name.startsWith('_') ? y : y + deltaY },
+    ]),
+  );
+}
+
+function widenAdvance(font: Font, glyph: Glyph, distance: number): number {
+  if (glyph.advanceWidth === 0 || isKana(font, glyph)) return glyph.advanceWidth;
+  const inkGrowth = isSpaceGlyph(glyph) ? 0 : 2 * distance;
+  return Math.max(0, Math.round(glyph.advanceWidth * getWidening(font, distance) + inkGrowth));
+}
+
 /**
  * Moves every edge of `glyph` outward by `distance` font units, keeping its heights on the guides
- * and its counters open. The strokes of each layer merge. `toleranceScale` above 1 trades
- * precision for speed, for a preview.
+ * and its counters open. A mark grows away from its base. The strokes of each layer merge.
+ * `toleranceScale` above 1 trades precision for speed, for a preview.
  */
 export function offsetGlyph(font: Font, glyph: Glyph, distance: number, toleranceScale = 1): Glyph {
   const unitScale = getUnitScale(font.metrics);
-  const body = findBody(font, glyph);
   const horizontal = getHorizontalTransform(font, glyph, distance);
+  const markSide = glyph.isMark ? findMarkSide(font, glyph) : 0;
+  const selectShift = glyph.isMark ? () => () => markSide : createBodyShift(font, glyph);
   const shapeDistance = glyph.isMark ? MARK_DISTANCE_RATIO * distance : distance;
   const layers = applyCuttingLayers(glyph, unitScale).layers.map((layer): Layer => {
     if (layer.shapes.length === 0) return layer;
-    const shapeOffsets = splitIntoShapes(uniteShapes(layer.shapes, unitScale)).map((contours) =>
-      planShapeOffset(contours, body, horizontal, shapeDistance, unitScale),
+    const shapeOffsets = splitIntoShapes(uniteShapes(layer.shapes, unitScale)).map((shape) =>
+      planShapeOffset(shape, horizontal, selectShift(shape), shapeDistance, unitScale),
     );
     const openShapes = listOpenContours(layer).map((contour) => ({
       contours: [transformContour(contour, horizontal)],
@@ -118,12 +145,13 @@ export function offsetGlyph(font: Font, glyph: Glyph, distance: number, toleranc
     const outline = offsetShapes(shapeOffsets, unitScale * toleranceScale);
     return { ...layer, shapes: [...createShapes(outline), ...openShapes] };
   });
-  const keepsAdvance = glyph.advanceWidth === 0 || isKana(font, glyph);
-  const inkGrowth = isSpaceGlyph(glyph) ? 0 : 2 * distance;
-  const widenedAdvance = Math.round(glyph.advanceWidth * getWidening(font, distance) + inkGrowth);
+  const movedGlyph = transformAttachments(font, glyph, (part) =>
+    getHorizontalTransform(font, part, distance),
+  );
   return {
-    ...transformAttachments(font, glyph, (part) => getHorizontalTransform(font, part, distance)),
+    ...movedGlyph,
     layers,
-    advanceWidth: keepsAdvance ? glyph.advanceWidth : Math.max(0, widenedAdvance),
+    anchors: shiftStackingAnchors(movedGlyph.anchors, 2 * markSide * shapeDistance),
+    advanceWidth: widenAdvance(font, glyph, distance),
   };
 }
