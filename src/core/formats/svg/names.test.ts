@@ -70,6 +70,11 @@ it('creates one glyph from a named group without a matching descendant', () => {
   expect(readNames(`<g id="logo">${content}</g>`)).toEqual(['logo']);
 });
 
+it('treats a named layer of many separate letters as unnamed drawings', () => {
+  const letters = Array.from({ length: 10 }, (_, index) => formatRectangle('', index * 80));
+  expect(readNames(`<g id="Alphabet">${letters.join('')}</g>`)).toEqual(Array(10).fill(null));
+});
+
 it('prefers the name of an instance to that of its symbol', () => {
   const symbol = `<symbol id="b">${formatRectangle('')}</symbol>`;
   expect(readNames(`${symbol}<use href="#b"/><use id="d" href="#b" x="100"/>`)).toEqual(['b', 'd']);

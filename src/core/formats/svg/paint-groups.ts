@@ -13,15 +13,13 @@ import type { IndexedPaint, Paint, Scene, SceneNode } from './types';
 export interface PaintGroup {
   /** `null` for the group of all paints without a name. */
   readonly target: GlyphDefinition | null;
+  /** False for a name that matches no glyph and no character. */
+  readonly isMatch: boolean;
   readonly paints: readonly IndexedPaint[];
 }
 
-interface NamedGroup extends PaintGroup {
-  readonly isMatch: boolean;
-}
-
 function collectGroups(font: Font, root: SceneNode) {
-  const namedGroups: NamedGroup[] = [];
+  const namedGroups: PaintGroup[] = [];
   const unnamedPaints: IndexedPaint[] = [];
   let paintCount = 0;
 
@@ -68,7 +66,7 @@ export function groupPaints(font: Font, scene: Scene): PaintGroup[] {
   const { namedGroups, unnamedPaints } = collectGroups(font, root);
   const darkPaints = listPaints(root).filter(({ color }) => !isWhite(color));
 
-  const isCounter = ({ isMatch, paints }: NamedGroup) =>
+  const isCounter = ({ isMatch, paints }: PaintGroup) =>
     !isMatch &&
     areAllWhite(paints) &&
     darkPaints.some(({ bounds }) => doBoundsOverlap(bounds, getEnclosingBounds(paints)));
@@ -81,14 +79,14 @@ export function groupPaints(font: Font, scene: Scene): PaintGroup[] {
 
   const groups = namedGroups
     .filter((group) => !isCounter(group))
-    .map(({ target, paints }): PaintGroup => {
+    .map(({ target, isMatch, paints }): PaintGroup => {
       const bounds = getEnclosingBounds(paints);
       const laterCounters = counters.filter(
         (counter) =>
           counter.paintIndex > paints[0]!.paintIndex && doBoundsOverlap(counter.bounds, bounds),
       );
-      return { target, paints: [...invertIfWhite(paints), ...laterCounters] };
+      return { target, isMatch, paints: [...invertIfWhite(paints), ...laterCounters] };
     });
   const paints = darkPaints.length > 0 ? loosePaints : invertIfWhite(loosePaints);
-  return [...groups, { target: null, paints }];
+  return [...groups, { target: null, isMatch: false, paints }];
 }

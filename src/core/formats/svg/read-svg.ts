@@ -14,6 +14,9 @@ import { readScene } from './scene';
 import type { Artwork, SvgImport, UnsupportedContent } from './types';
 import { getTagName } from './values';
 
+/** A group with this many separate letters is a layer such as "Alphabet", not one new glyph. */
+const MIN_ALPHABET_LETTER_COUNT = 10;
+
 type UnorderedArtwork = Omit<Artwork, 'rowIndex'>;
 
 /** Whether `text` has an `svg` start tag. The document may still be malformed. */
@@ -56,18 +59,20 @@ function* createArtworks(groups: readonly PaintGroup[]): Task<UnorderedArtwork[]
   const artworks: UnorderedArtwork[] = [];
   const usedNames = new Set<string>();
   let paintCount = 0;
-  for (const { target, paints } of groups) {
+  for (const { target, isMatch, paints } of groups) {
     const start = paintCount / allPaints.length;
     paintCount += paints.length;
     const end = paintCount / allPaints.length;
     const shapes = yield* scaleProgress(paintShapes(paints, unitScale), start, end);
     if (shapes.length === 0) continue;
-    if (target) {
+    const letters = isMatch
+      ? []
+      : yield* scaleProgress(clusterLetters(shapes, unitScale), end, end);
+    if (target && letters.length < MIN_ALPHABET_LETTER_COUNT) {
       artworks.push({ ...createCluster(shapes), target, isDuplicate: usedNames.has(target.name) });
       usedNames.add(target.name);
     } else {
-      const letters = yield* scaleProgress(clusterLetters(shapes, unitScale), end, end);
-      for (const letter of letters) artworks.push({ ...letter, target, isDuplicate: false });
+      for (const letter of letters) artworks.push({ ...letter, target: null, isDuplicate: false });
     }
   }
   return artworks;
