@@ -12,6 +12,16 @@ import {
   type ShareSheet,
 } from '@/services/files';
 
+/** iOS copies each file opened from another app to the app's Inbox, and never deletes the copy. */
+function deleteInboxCopy(file: File): void {
+  if (Platform.OS !== 'ios' || !file.uri.includes('/Documents/Inbox/')) return;
+  try {
+    file.delete();
+  } catch {
+    // A remaining copy only takes up space, so the read still succeeds.
+  }
+}
+
 export function createDeviceFileSystem(): FileSystem {
   return {
     async writeTemporaryFile(fileName, bytes) {
@@ -27,8 +37,12 @@ export function createDeviceFileSystem(): FileSystem {
     // iOS, and it maps a `content:` URI to a path that Android's scoped storage denies.
     async readFile(uri, maxByteCount) {
       const file = new File(uri);
-      if (file.size > maxByteCount) throw new FileTooLargeError(file.size, maxByteCount);
-      return file.bytes();
+      try {
+        if (file.size > maxByteCount) throw new FileTooLargeError(file.size, maxByteCount);
+        return await file.bytes();
+      } finally {
+        deleteInboxCopy(file);
+      }
     },
   };
 }

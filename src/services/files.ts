@@ -13,7 +13,8 @@ export interface FileSystem {
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
   /**
    * Reads a picked or incoming `file:` or `content:` URI. Rejects with `FileTooLargeError`, before
-   * loading anything into memory, when the file is larger than `maxByteCount`.
+   * loading anything into memory, when the file is larger than `maxByteCount`. Read an incoming
+   * file once: the app's temporary copy of it is then deleted.
    */
   readFile(uri: string, maxByteCount: number): Promise<Uint8Array>;
 }
