@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams, useSegments } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 
@@ -12,6 +12,8 @@ import { hideActionMessage } from '@/ui/message-bar';
 import { LoadingState } from '@/ui/progress';
 import { Screen, ScreenBody } from '@/ui/screen';
 import { SheetHost } from '@/ui/sheet';
+
+import { STACK_SCREEN_OPTIONS } from './stack-options';
 
 /** Opens the project of the route, and keeps it open for all screens below it. */
 export function ProjectLayout() {
@@ -41,12 +43,19 @@ export function ProjectLayout() {
     case 'ready':
       return (
         <ProjectSessionProvider session={project.session}>
+          <ProjectBackSwipe />
           <SheetHost>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={STACK_SCREEN_OPTIONS} />
           </SheetHost>
         </ProjectSessionProvider>
       );
   }
+}
+
+/** The outer stack's back swipe closes the whole project, so only the tabs allow it. */
+function ProjectBackSwipe() {
+  const segments: readonly string[] = useSegments();
+  return <Stack.Screen options={{ gestureEnabled: segments.includes('(tabs)') }} />;
 }
 
 function LoadFailure({ onRetry }: { readonly onRetry: () => void }) {

@@ -8,6 +8,7 @@ import { SheetHost } from '@/ui/sheet';
 import { useColors } from '@/ui/theme';
 
 import { SaveFailureBanner } from './save-failure-banner';
+import { STACK_SCREEN_OPTIONS } from './stack-options';
 
 export function RootLayout() {
   const colors = useColors();
@@ -20,7 +21,7 @@ export function RootLayout() {
       <SafeAreaProvider>
         <SaveFailureBanner>
           <SheetHost>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={STACK_SCREEN_OPTIONS} />
           </SheetHost>
         </SaveFailureBanner>
         <MessageBarHost />
