@@ -4,7 +4,7 @@ import { getGlyph, hasDrawing } from '../font/glyph-lookup';
 import type { Font, GlyphId } from '../font/types';
 import { scaleProgress, type Task } from '../runtime/task';
 import { autoKernFont } from '../spacing/auto-kern';
-import { autoSpaceFont, spaceNewGlyph } from '../spacing/auto-space';
+import { autoSpaceFont, setAutomaticSideBearings, spaceNewGlyph } from '../spacing/auto-space';
 import { evenOutGlyphSize } from '../styling/even-out-size';
 import { listQuickDrawSections, listQuickDrawSteps } from './sequence';
 
@@ -37,7 +37,7 @@ export function* evenOutLetters(font: Font): Task<Font> {
     .filter((glyphId) => hasDrawing(getGlyph(font, glyphId)));
   let result = font;
   for (const [index, glyphId] of glyphIds.entries()) {
-    result = spaceNewGlyph(evenOutGlyphSize(result, glyphId), glyphId);
+    result = setAutomaticSideBearings(evenOutGlyphSize(result, glyphId), glyphId);
     yield index / glyphIds.length;
   }
   return result;

@@ -14,7 +14,7 @@ import { listPairKeys } from '../font/kerning-target';
 import { adjustSideBearings } from '../font/side-bearings';
 import { completeTask } from '../runtime/task';
 import { autoKernFont, computeAutoKerningValue } from './auto-kern';
-import { autoSpaceFont } from './auto-space';
+import { autoSpaceFont, spaceNewGlyph } from './auto-space';
 
 const CLASSIC = { method: 'classic', targetGap: 80, kerningStrength: 0.5 };
 const OPTICAL = { method: 'optical', targetGap: 80, kerningStrength: 0.7 };
@@ -151,5 +151,22 @@ describe.each([CLASSIC, OPTICAL])('autoKernFont with the $method method', (setti
         glyphPairs.map((pair) => computeAutoKerningValue(editedFont, ...pair, settings)),
       );
     }
+  });
+});
+
+describe('a kerned glyph that is redrawn', () => {
+  const kernedFont = setLockedValue(setKerningValue(kernFont(font), V, T, -9), T, V, -8);
+  const redrawnFont = spaceNewGlyph(
+    drawCharacter(kernedFont, 'V', [createRectangle(100, 0, 600, 700)]),
+    V,
+  );
+
+  it.each(['AV', 'VA', 'VÁ'])('gives %s the value of the new outline', (pair) => {
+    expect(getPairValue(redrawnFont, pair)).not.toBe(getPairValue(kernedFont, pair));
+    expect(getPairValue(redrawnFont, pair)).toBe(getPairValue(kernFont(redrawnFont), pair));
+  });
+
+  it('keeps its manual and locked pairs', () => {
+    expect(['VT', 'TV'].map((pair) => getPairValue(redrawnFont, pair))).toEqual([-9, -8]);
   });
 });

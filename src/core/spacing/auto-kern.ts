@@ -39,6 +39,19 @@ function createValueFunction(font: Font, settings: AutoSpacingSettings) {
   };
 }
 
+/** The kerning of two glyphs from their outlines alone; `null` when Auto kern skips the pair. */
+export function measureKerningValue(
+  font: Font,
+  leftGlyphId: GlyphId,
+  rightGlyphId: GlyphId,
+  settings: AutoSpacingSettings,
+): number | null {
+  const first = measureGlyph(font, leftGlyphId, settings);
+  const second = measureGlyph(font, rightGlyphId, settings);
+  if (!first || !second || !isKernedPair(first.glyph, second.glyph)) return null;
+  return createValueFunction(font, settings)(first.profile, second.profile);
+}
+
 /** The kerning that `autoKernFont` would leave between two glyphs. */
 export function computeAutoKerningValue(
   font: Font,
@@ -46,16 +59,9 @@ export function computeAutoKerningValue(
   rightGlyphId: GlyphId,
   settings: AutoSpacingSettings,
 ): number {
-  const first = measureGlyph(font, leftGlyphId, settings);
-  const second = measureGlyph(font, rightGlyphId, settings);
-  const isComputed =
-    first &&
-    second &&
-    isKernedPair(first.glyph, second.glyph) &&
-    !isUnderLock(font.kerning, leftGlyphId, rightGlyphId);
-  return isComputed
-    ? createValueFunction(font, settings)(first.profile, second.profile)
-    : getKeptValue(font, leftGlyphId, rightGlyphId);
+  const isLocked = isUnderLock(font.kerning, leftGlyphId, rightGlyphId);
+  const value = isLocked ? null : measureKerningValue(font, leftGlyphId, rightGlyphId, settings);
+  return value ?? getKeptValue(font, leftGlyphId, rightGlyphId);
 }
 
 function* measureGlyphs(font: Font, settings: AutoSpacingSettings): Task<MeasuredGlyph[]> {

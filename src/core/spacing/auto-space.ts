@@ -9,6 +9,7 @@ import { putGlyphs } from '../font/glyph-edits';
 import type { AutoSpacingSettings, Font, Glyph, GlyphId } from '../font/types';
 import { completeTask, scaleProgress, type Task } from '../runtime/task';
 import { getSpacingMethod } from './methods';
+import { refreshAutomaticPairs } from './refresh-kerning';
 import { findSpacedGlyph } from './spaced-glyphs';
 
 export interface AutoSpaceOptions {
@@ -68,9 +69,14 @@ export function* autoSpaceFont(
   return putGlyphs(spacedFont, spacedGlyphs.map(resetSideBearingModes));
 }
 
-/** Spaces one glyph after its drawing changed, leaving each side bearing that the user set. */
-export function spaceNewGlyph(font: Font, glyphId: GlyphId): Font {
+/** Sets the side bearings of one glyph, except those that the user set. */
+export function setAutomaticSideBearings(font: Font, glyphId: GlyphId): Font {
   const settings = font.settings.autoSpacing;
   const change = computeOwnChange(font, glyphId, settings, { keepsManualValues: true });
   return change ? completeTask(moveSideBearings(font, new Map([[glyphId, change]]))) : font;
+}
+
+/** Updates the automatic side bearings and kerning of one glyph after its drawing changed. */
+export function spaceNewGlyph(font: Font, glyphId: GlyphId): Font {
+  return refreshAutomaticPairs(setAutomaticSideBearings(font, glyphId), glyphId);
 }

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeCharacter } from '@/core/characters/character-names';
 import { addAlternate } from '@/core/font/feature-edits';
@@ -37,6 +37,9 @@ const GUIDE_LABELS: GuideLabelMap = {
   lowerVowels: 'Marks below',
 };
 
+/** Points: on a shorter phone the canvas needs the room of the letter strip. */
+const MIN_HEIGHT_FOR_STRIP = 640;
+
 interface DrawingStepProps {
   /** The letter that is being drawn. */
   readonly baseId: GlyphId;
@@ -47,6 +50,7 @@ interface DrawingStepProps {
 export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
   const session = useProjectSession();
   const font = useFont();
+  const showsStrip = useWindowDimensions().height >= MIN_HEIGHT_FOR_STRIP;
   const [version, setVersion] = useState({ baseId, glyphId: baseId });
   const [openSheet, setOpenSheet] = useState<'options' | 'sections' | null>(null);
   const glyphId =
@@ -119,12 +123,14 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
             />
           )}
         </View>
-        <LetterStrip
-          font={font}
-          glyphs={steps.map(({ glyph }) => glyph)}
-          currentIndex={stepIndex}
-          onSelect={selectStep}
-        />
+        {showsStrip && (
+          <LetterStrip
+            font={font}
+            glyphs={steps.map(({ glyph }) => glyph)}
+            currentIndex={stepIndex}
+            onSelect={selectStep}
+          />
+        )}
         <View style={styles.actions}>
           <IconButton
             icon={ArrowLeft}

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createMarkPreview } from '@/core/font/composition/mark-previews';
 import type { Font, GlyphId } from '@/core/font/types';
 import type { QuickDrawStep } from '@/core/quick-draw/sequence';
-import { spaceNewGlyph } from '@/core/spacing/auto-space';
+import { setAutomaticSideBearings } from '@/core/spacing/auto-space';
 import { FontText } from '@/screens/shared/font-text';
 import { SCREEN_MARGIN } from '@/ui/tokens';
 
@@ -23,7 +23,7 @@ export function Sentence({ font, step, glyphId }: SentenceProps) {
   const fontSize = Math.round(useWindowDimensions().height * FONT_SIZE_PER_HEIGHT);
   const markPreview = step.glyph.isMark ? createMarkPreview(font, glyphId) : null;
   const content = markPreview ?? {
-    font: spaceNewGlyph(font, glyphId),
+    font: setAutomaticSideBearings(font, glyphId),
     text: step.section.sentence,
   };
   return (

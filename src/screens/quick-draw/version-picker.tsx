@@ -46,4 +46,6 @@ export function VersionPicker({ font, baseId, glyphId, onSelect, onAdd }: Versio
   );
 }
 
-const styles = StyleSheet.create({ versions: { flexDirection: 'row', gap: 4 } });
+const styles = StyleSheet.create({
+  versions: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});
