@@ -39,7 +39,7 @@ const FORMAT_HINTS: Readonly<Record<FontFormat, string>> = {
 
 function formatFileSize(byteCount: number): string {
   const kilobytes = Math.ceil(byteCount / 1000);
-  return kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1000).toFixed(1)} MB`;
+  return kilobytes < 1000 ? `${kilobytes}\u00A0KB` : `${(kilobytes / 1000).toFixed(1)}\u00A0MB`;
 }
 
 function formatCaption(font: Font, format: FontFormat, byteCount: number | null): string {

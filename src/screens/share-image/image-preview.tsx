@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg from 'react-native-svg';
 
 import type { TextImage } from '@/core/formats/text-image/layout-text-image';
@@ -11,8 +12,9 @@ import { RADII } from '@/ui/tokens';
 import { Checkerboard } from './checkerboard';
 import { isLightColor } from './swatches';
 
-/** Leaves room for the message field above the keyboard. */
 const WINDOW_HEIGHT_RATIO = 0.24;
+/** Leaves room for the message field above the keyboard of a small phone. */
+const TYPING_WINDOW_HEIGHT_RATIO = 0.14;
 
 interface ImagePreviewProps {
   readonly image: TextImage;
@@ -27,7 +29,9 @@ export function ImagePreview({
   emptyMessage,
 }: ImagePreviewProps) {
   const styles = useStyles();
-  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
+  const isTyping = useKeyboardState((state) => state.isVisible);
+  const heightRatio = isTyping ? TYPING_WINDOW_HEIGHT_RATIO : WINDOW_HEIGHT_RATIO;
+  const height = Math.round(useWindowDimensions().height * heightRatio);
   if (!frame) {
     return (
       <View style={[styles.card, styles.emptyCard, { minHeight: height }]}>
@@ -63,6 +67,6 @@ export function ImagePreview({
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: RADII.card, borderWidth: 1, borderColor: colors.fill, overflow: 'hidden' },
-  emptyCard: { backgroundColor: colors.surface, justifyContent: 'center', padding: 24 },
+  emptyCard: { backgroundColor: colors.surface, justifyContent: 'center', paddingHorizontal: 24 },
   drawing: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { layoutTextImage, type TextAlignment } from '@/core/formats/text-image/layout-text-image';
 import { buildLayoutRules } from '@/core/shaping/layout-rules';
@@ -18,6 +18,7 @@ import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/ui/tokens';
 import { shareTextImage, type ImageFormat } from '@/workflows/export-image';
 
 import { ImagePreview } from './image-preview';
@@ -77,12 +78,14 @@ export function ShareImageScreen() {
   return (
     <Screen>
       <ProjectHeader title="Share as an image" onBack={() => goBackInProject(font.id)} />
-      <ScreenBody>
+      <View style={styles.preview}>
         <ImagePreview
           image={image}
           colors={colors}
           emptyMessage="Type a message with letters that you have drawn."
         />
+      </View>
+      <ScreenBody>
         <Card style={styles.card}>
           <TextField
             label="Message"
@@ -142,6 +145,14 @@ export function ShareImageScreen() {
 }
 
 const styles = StyleSheet.create({
+  preview: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: 8,
+  },
   card: { padding: 12, paddingBottom: 4, gap: 6 },
   hint: { marginTop: -6, paddingHorizontal: 4 },
 });

@@ -39,12 +39,14 @@ function getFontBounds(glyphMetrics: readonly GlyphMetrics[]): Bounds {
   return bounds ?? { xMin: 0, yMin: 0, xMax: 0, yMax: 0 };
 }
 
+/** An extremum that misses an integer only by floating-point error counts as that integer. */
 function roundOutward({ xMin, yMin, xMax, yMax }: Bounds): Bounds {
+  const epsilon = 1e-6;
   return {
-    xMin: Math.floor(xMin),
-    yMin: Math.floor(yMin),
-    xMax: Math.ceil(xMax),
-    yMax: Math.ceil(yMax),
+    xMin: Math.floor(xMin + epsilon),
+    yMin: Math.floor(yMin + epsilon),
+    xMax: Math.ceil(xMax - epsilon),
+    yMax: Math.ceil(yMax - epsilon),
   };
 }
 
