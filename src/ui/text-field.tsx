@@ -95,6 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 7,
     paddingHorizontal: 12,
   },
-  multilineInput: { minHeight: 112, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 88, marginTop: 0, paddingTop: 0, textAlignVertical: 'top' },
   note: { marginTop: 6, marginHorizontal: 4 },
 }));
