@@ -1,8 +1,6 @@
 /** Chooses the text in which the editor shows a glyph among its neighbors. */
 import { listCodePoints } from '../characters/code-points';
 import { getCategory, getScript } from '../characters/properties';
-import { listMarkBases } from '../font/composition/mark-previews';
-import { isCharacterDrawn } from '../font/composition/missing-parts';
 import type { Font, Glyph } from '../font/types';
 import { listDepictedCodePoints } from './template';
 
@@ -20,7 +18,6 @@ const CAPITALIZED_WORDS = (
 const FIRST_LOWERCASE = 0x61;
 const FIRST_UPPERCASE = 0x41;
 const BRACKET_PAIRS = ['()', '[]', '{}', '“”', '‘’', '«»', '‹›', '¿?', '¡!', '「」'];
-const MARK_SAMPLE_COUNT = 4;
 
 /** Type designers judge a glyph between a straight and a round letter. */
 function surroundWithControls(text: string, codePoint: number): string {
@@ -40,22 +37,12 @@ function surroundWithControls(text: string, codePoint: number): string {
   }
 }
 
-function getMarkSample(font: Font, glyph: Glyph, mark: string): string {
-  const bases = listMarkBases(font, glyph.id);
-  const drawnBases = bases.filter((codePoint) => isCharacterDrawn(font, codePoint));
-  return (drawnBases.length > 0 ? drawnBases : bases)
-    .slice(0, MARK_SAMPLE_COUNT)
-    .map((codePoint) => String.fromCodePoint(codePoint) + mark)
-    .join(' ');
-}
-
 /** Returns `null` for a glyph that no text can show. */
 export function getSampleWord(font: Font, glyph: Glyph): string | null {
   const text = String.fromCodePoint(...listDepictedCodePoints(font, glyph));
   const [codePoint, secondCodePoint] = listCodePoints(text);
   if (codePoint === undefined) return null;
   if (secondCodePoint !== undefined) return surroundWithControls(text, codePoint);
-  if (glyph.isMark) return getMarkSample(font, glyph, text);
   const brackets = BRACKET_PAIRS.find((pair) => pair.includes(text));
   if (brackets) return `${brackets[0]}hello${brackets[1]}`;
   const word = CAPITALIZED_WORDS[codePoint - FIRST_UPPERCASE];

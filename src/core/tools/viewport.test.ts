@@ -1,4 +1,10 @@
-import { convertToCanvas, convertToFontUnits, fitViewport, pinchViewport } from './viewport';
+import {
+  convertToCanvas,
+  convertToFontUnits,
+  fitViewport,
+  pinchViewport,
+  placeLoupe,
+} from './viewport';
 
 const VIEWPORT = { zoom: 0.5, originX: 40, originY: 400 };
 
@@ -29,4 +35,15 @@ it('limits the zoom relative to unitsPerEm', () => {
   const point = { x: 0, y: 0 };
   expect(pinchViewport(VIEWPORT, point, point, 1e6, 2000).zoom).toBe(6);
   expect(pinchViewport(VIEWPORT, point, point, 1e-6, 2000).zoom).toBe(0.04);
+});
+
+it('places the loupe above the touch', () => {
+  expect(placeLoupe({ x: 100, y: 400 }, 50, { width: 400, height: 600 })).toEqual({
+    x: 100,
+    y: 265,
+  });
+});
+
+it('moves the loupe beside a touch at the top of the canvas', () => {
+  expect(placeLoupe({ x: 100, y: 20 }, 50, { width: 400, height: 600 })).toEqual({ x: 235, y: 56 });
 });

@@ -16,8 +16,8 @@ import { useProjectSession } from '@/store/session-context';
 import { ActionSheet, type SheetAction } from '@/ui/action-sheet';
 import { showMessage } from '@/ui/message-bar';
 
-import { useSettings } from './options/use-settings';
 import { useEditedGlyph, type EditorProps } from './use-glyph-editor';
+import { useTemplateVisibility } from './use-template-visibility';
 
 interface EditorMenuProps extends EditorProps {
   readonly isOpen: boolean;
@@ -32,7 +32,7 @@ export function EditorMenu(props: EditorMenuProps) {
   const { editor, isOpen, onClose } = props;
   const session = useProjectSession();
   const { font, glyph } = useEditedGlyph(editor);
-  const [{ isTemplateVisible }, setSettings] = useSettings();
+  const [isTemplateVisible, setTemplateVisibility] = useTemplateVisibility(editor);
   const versionBaseId = findVersionBaseId(font, glyph.id);
   const resolved = resolveGlyph(font, glyph.id);
   // Default anchors are costly to compute after every stroke.
@@ -52,7 +52,7 @@ export function EditorMenu(props: EditorMenuProps) {
     {
       label: isTemplateVisible ? 'Hide template letter' : 'Show template letter',
       icon: isTemplateVisible ? EyeOff : Eye,
-      onPress: () => setSettings({ isTemplateVisible: !isTemplateVisible }),
+      onPress: () => setTemplateVisibility(!isTemplateVisible),
     },
     versionBaseId !== null && {
       label: 'Draw another version',

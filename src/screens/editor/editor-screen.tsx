@@ -55,7 +55,8 @@ function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
         onOpenGlyph={openGlyph}
         onOpenMenu={() => setOpenSheet('menu')}
       />
-      {!areLayersOpen && <WordStrip glyphId={glyphId} />}
+      {/* The composition panel shows a mark on letters. */}
+      {!areLayersOpen && !glyph.isMark && <WordStrip glyphId={glyphId} />}
       {!areLayersOpen && (
         <CompositionPanel
           key={glyphId}

@@ -1,7 +1,7 @@
 /** The editing state of one glyph, outside React so that a touch event need not cause a render. */
 import { getGuides } from '@/core/font/composition/guides';
 import { updateGlyph } from '@/core/font/glyph-edits';
-import { getGlyph } from '@/core/font/glyph-lookup';
+import { getGlyph, hasDrawing } from '@/core/font/glyph-lookup';
 import { findLayerOrTop, updateLayer } from '@/core/font/layer-edits';
 import type { Font, FontEdit, Glyph, GlyphId, Layer, Shape } from '@/core/font/types';
 import { getUnitScale } from '@/core/font/units';
@@ -26,6 +26,8 @@ export type EditorMode = ToolName | 'attachments';
 export interface EditorState {
   /** `null` until the user picks a layer; the top layer is then active. */
   readonly layerId: number | null;
+  /** A glyph that was already drawn when it opened shows its template only on request. */
+  readonly needsTemplate: boolean;
   readonly toolStates: ToolStates;
   readonly attachments: AttachmentsState;
   readonly isSelectionAdditive: boolean;
@@ -72,11 +74,25 @@ function listGuideLines(font: Font, glyph: Glyph): SnapLines {
 export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): GlyphEditor {
   const undoScope: UndoScope = `glyph:${glyphId}`;
   const listeners = createListeners();
-  let state: EditorState = { layerId: null, ...CLEARED_TOOLS };
+  const needsTemplate = !hasDrawing(getGlyph(session.getFont(), glyphId));
+  let state: EditorState = { layerId: null, needsTemplate, ...CLEARED_TOOLS };
+  let isFramePending = false;
 
   function update(changes: Partial<EditorState>): void {
     state = { ...state, ...changes };
     listeners.notify();
+  }
+
+  /** Moves can arrive faster than frames, and one render per frame keeps them from queuing up. */
+  function updateForEvent(event: ToolEvent, changes: Partial<EditorState>): void {
+    if (event.type !== 'move') return update(changes);
+    state = { ...state, ...changes };
+    if (isFramePending) return;
+    isFramePending = true;
+    requestAnimationFrame(() => {
+      isFramePending = false;
+      listeners.notify();
+    });
   }
 
   function getActiveLayer(): Layer {
@@ -84,6 +100,7 @@ export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): Gl
   }
 
   function applyEdit(edit: FontEdit): void {
+    if (!hasDrawing(getGlyph(session.getFont(), glyphId))) update({ needsTemplate: true });
     session.applyEdit(edit, undoScope);
     update({ previewFont: null });
   }
@@ -114,7 +131,7 @@ export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): Gl
     const context = { ...createContext(zoom), font, glyphId };
     const result = reduceAttachments(state.attachments, event, context);
     const previewFont = result.state.drag && result.edit ? result.edit(font) : null;
-    update({ attachments: result.state, preview: result.preview, previewFont });
+    updateForEvent(event, { attachments: result.state, preview: result.preview, previewFont });
     if (!result.state.drag && result.edit) applyEdit(result.edit);
   }
 
@@ -123,7 +140,7 @@ export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): Gl
     // The user could not see what the tool does. The canvas offers to show the layer.
     if (!getActiveLayer().isVisible) return;
     const result = reduceTool(mode, state.toolStates, event, createContext(zoom));
-    update({ toolStates: result.state, preview: result.preview });
+    updateForEvent(event, { toolStates: result.state, preview: result.preview });
     if (result.commit) setShapes(result.commit);
   }
 

@@ -33,8 +33,7 @@ export function WordStrip({ glyphId }: { readonly glyphId: GlyphId }) {
   const baseId = glyph.kind === 'alternate' && listReplacedGlyphIds(font.features, glyphId)[0];
 
   function getGlyphColor({ glyph: shown }: ShapedGlyph) {
-    const isEdited = glyph.isMark || shown?.id === glyphId;
-    return isEdited ? colors.textPrimary : colors.textSecondary;
+    return shown?.id === glyphId ? colors.textPrimary : colors.textSecondary;
   }
 
   return (

@@ -98,7 +98,6 @@ export function DrawingSurface({
                 key={side}
                 viewport={viewport}
                 colors={colors}
-                side={side}
                 x={edges[side]}
                 height={size.height}
               />

@@ -15,9 +15,11 @@ import { createThemedStyles } from '@/ui/theme';
 
 import type { EditorMode } from '../glyph-editor';
 import { useEditedGlyph, type EditorProps } from '../use-glyph-editor';
+import { useTemplateVisibility } from '../use-template-visibility';
 import { CanvasNotice } from './canvas-notice';
 import { DrawingSurface } from './drawing-surface';
 import { GuideLabels, type GuideLabelMap } from './guide-labels';
+import { SideShades } from './side-shades';
 import { SizePreview } from './size-preview';
 import { TemplateLetter } from './template-letter';
 import { useAdvanceEdges } from './use-advance-edges';
@@ -25,6 +27,8 @@ import { useViewport } from './use-viewport';
 import { WidthHandles } from './width-handles';
 
 const MARGIN = 32;
+/** Leaves room for the rotation handle of a selection that reaches the ascender. */
+const TOP_MARGIN = 44;
 /** The room below the guides for the width handles or the accessory. */
 const CONTROLS_HEIGHT = 68;
 /** Units per 1000 em. */
@@ -48,6 +52,7 @@ export function GlyphCanvas(props: GlyphCanvasProps) {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
+      testID="glyph-canvas"
       style={styles.canvas}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen that another one covers can be laid out with no size.
@@ -75,26 +80,31 @@ function MeasuredCanvas({
   const bottomInset = hasWidthHandles && !isCovered ? CONTROLS_HEIGHT : coveredHeight + MARGIN;
   const { viewport, settledZoom, isFitted, settleZoom, refit } = useViewport({
     glyphId: glyph.id,
+    advanceWidth: glyph.advanceWidth,
     bounds: getViewBounds(font, glyph),
     size,
-    insets: { top: MARGIN, bottom: bottomInset, horizontal: MARGIN / 2 },
+    insets: { top: TOP_MARGIN, bottom: bottomInset, horizontal: MARGIN / 2 },
   });
   const { edges, previewMove, commitMove } = useAdvanceEdges(editor, viewport);
+
+  const [isTemplateVisible] = useTemplateVisibility(editor);
 
   const guides = getGuides(font, glyph);
   const isBuilt = resolveGlyph(font, glyph.id).status === 'built';
   const isDrawing = (isStrokeTool(mode) || mode === 'pen') && !isCovered;
-  const showsTemplate = font.settings.isTemplateVisible && isDrawing && !isBuilt && !backdrop;
+  const showsTemplate = isTemplateVisible && isDrawing && !isBuilt && !backdrop;
   const showsWidthHandles = hasWidthHandles && !glyph.isMark && !guides.frame && !isBuilt;
   const strokeSize = isStrokeTool(mode) ? getStrokeStyle(mode, font.settings).size : 0;
   return (
     <>
       <View style={styles.inertLayer}>
+        {!glyph.isMark && <SideShades viewport={viewport} edges={edges} canvasWidth={size.width} />}
         <TemplateLetter
           viewport={viewport}
           template={showsTemplate ? getTemplate(font, glyph) : null}
           unitsPerEm={font.metrics.unitsPerEm}
         />
+        <GuideLabels viewport={viewport} lines={guides.lines} labels={guideLabels} />
       </View>
       <View style={StyleSheet.absoluteFill}>
         <DrawingSurface
@@ -109,7 +119,6 @@ function MeasuredCanvas({
         />
       </View>
       <View style={styles.inertLayer}>
-        <GuideLabels viewport={viewport} lines={guides.lines} labels={guideLabels} />
         <SizePreview key={mode} size={strokeSize} diameter={strokeSize * unitScale * settledZoom} />
       </View>
       {!isCovered && <CanvasNotice editor={editor} mode={mode} />}

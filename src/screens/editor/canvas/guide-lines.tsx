@@ -1,5 +1,5 @@
 import { useDerivedValue } from 'react-native-reanimated';
-import { DashPathEffect, Group, Path, Rect } from 'react-native-skia';
+import { DashPathEffect, Group, Path } from 'react-native-skia';
 
 import type { Guides } from '@/core/font/composition/guides';
 
@@ -35,29 +35,17 @@ export function GuideLines({ viewport, colors, guides, unitsPerEm }: GuideLinesP
 }
 
 interface SideGuideProps extends SceneProps {
-  readonly side: 'left' | 'right';
   readonly x: number;
   readonly height: number;
 }
 
-/** Screen points: wider than any pan can uncover. */
-const SHADE_WIDTH = 20_000;
-
-/** An edge of the advance width, with the outside shaded. Drawn in screen points. */
-export function SideGuide({ viewport, colors, side, x, height }: SideGuideProps) {
+/** An edge of the advance width. Drawn in screen points. */
+export function SideGuide({ viewport, colors, x, height }: SideGuideProps) {
   const transform = useDerivedValue(() => [
     { translateX: viewport.get().originX + x * viewport.get().zoom },
   ]);
   return (
     <Group transform={transform}>
-      <Rect
-        x={side === 'left' ? -SHADE_WIDTH : 0}
-        y={0}
-        width={SHADE_WIDTH}
-        height={height}
-        color={colors.background}
-        opacity={0.6}
-      />
       <Path path={`M0 0V${height}`} style="stroke" strokeWidth={1} color={colors.guide}>
         <DashPathEffect intervals={[4, 4]} />
       </Path>

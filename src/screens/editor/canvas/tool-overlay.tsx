@@ -47,6 +47,7 @@ export function ShapeEdges({
       key={index}
       viewport={viewport}
       path={formatOutlinePath(contours)}
+      isDashed={contours.every(({ closed }) => !closed)}
       color={colors.accent}
       width={width}
     />

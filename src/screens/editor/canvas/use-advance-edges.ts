@@ -24,7 +24,7 @@ export function useAdvanceEdges(editor: GlyphEditor, viewport: ViewportProps['vi
   function commitMove(move: EdgeMove) {
     const change = getChange(move);
     editor.applyEdit((current) => adjustSideBearings(current, glyph.id, change));
-    // The left edge is the origin. The view follows it, so that the drawing stays where it is.
+    // The left edge is the origin. The view follows it, so that the drawing does not jump.
     const { zoom, originX, originY } = viewport.get();
     viewport.set({ zoom, originX: originX - change.left * zoom, originY });
   }

@@ -11,26 +11,30 @@ export interface ViewportProps {
 
 interface ViewportOptions {
   readonly glyphId: string;
+  readonly advanceWidth: number;
   /** The area to fit, in font units. An edit that changes it does not move the view. */
   readonly bounds: Bounds;
   readonly size: Size;
   readonly insets: Insets;
 }
 
-/** Pan and zoom live on the UI thread. The view fits again for a new glyph, size or inset. */
-export function useViewport({ glyphId, bounds, size, insets }: ViewportOptions) {
+/** Pan and zoom live on the UI thread. The view fits again for a new glyph, width, size or inset. */
+export function useViewport({ glyphId, advanceWidth, bounds, size, insets }: ViewportOptions) {
   const fittedViewport = fitViewport(bounds, size, insets);
   const viewport = useSharedValue(fittedViewport);
   /** The zoom after the last pinch, or `null` while the view is fitted. */
   const [pinchedZoom, setPinchedZoom] = useState<number | null>(null);
   const fitKey = [glyphId, size.width, size.height, insets.bottom].join();
-  const [fit, setFit] = useState({ fitKey, viewport: fittedViewport });
+  const currentFit = { fitKey, advanceWidth, viewport: fittedViewport };
+  const [fit, setFit] = useState(currentFit);
 
   function refit() {
-    setFit({ fitKey, viewport: fittedViewport });
+    setFit(currentFit);
     setPinchedZoom(null);
   }
-  if (fit.fitKey !== fitKey) refit();
+  // A new width could put an edge out of reach, but a user who has zoomed keeps their view.
+  const hasNewWidth = pinchedZoom === null && fit.advanceWidth !== advanceWidth;
+  if (fit.fitKey !== fitKey || hasNewWidth) refit();
 
   const shownGlyphId = useRef(glyphId);
   const showViewport = useEffectEvent((target: Viewport) => {

@@ -1,8 +1,8 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical from 'lucide-react-native/icons/flip-vertical-2';
+import FlipHorizontal from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import FlipVertical from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
 

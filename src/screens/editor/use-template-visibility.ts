@@ -1,0 +1,20 @@
+import { hasDrawing } from '@/core/font/glyph-lookup';
+
+import type { GlyphEditor } from './glyph-editor';
+import { useSettings } from './options/use-settings';
+import { useEditedGlyph, useEditorState } from './use-glyph-editor';
+
+export function useTemplateVisibility(
+  editor: GlyphEditor,
+): [boolean, (isVisible: boolean) => void] {
+  const { glyph } = useEditedGlyph(editor);
+  const [{ isTemplateVisible }, setSettings] = useSettings();
+  const needsTemplate = useEditorState(editor, (state) => state.needsTemplate);
+
+  function setVisibility(isVisible: boolean) {
+    setSettings({ isTemplateVisible: isVisible });
+    editor.update({ needsTemplate: isVisible });
+  }
+
+  return [isTemplateVisible && (needsTemplate || !hasDrawing(glyph)), setVisibility];
+}
