@@ -61,6 +61,35 @@ test('Brush shows the stroke under the finger and straightens it on a hold', asy
   await expectInk(page, [340, 300], [340, 380]).toEqual([true, false]);
 });
 
+test('a stroke causes no React render until the finger lifts', async ({ app, page, touch }) => {
+  // React reports each commit to this hook, also in production builds.
+  await page.addInitScript(() => {
+    window.commitCount = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => (window.commitCount += 1),
+    };
+  });
+  const getCommitCount = () => page.evaluate(() => window.commitCount);
+  await openEditor(app);
+  await expectInk(page, [340, 300]).toEqual([false]);
+  const initialCount = await getCommitCount();
+  await beginStroke(
+    page,
+    touch,
+    [
+      [40, 300],
+      [640, 300],
+    ],
+    10,
+  );
+  await expectInk(page, [340, 300]).toEqual([true]);
+  expect(await getCommitCount()).toBe(initialCount);
+  await touch.release();
+  await expect.poll(getCommitCount).toBeGreaterThan(initialCount);
+});
+
 test('Brush follows the pressure of a stylus', async ({ app, page, devTools }) => {
   await openEditor(app, [], { brush: { size: 60, taper: 0, smoothing: 0 } });
   const convertToScreen = await getCanvasMapping(page);

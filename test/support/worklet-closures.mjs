@@ -34,7 +34,11 @@ function isWorkletFactoryCall(path) {
 }
 
 /** The plugin also converts the callbacks of a gesture with `runOnJS: true`, which stay on that thread. */
-function isJsThreadCallback({ parentPath }) {
+function isJsThreadCallback({ parentPath, scope }) {
+  if (parentPath.isAssignmentExpression()) {
+    const temporary = scope.getBinding(parentPath.node.left.name);
+    return temporary?.referencePaths.some(isJsThreadCallback) ?? false;
+  }
   return (
     parentPath.isObjectProperty() &&
     parentPath.parent.properties.some(({ key, value }) => key?.name === 'runOnJS' && value.value)

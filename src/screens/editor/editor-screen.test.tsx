@@ -78,8 +78,8 @@ it('offers a way back from a glyph that does not exist', async () => {
 
 it('refuses a code point that another glyph has', async () => {
   await openEditor(FONT);
-  await openSheet('More');
-  await openSheet('Name and code point');
+  await press('More');
+  await press('Name and code point');
   await fireEvent.changeText(screen.getByLabelText('Code point'), 'U+0042');
   expect(screen.getByText('U+0042 already belongs to “B”.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -87,8 +87,8 @@ it('refuses a code point that another glyph has', async () => {
 
 it('changes the code point', async () => {
   await openEditor(FONT);
-  await openSheet('More');
-  await openSheet('Name and code point');
+  await press('More');
+  await press('Name and code point');
   await fireEvent.changeText(screen.getByLabelText('Code point'), '391');
   await press('Save');
   expect(screen.getByText('U+0391')).toBeOnTheScreen();
@@ -96,7 +96,7 @@ it('changes the code point', async () => {
 
 it('opens a new alternate for "Draw another version"', async () => {
   await openEditor(FONT);
-  await openSheet('More');
+  await press('More');
   await press('Draw another version');
   expect(await screen.findByRole('heading', { name: 'A.alt1' })).toBeOnTheScreen();
 });

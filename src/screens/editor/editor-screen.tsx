@@ -72,7 +72,7 @@ function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
           // Nodes and selections would hide the effect of a layer's color and mode.
           mode={areLayersOpen && mode !== 'attachments' ? 'brush' : mode}
           backdrop={backgroundOutline?.length ? backgroundOutline : undefined}
-          hasWidthHandles
+          showsAdvance
           accessory={showsAccessory && Accessory && <Accessory editor={editor} />}
           coveredHeight={areLayersOpen ? layersSheetHeight - OPTION_BAR_HEIGHT - TOOLBAR_HEIGHT : 0}
         />

@@ -36,7 +36,8 @@ const WIDTH_STEP = 10;
 
 interface GlyphCanvasProps extends EditorProps {
   readonly mode: EditorMode;
-  readonly hasWidthHandles?: boolean;
+  /** Shows the edges of the advance width, and handles where it can be changed. */
+  readonly showsAdvance?: boolean;
   /** Controls that float at the bottom in place of the width handles. */
   readonly accessory?: ReactNode;
   /** The height that a sheet covers; the glyph is fitted above it. */
@@ -67,7 +68,7 @@ export function GlyphCanvas(props: GlyphCanvasProps) {
 function MeasuredCanvas({
   editor,
   mode,
-  hasWidthHandles = false,
+  showsAdvance = false,
   accessory,
   coveredHeight = 0,
   backdrop,
@@ -77,7 +78,7 @@ function MeasuredCanvas({
   const styles = useStyles();
   const { font, glyph, unitScale } = useEditedGlyph(editor);
   const isCovered = coveredHeight > 0;
-  const bottomInset = hasWidthHandles && !isCovered ? CONTROLS_HEIGHT : coveredHeight + MARGIN;
+  const bottomInset = showsAdvance && !isCovered ? CONTROLS_HEIGHT : coveredHeight + MARGIN;
   const { viewport, settledZoom, isFitted, settleZoom, refit } = useViewport({
     glyphId: glyph.id,
     advanceWidth: glyph.advanceWidth,
@@ -93,12 +94,13 @@ function MeasuredCanvas({
   const isBuilt = resolveGlyph(font, glyph.id).status === 'built';
   const isDrawing = (isStrokeTool(mode) || mode === 'pen') && !isCovered;
   const showsTemplate = isTemplateVisible && isDrawing && !isBuilt && !backdrop;
-  const showsWidthHandles = hasWidthHandles && !glyph.isMark && !guides.frame && !isBuilt;
+  const showsEdges = showsAdvance && !glyph.isMark;
+  const showsWidthHandles = showsEdges && !guides.frame && !isBuilt;
   const strokeSize = isStrokeTool(mode) ? getStrokeStyle(mode, font.settings).size : 0;
   return (
     <>
       <View style={styles.inertLayer}>
-        {!glyph.isMark && <SideShades viewport={viewport} edges={edges} canvasWidth={size.width} />}
+        {showsEdges && <SideShades viewport={viewport} edges={edges} canvasWidth={size.width} />}
         <TemplateLetter
           viewport={viewport}
           template={showsTemplate ? getTemplate(font, glyph) : null}
@@ -113,7 +115,7 @@ function MeasuredCanvas({
           mode={mode}
           size={size}
           settledZoom={settledZoom}
-          edges={glyph.isMark ? null : edges}
+          edges={showsEdges ? edges : null}
           backdrop={backdrop}
           onPinchEnd={settleZoom}
         />

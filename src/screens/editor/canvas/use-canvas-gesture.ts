@@ -43,8 +43,10 @@ export function useCanvasGesture({
 
   const handleTouches = (type: TouchInput['type'], event: GestureTouchEvent) => {
     'worklet';
-    const previous = sequence.get();
-    const { changedTouches } = event;
+    const { allTouches, changedTouches } = event;
+    // Starting afresh with each first finger means that a lost `up` cannot block the canvas.
+    const isFirstDown = type === 'down' && allTouches.length === changedTouches.length;
+    const previous = isFirstDown ? null : sequence.get();
     const result = trackTouches(previous, { type, changedTouches, timestamp: Date.now() });
     const { action } = result;
     const { zoom } = viewport.get();
