@@ -1,4 +1,5 @@
 /** Drags the anchors of a drawn glyph, and the marks of a glyph that is built from parts. */
+import { addPoints, roundPoint, subtractPoints } from '../font/composition/glyph-geometry';
 import { listEditableAnchors } from '../font/composition/editor-parts';
 import { moveAnchor, moveMark } from '../font/composition/edits';
 import { getGlyph } from '../font/glyph-lookup';
@@ -6,8 +7,8 @@ import { resolveGlyph } from '../font/resolve-glyph';
 import type { Font, FontEdit, GlyphId } from '../font/types';
 import { getBoundsCenter } from '../geometry/bounds';
 import type { Point } from '../geometry/types';
+import { exceedsDragThreshold } from './drag-threshold';
 import { findNearest, TOUCH_RADIUS } from './hit-testing';
-import { addPoints, exceedsDragThreshold, roundPoint, subtractPoints } from './pointer';
 import { NO_SNAP_LINES, snapPoint } from './snapping';
 import type { ToolContext, ToolEvent, ToolPreview } from './types';
 

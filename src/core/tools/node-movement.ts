@@ -1,4 +1,5 @@
 /** Edits that move nodes and handles while smooth nodes stay smooth. */
+import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
 import type { Shape } from '../font/types';
 import {
   arePointsEqual,
@@ -17,7 +18,6 @@ import {
   type HandleSide,
   type NodeAddress,
 } from './contour-nodes';
-import { addPoints, subtractPoints } from './pointer';
 
 /** The length of a new handle as a fraction of its segment's chord. */
 const HANDLE_LENGTH_RATIO = 1 / 3;

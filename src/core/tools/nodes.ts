@@ -1,4 +1,5 @@
 /** Selects and drags nodes and handles, adds a node on a tapped segment, and lassos nodes. */
+import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
 import type { Point } from '../geometry/types';
 import {
   findNode,
@@ -8,10 +9,10 @@ import {
   type HandleSide,
   type NodeAddress,
 } from './contour-nodes';
+import { exceedsDragThreshold } from './drag-threshold';
 import { findNearest, findSegmentAt, isInsideLasso, TOUCH_RADIUS } from './hit-testing';
 import { insertNode } from './node-count';
 import { moveHandle, moveNodes } from './node-movement';
-import { addPoints, exceedsDragThreshold, subtractPoints } from './pointer';
 import { listLinesThrough, snapPoint } from './snapping';
 import type { SnapLines, ToolContext, ToolPreview, ToolReducer, ToolResult } from './types';
 

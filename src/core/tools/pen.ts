@@ -1,4 +1,5 @@
 /** Tap for a corner, drag for a smooth node, and tap the first node to close the contour. */
+import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
 import type { Shape } from '../font/types';
 import { interpolatePoints } from '../geometry/points';
 import { reverseContour } from '../geometry/segments';
@@ -14,8 +15,8 @@ import {
   type ContourAddress,
   type ContourNode,
 } from './contour-nodes';
+import { exceedsDragThreshold } from './drag-threshold';
 import { findNearest } from './hit-testing';
-import { exceedsDragThreshold, addPoints, subtractPoints } from './pointer';
 import { listLinesThrough, snapPoint } from './snapping';
 import type { Snap, ToolContext, ToolEvent, ToolReducer, ToolResult } from './types';
 

@@ -1,8 +1,8 @@
 /** Selects shapes by tap or lasso, and moves, scales and rotates them with a frame. */
 import { doBoundsOverlap, getPointBounds } from '../geometry/bounds';
 import type { Bounds, Point } from '../geometry/types';
+import { exceedsDragThreshold } from './drag-threshold';
 import { findNearest, findShapeAt, findShapesInLasso, TOUCH_RADIUS } from './hit-testing';
-import { exceedsDragThreshold } from './pointer';
 import {
   computeFrameTransform,
   getFrameBounds,

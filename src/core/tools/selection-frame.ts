@@ -1,9 +1,9 @@
 /** The frame around selected shapes: where its handles are, and what dragging one does. */
+import { addPoints, roundPoint, subtractPoints } from '../font/composition/glyph-geometry';
 import { getBoundsCenter } from '../geometry/bounds';
 import { getCrossProduct, getDotProduct } from '../geometry/points';
 import { createRotation, createScaling, createTranslation } from '../geometry/transform';
 import type { Bounds, Point, Transform } from '../geometry/types';
-import { addPoints, roundPoint, subtractPoints } from './pointer';
 import { findSnap, NO_SNAP_LINES } from './snapping';
 import type { Snap, ToolContext } from './types';
 

@@ -8,12 +8,18 @@ import { createThemedStyles } from '@/ui/theme';
 import { MAX_BAR_FONT_SCALE, RADII } from '@/ui/tokens';
 
 import type { EditorMode } from '../glyph-editor';
-import { useEditedGlyph, type EditorProps } from '../use-glyph-editor';
+import { useEditedGlyph, useEditorState, type EditorProps } from '../use-glyph-editor';
 
 /** Says why the canvas ignores a touch, or why a line is dashed. */
 export function CanvasNotice({ editor, mode }: EditorProps & { readonly mode: EditorMode }) {
   const styles = useStyles();
   const { glyph, layer } = useEditedGlyph(editor);
+  // The notice would cover the loupe or the rotation handle.
+  const hasOverlayAtTop = useEditorState(
+    editor,
+    ({ preview, toolStates }) =>
+      preview?.loupeTarget !== undefined || toolStates.select.selection.length > 0,
+  );
   if (!layer.isVisible && mode !== 'attachments') {
     const showLayer = () =>
       editor.editGlyph((current) => updateLayer(current, layer.id, { isVisible: true }));
@@ -29,7 +35,7 @@ export function CanvasNotice({ editor, mode }: EditorProps & { readonly mode: Ed
     );
   }
   const openContourCount = countOpenContours(glyph);
-  if (openContourCount === 0) return null;
+  if (openContourCount === 0 || hasOverlayAtTop) return null;
   return (
     <View style={[styles.position, styles.inert]}>
       <View style={styles.badge}>

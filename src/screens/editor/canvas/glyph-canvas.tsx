@@ -26,9 +26,9 @@ import { useAdvanceEdges } from './use-advance-edges';
 import { useViewport } from './use-viewport';
 import { WidthHandles } from './width-handles';
 
-const MARGIN = 32;
+const HORIZONTAL_MARGIN = 16;
 /** Leaves room for the rotation handle of a selection that reaches the ascender. */
-const TOP_MARGIN = 44;
+const MAX_VERTICAL_MARGIN = 44;
 /** The room below the guides for the width handles or the accessory. */
 const CONTROLS_HEIGHT = 68;
 /** Units per 1000 em. */
@@ -78,13 +78,15 @@ function MeasuredCanvas({
   const styles = useStyles();
   const { font, glyph, unitScale } = useEditedGlyph(editor);
   const isCovered = coveredHeight > 0;
-  const bottomInset = showsAdvance && !isCovered ? CONTROLS_HEIGHT : coveredHeight + MARGIN;
+  const verticalMargin = Math.min(MAX_VERTICAL_MARGIN, (size.height - coveredHeight) / 10);
+  const bottomInset =
+    showsAdvance && !isCovered ? CONTROLS_HEIGHT : coveredHeight + verticalMargin / 2;
   const { viewport, settledZoom, isFitted, settleZoom, refit } = useViewport({
     glyphId: glyph.id,
     advanceWidth: glyph.advanceWidth,
     bounds: getViewBounds(font, glyph),
     size,
-    insets: { top: TOP_MARGIN, bottom: bottomInset, horizontal: MARGIN / 2 },
+    insets: { top: verticalMargin, bottom: bottomInset, horizontal: HORIZONTAL_MARGIN },
   });
   const { edges, previewMove, commitMove } = useAdvanceEdges(editor, viewport);
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { roundPoint } from '@/core/font/composition/glyph-geometry';
 import type { Point } from '@/core/geometry/types';
-import { roundPoint } from '@/core/tools/pointer';
 import { Button } from '@/ui/button';
 import { formatNumber, parseInteger } from '@/ui/format';
 import { Sheet, SheetBody, SheetFooter } from '@/ui/sheet';

@@ -2,11 +2,11 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
+import { subtractPoints } from '@/core/font/composition/glyph-geometry';
 import type { Shape } from '@/core/font/types';
 import { listAllNodes, locateNodes, type NodeAddress } from '@/core/tools/contour-nodes';
 import { deleteNodes, insertNode, simplifyShapes } from '@/core/tools/node-count';
 import { moveNodes, setNodesSmooth } from '@/core/tools/node-movement';
-import { subtractPoints } from '@/core/tools/pointer';
 import { formatCount } from '@/ui/format';
 import { IconButton } from '@/ui/icon-button';
 import { showMessage } from '@/ui/message-bar';

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 16 },
-  scrollingRow: { flexGrow: 1, justifyContent: 'space-between', gap: 2 },
+  scrollingRow: { flexGrow: 1, justifyContent: 'space-evenly', gap: 0, paddingHorizontal: 6 },
   hint: { flex: 1, paddingLeft: 6 },
   pillLabel: { fontSize: 14 },
 });

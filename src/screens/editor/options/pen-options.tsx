@@ -19,7 +19,7 @@ export function PenOptions({ editor }: EditorProps) {
     <OptionBar>
       {findPenTip(state, layer.shapes) ? (
         <>
-          <OptionHint>Tap the first node to close.</OptionHint>
+          <OptionHint>Add the next node.</OptionHint>
           <OptionPill
             accessibilityLabel="Close path"
             isDisabled={!canClosePenPath(state, layer.shapes)}
