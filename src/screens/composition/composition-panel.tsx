@@ -127,7 +127,7 @@ export function CompositionPanel(props: CompositionPanelProps) {
     return (
       <MissingPartsRow
         codePoints={missingParts}
-        outcome="and this is built for you."
+        outcome="to build this one."
         onOpenGlyph={onOpenGlyph}
       />
     );

@@ -19,7 +19,7 @@ export function PanelMessage({ children }: { readonly children: string }) {
     <Text
       variant="caption"
       color="textSecondary"
-      numberOfLines={2}
+      numberOfLines={3}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={useStyles().message}
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.fill,
   },
-  message: { flex: 1 },
+  message: { flex: 1, maxHeight: COMPOSITION_PANEL_HEIGHT - 4 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -33,7 +33,7 @@ export function StarterRow({ glyphId, onOpenGlyph }: StarterRowProps) {
     return (
       <MissingPartsRow
         codePoints={missingParts}
-        outcome="first to get a head start on this one."
+        outcome="first, for a head start."
         onOpenGlyph={onOpenGlyph}
       />
     );
