@@ -58,7 +58,10 @@ const OMISSIONS = {
     'Interpolation',
     () => 'Each master is edited on its own. Axes and instances return in Share as UFO.',
   ],
-  layers: ['Background and other layers', (names) => names || 'Only the main layer is used.'],
+  layers: [
+    'Background and other layers',
+    (names) => (names ? `Left out: ${names}.` : 'Only the main layer is used.'),
+  ],
   colorLayers: ['Colour layers', () => 'Only the plain outlines are used.'],
   smartComponents: [
     'Smart component settings',
