@@ -7,7 +7,7 @@ import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@/ui/t
 import { Touchable } from '@/ui/touchable';
 
 /** Equal in every state, so that the canvas above keeps its size when a stroke changes the state. */
-export const COMPOSITION_PANEL_HEIGHT = 60;
+const COMPOSITION_PANEL_HEIGHT = 60;
 
 export function PanelRow({ children }: { readonly children: ReactNode }) {
   return <View style={useStyles().row}>{children}</View>;

@@ -18,7 +18,7 @@ export function createShapes(outline: Outline): Shape[] {
 }
 
 /** Layers numbered from `firstId`. Neighbors of one color share a layer and stay separate shapes. */
-export function createLayersFromGlyphs(placedGlyphs: readonly PlacedGlyph[], firstId = 1): Layer[] {
+function createLayersFromGlyphs(placedGlyphs: readonly PlacedGlyph[], firstId: number): Layer[] {
   const groups: { color: Color | null; shapes: Shape[] }[] = [];
   for (const { glyph, transform } of placedGlyphs) {
     const colorLayers =
@@ -31,12 +31,6 @@ export function createLayersFromGlyphs(placedGlyphs: readonly PlacedGlyph[], fir
     }
   }
   return groups.map((group, index) => ({ ...createLayer(firstId + index), ...group }));
-}
-
-/** The glyph as editable layers, with each part of a composite as its own shapes. Never empty. */
-export function createLayersFromGlyph(glyph: ResolvedGlyph): Layer[] {
-  const layers = createLayersFromGlyphs(listPlacedGlyphs(glyph));
-  return layers.length > 0 ? layers : [createLayer(1)];
 }
 
 function listPlacedGlyphs(glyph: ResolvedGlyph): PlacedGlyph[] {
@@ -62,12 +56,10 @@ export function decomposeComponents(
   isDecomposed: (component: Component) => boolean = () => true,
 ): Font {
   return updateGlyph(font, glyphId, (glyph) => {
-    const placedGlyphs = glyph.components
-      .filter(isDecomposed)
-      .map((component) => ({
-        glyph: resolveGlyph(font, component.glyphId),
-        transform: component.transform,
-      }));
+    const placedGlyphs = glyph.components.filter(isDecomposed).map((component) => ({
+      glyph: resolveGlyph(font, component.glyphId),
+      transform: component.transform,
+    }));
     if (placedGlyphs.length === 0) return glyph;
     const components = glyph.components.filter((component) => !isDecomposed(component));
     return { ...appendPlacedGlyphs(glyph, placedGlyphs), components };

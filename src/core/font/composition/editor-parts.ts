@@ -1,8 +1,7 @@
 /** What the glyph editor shows of a glyph's parts and anchors. */
 import { findEquivalentCharacter } from '../../characters/normalization';
 import { getCategory } from '../../characters/properties';
-import { translateOutline, transformOutline } from '../../geometry/transform';
-import type { Outline, Point } from '../../geometry/types';
+import type { Point } from '../../geometry/types';
 import { memoizeByIdentity } from '../../runtime/memoize';
 import { findGlyphByCodePoint, getGlyph } from '../glyph-lookup';
 import { resolveGlyph } from '../resolve-glyph';
@@ -15,28 +14,11 @@ import { roundPoint } from './glyph-geometry';
 const CEDILLA = 0x0327;
 const LETTER_CATEGORIES = ['lowercase', 'uppercase', 'caselessLetter'];
 
-export interface PlacedPart {
-  readonly glyphId: GlyphId;
-  readonly isMark: boolean;
-  readonly outline: Outline;
-}
-
 export interface EditableAnchor {
   readonly name: string;
   readonly point: Point;
   /** Whether it is stored in the glyph, so that `resetAnchor` has an effect. */
   readonly isMoved: boolean;
-}
-
-/** The base and the marks of a composite, in position. Empty for any other glyph. */
-export function listPlacedParts(font: Font, glyphId: GlyphId): PlacedPart[] {
-  const { construction } = resolveGlyph(font, glyphId);
-  if (construction?.kind !== 'composite') return [];
-  return construction.parts.map(({ glyph, offset }) => ({
-    glyphId: glyph.id,
-    isMark: glyph.isMark,
-    outline: translateOutline(glyph.outline, offset.x, offset.y),
-  }));
 }
 
 /** The drawn glyphs that a built glyph or a glyph with components follows, without repeats. */
@@ -54,13 +36,6 @@ export function listSourceGlyphIds(font: Font, glyphId: GlyphId): GlyphId[] {
     ? listDrawnIds(resolved)
     : getGlyph(font, glyphId).components.map((component) => component.glyphId);
   return [...new Set(glyphIds)];
-}
-
-/** The glyph's components in position, without its layers. Components may overlap. */
-export function getComponentOutline(font: Font, glyphId: GlyphId): Outline {
-  return getGlyph(font, glyphId).components.flatMap((component) =>
-    transformOutline(resolveGlyph(font, component.glyphId).outline, component.transform),
-  );
 }
 
 const listUsedAnchorNames = memoizeByIdentity((glyphs: Font['glyphs']) => {
