@@ -47,6 +47,7 @@ test('export with findings', async ({ app, page, capture }) => {
 
 test('export of an empty font', async ({ app, capture }) => {
   await app.openProject(createTestFont({ characterSets: ['latin', 'thai', 'kana'] }), 'export');
+  await app.getButton('Share font').waitFor();
   await capture('export-empty');
   await app.tapButton('Share font');
   await capture('export-refused');
@@ -58,6 +59,7 @@ test('export with a long name and a full disk', async ({ app, page, capture }) =
     { ...getSampleFont(), familyName, styleName: 'Extra Light Italic' },
     'export',
   );
+  await app.getButton('Share font').waitFor();
   await capture('export-long-name');
   await page.evaluate(() => window.devControls.setDiskFull(true));
   await app.tapButton('Share font');
@@ -67,6 +69,7 @@ test('export with a long name and a full disk', async ({ app, page, capture }) =
 
 test('share as an image', async ({ app, page, capture }) => {
   await app.openProject(getSampleFont(), 'share-image');
+  await app.getField('Message').waitFor();
   await capture('share-image');
   await app.getField('Message').fill('Happy birthday, Zoë! See you on Saturday at 7. ♥');
   await page.getByRole('radio', { name: 'Transparent' }).tap();

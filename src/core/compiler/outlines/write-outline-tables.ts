@@ -3,7 +3,7 @@ import type { Font } from '../../font/types';
 import { getUnitScale } from '../../font/units';
 import { getOutlineBounds, uniteBounds } from '../../geometry/bounds';
 import type { Bounds } from '../../geometry/types';
-import type { Task } from '../../runtime/task';
+import { scaleProgress, type Task } from '../../runtime/task';
 import { transformGlyph, writeTransformedGlyf } from '../containers/woff2-glyf';
 import type { FontNames } from '../font-names';
 import { assertGlyphLength, createGlyphMetrics } from '../format-limits';
@@ -57,7 +57,7 @@ export function* writeCffOutlines(
 ): Task<OutlineTables> {
   const nominalWidth = Math.round(NOMINAL_WIDTH * getUnitScale(font.metrics));
   const glyphMetrics: GlyphMetrics[] = [];
-  const charstrings = yield* mapInBatches(glyphs, (glyph) => {
+  const encodeGlyphs = mapInBatches(glyphs, (glyph) => {
     const outline = roundOutline(glyph.outline);
     const bounds = getOutlineBounds(outline);
     glyphMetrics.push(createGlyphMetrics(glyph, bounds && roundOutward(bounds)));
@@ -65,10 +65,12 @@ export function* writeCffOutlines(
     assertGlyphLength(glyph, charstring.length);
     return charstring;
   });
+  const charstrings = yield* scaleProgress(encodeGlyphs, 0, 0.9);
   const bounds = getFontBounds(glyphMetrics);
   const glyphNames = glyphs.map((glyph) => glyph.name);
+  const source = { font, names, glyphNames, charstrings, nominalWidth, bounds };
   const tables = {
-    'CFF ': writeCffTable({ font, names, glyphNames, charstrings, nominalWidth, bounds }),
+    'CFF ': yield* scaleProgress(writeCffTable(source), 0.9, 1),
     maxp: writeCffMaxpTable(glyphs.length),
     post: writePostTable(font, null),
   };

@@ -2,9 +2,11 @@
 import type { Font, FontMetrics } from '../../font/types';
 import { getUnitScale } from '../../font/units';
 import type { Bounds } from '../../geometry/types';
+import { scaleProgress, type Task } from '../../runtime/task';
 import { concatenateBytes, listOffsets } from '../binary/bytes';
 import { encodeWords, listCodeUnits, splitUint32 } from '../binary/words';
 import type { FontNames } from '../font-names';
+import { mapInBatches } from '../map-in-steps';
 import { writeInteger } from '../outlines/charstring';
 import { findAsciiCodePoint, getUnderline } from './post';
 
@@ -104,7 +106,7 @@ function listBlueValueDeltas(metrics: FontMetrics): number[] {
   return edges.map((edge, index) => edge - (edges[index - 1] ?? 0));
 }
 
-export function writeCffTable(source: CffSource): Uint8Array {
+export function* writeCffTable(source: CffSource): Task<Uint8Array> {
   const { font, names, bounds } = source;
   const strings: string[] = [];
   const addString = (text: string) => STANDARD_STRING_COUNT + strings.push(text) - 1;
@@ -135,8 +137,11 @@ export function writeCffTable(source: CffSource): Uint8Array {
   ];
   const stringIds = source.glyphNames.slice(1).map(getGlyphStringId);
   const charset = concatenateBytes([[0], encodeWords(stringIds)]);
-  const stringIndex = encodeIndex(strings.map(listCodeUnits));
+  const stringData = yield* scaleProgress(mapInBatches(strings, listCodeUnits), 0, 0.5);
+  const stringIndex = encodeIndex(stringData);
+  yield 0.7;
   const charstringIndex = encodeIndex(source.charstrings);
+  yield 0.9;
 
   const listHeadParts = (charsetOffset: number) => {
     const charstringOffset = charsetOffset + charset.length;
