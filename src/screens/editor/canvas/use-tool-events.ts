@@ -11,9 +11,8 @@ import { useServices } from '@/services/services-context';
 import { showError } from '@/ui/message-bar';
 
 import type { EditorMode, GlyphEditor } from '../glyph-editor';
+import { startHoldTimer } from './hold-timer';
 import type { LiveStroke } from './live-strokes';
-
-const HOLD_DELAY_MS = 600;
 
 function straightenLiveStroke(
   liveStrokes: SharedValue<LiveStroke[]>,
@@ -35,9 +34,9 @@ export function useToolEvents(
   liveStrokes: SharedValue<LiveStroke[]>,
 ) {
   const { haptics } = useServices();
-  const hold = useRef<{ point: Point; timer: ReturnType<typeof setTimeout> } | null>(null);
+  const hold = useRef<{ point: Point; cancelTimer: () => void } | null>(null);
   const [finishedGestureId, setFinishedGestureId] = useState(0);
-  useEffect(() => () => clearTimeout(hold.current?.timer), [editor, mode]);
+  useEffect(() => () => hold.current?.cancelTimer(), [editor, mode]);
 
   function dispatchEvent(event: ToolEvent, gestureId: number, zoom: number) {
     const before = editor.getState();
@@ -59,13 +58,13 @@ export function useToolEvents(
   function handleToolEvent(event: ToolEvent, gestureId: number, zoom: number) {
     dispatchEvent(event, gestureId, zoom);
     if (event.type !== 'down' && event.type !== 'move') {
-      clearTimeout(hold.current?.timer);
+      hold.current?.cancelTimer();
       hold.current = null;
       setFinishedGestureId(gestureId);
     } else if (!hold.current || getDistance(hold.current.point, event.point) * zoom > HOLD_RADIUS) {
-      clearTimeout(hold.current?.timer);
-      const timer = setTimeout(dispatchEvent, HOLD_DELAY_MS, { type: 'hold' }, gestureId, zoom);
-      hold.current = { point: event.point, timer };
+      hold.current?.cancelTimer();
+      const cancelTimer = startHoldTimer(() => dispatchEvent({ type: 'hold' }, gestureId, zoom));
+      hold.current = { point: event.point, cancelTimer };
     }
   }
 
