@@ -1,0 +1,5 @@
+/** Limits `value` to `min`..`max`. */
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
