@@ -153,6 +153,36 @@ describe('autosave', () => {
   });
 });
 
+describe('closed projects', () => {
+  const OTHER_IDS = ['b', 'c', 'd', 'e'];
+  const openFirstOfMany = () =>
+    openStoredProject([PROJECT_ID, ...OTHER_IDS].map((id) => createFeaturedFont({ id })));
+
+  it('keeps the session of the project that was closed last', async () => {
+    const { library, session } = await openFirstOfMany();
+    for (const id of OTHER_IDS) await library.readFont(id);
+    library.closeProject(PROJECT_ID);
+    expect(await library.openProject(PROJECT_ID)).toBe(session);
+  });
+
+  it('saves an edit that arrives after its project was unloaded', async () => {
+    const { library, session, readStoredFont } = await openFirstOfMany();
+    library.closeProject(PROJECT_ID);
+    for (const id of OTHER_IDS) await library.readFont(id);
+    session.applyEdit(drawSquare('Z'));
+    await library.flush();
+    expect(await readStoredFont()).toEqual(session.getFont());
+  });
+
+  it('stores nothing for an edit that arrives after its project was deleted', async () => {
+    const { connection, library, session } = await openStoredProject();
+    await library.deleteProject(PROJECT_ID);
+    session.applyEdit(drawSquare('Z'));
+    await library.flush();
+    expect(await connection.execute({ sql: 'SELECT * FROM project_rows' })).toEqual([]);
+  });
+});
+
 describe('the outline cache', () => {
   it('stores the outline of an edited glyph', async () => {
     const { library, session, readStoredFont } = await openStoredProject();

@@ -56,7 +56,7 @@ function hasUnsavedEdits(project: LoadedProject): boolean {
 export function createProjectLibrary({ database, clock, runTask }: LibraryOptions): ProjectLibrary {
   let state: LibraryState = { status: 'loading', summaries: [] };
   const listeners = createListeners();
-  /** Least recently opened first. */
+  /** Least recently used first. */
   const loadedProjects = new Map<ProjectId, LoadedProject>();
   const enqueueWrite = createSerialQueue();
   const enqueueLoad = createSerialQueue();
@@ -88,6 +88,15 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
       setState({ status: 'failed' });
       throw error;
     }
+  }
+
+  function hasProject(projectId: ProjectId): boolean {
+    return state.summaries.some(({ id }) => id === projectId);
+  }
+
+  function markRecentlyUsed(projectId: ProjectId, project: LoadedProject): void {
+    loadedProjects.delete(projectId);
+    loadedProjects.set(projectId, project);
   }
 
   function listUnsavedProjects(): LoadedProject[] {
@@ -133,20 +142,22 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
 
   function createLoadedProject(font: Font, rows: ProjectRows): LoadedProject {
     const session = createProjectSession(font, clock);
+    const project = { session, rows, savedFont: font, referenceCount: 0 };
     session.subscribe(() => {
+      if (!hasProject(font.id)) return;
+      // A task or a message's Undo button can outlive its screen and edit an unloaded project.
+      if (!loadedProjects.has(font.id)) loadedProjects.set(font.id, project);
       updateSummary(font.id, summarizeFont(session.getFont()));
       autosave.scheduleSave();
     });
-    return { session, rows, savedFont: font, referenceCount: 0 };
+    return project;
   }
 
   async function loadProject(projectId: ProjectId): Promise<LoadedProject> {
     await ensureLoaded();
     const storedRows = await readProjectRows(database, projectId);
     const { font, rows } = await runTask(loadProjectRows(storedRows));
-    if (!state.summaries.some(({ id }) => id === projectId)) {
-      throw new ProjectNotFoundError(projectId);
-    }
+    if (!hasProject(projectId)) throw new ProjectNotFoundError(projectId);
     return createLoadedProject(font, rows);
   }
 
@@ -154,8 +165,7 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
     return enqueueLoad(async () => {
       const project = loadedProjects.get(projectId) ?? (await loadProject(projectId));
       project.referenceCount += 1;
-      loadedProjects.delete(projectId);
-      loadedProjects.set(projectId, project);
+      markRecentlyUsed(projectId, project);
       return project.session;
     });
   }
@@ -164,6 +174,7 @@ export function createProjectLibrary({ database, clock, runTask }: LibraryOption
     const project = loadedProjects.get(projectId);
     if (!project) return;
     project.referenceCount -= 1;
+    markRecentlyUsed(projectId, project);
     if (project.referenceCount === 0) void saveOutlines(projectId, project);
     unloadIdleProjects();
   }

@@ -123,12 +123,12 @@ function createRowStore(
     for (const rowId of Object.keys(table)) {
       const value = table[rowId];
       if (staged.get(rowId) === value) continue;
-      staged.set(rowId, value);
       store.setRow(
         tableId,
         rowId,
         tableId === 'glyphs' ? serializeGlyph(value as Glyph) : { json: JSON.stringify(value) },
       );
+      staged.set(rowId, value);
       yield 0;
     }
     stagedTables[tableId] = table;
