@@ -6,7 +6,8 @@ export const MAX_STYLE_COUNT = 256;
 /** OpenType glyph IDs have 16 bits. */
 export const MAX_GLYPH_COUNT = 65_535;
 export const MAX_JSON_DEPTH = 32;
-export const MAX_COORDINATE = 1_000_000;
+/** Far above 16 bits: a change from 16 to 16384 units per em multiplies every value by 1,024. */
+export const MAX_COORDINATE = 1_000_000_000;
 
 export const PROJECT_ZIP_LIMITS: ZipLimits = {
   maxEntryCount: 60_000,

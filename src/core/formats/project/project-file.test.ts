@@ -1,9 +1,15 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createFeaturedFamily, createFeaturedFont } from '../../../../test/support/featured-font';
-import { createTestFont } from '../../../../test/support/fonts';
+import { createRectangle, createTestFont, drawCharacter } from '../../../../test/support/fonts';
+import { changeUnitsPerEm } from '../../font/scale-font';
 import { completeTask } from '../../runtime/task';
-import { MAX_PROJECT_FILE_BYTE_COUNT } from './limits';
+import {
+  MAX_COORDINATE,
+  MAX_PROJECT_FILE_BYTE_COUNT,
+  MAX_STYLE_COUNT,
+  PROJECT_ZIP_LIMITS,
+} from './limits';
 import { readProjectFile } from './read-project-file';
 import { writeProjectFile } from './write-project-file';
 
@@ -41,6 +47,13 @@ describe('round trip', () => {
   it('keeps a font whose glyphs span many entries', () => {
     const font = createTestFont({ characterSets: ['latin', 'thai', 'kana'] });
     expect(readFile(writeFile([font]))).toStrictEqual([font]);
+  });
+
+  it('keeps 16-bit values that were scaled from 16 to 16384 units per em', () => {
+    const drawnFont = drawCharacter(createTestFont(), 'A', [createRectangle(1, 1, 32767, 32767)]);
+    const metrics = { ...drawnFont.metrics, unitsPerEm: 16, ascender: 32767 };
+    const font = completeTask(changeUnitsPerEm({ ...drawnFont, metrics }, 16384));
+    expect(readFile(writeFile([font]))).toEqual([font]);
   });
 
   it('reads a file that another zip tool repacked', () => {
@@ -111,5 +124,26 @@ describe('limits', () => {
   it('does not count brackets inside strings as nesting', () => {
     const font = { ...createFeaturedFont(), sampleText: '\\"['.repeat(100) };
     expect(readFile(writeFile([font]))).toStrictEqual([font]);
+  });
+});
+
+describe('files that the reader would refuse', () => {
+  it.each([MAX_COORDINATE + 1, NaN])('names the glyph with the coordinate %d', (coordinate) => {
+    const font = drawCharacter(createTestFont(), 'A', [createRectangle(0, 0, 9, coordinate)]);
+    expect(() => writeFile([font])).toThrow(
+      'The glyph “A” of Regular can’t be put in a project file',
+    );
+  });
+
+  it('writes no entry above maxEntryByteCount', () => {
+    const sampleText = 'a'.repeat(PROJECT_ZIP_LIMITS.maxEntryByteCount);
+    expect(() => writeFile([{ ...createTestFont(), sampleText }])).toThrow(
+      'too large for one file',
+    );
+  });
+
+  it('writes no family above MAX_STYLE_COUNT', () => {
+    const fonts = Array(MAX_STYLE_COUNT + 1).fill(createFeaturedFont());
+    expect(() => writeFile(fonts)).toThrow('too large for one file');
   });
 });
