@@ -12,6 +12,7 @@ export type FileType =
   | 'ufoPart'
   | 'otherEditor'
   | 'otherArchive'
+  | 'utf16Text'
   | 'empty'
   | 'unknown';
 
@@ -22,6 +23,7 @@ const HEADER_BYTE_COUNT = 8192;
 const SIGNATURES: readonly (readonly [RegExp, FileType])[] = [
   [/^(\0\x01\0\0|OTTO|true\0|ttcf|wOFF|wOF2)/, 'compiledFont'],
   [/^(Rar!|7z\xBC\xAF|\x1F\x8B)/, 'otherArchive'],
+  [/^(\xFF\xFE|\xFE\xFF)/, 'utf16Text'],
   [/^(SplineFontDB|.WLF)/, 'otherEditor'],
   [/^(\xEF\xBB\xBF)?\s*\{\s*("[^"]*"|[\w.]+)\s*=/, 'glyphs'],
   [/^[^{]*?<(\w+:)?svg[\s>]/, 'svg'],

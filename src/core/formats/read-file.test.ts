@@ -8,6 +8,7 @@ import {
   zipFiles,
 } from '../../../test/support/desktop-sources';
 import { createTestFont, TEST_TIMESTAMP } from '../../../test/support/fonts';
+import { findGlyphByCharacter, hasDrawing } from '../font/glyph-lookup';
 import { completeTask } from '../runtime/task';
 import { writeProjectFile } from './project/write-project-file';
 import { readFontFile } from './read-file';
@@ -30,6 +31,16 @@ it.each(FILES)('identifies %s without its name', (_, bytes, familyName) => {
   expect(completeTask(startReading(bytes))[0].familyName).toBe(familyName);
 });
 
+it.each([
+  ['a byte order mark and CRLF', Buffer.from('\uFEFF<svg>\r\n<path id="a" d="M0 0H9V9Z"/></svg>')],
+  [
+    'a comment in Latin-1',
+    Buffer.from('<!-- Créé --><svg><path id="a" d="M0 0H9V9Z"/></svg>', 'latin1'),
+  ],
+])('opens an SVG drawing with %s', (_, bytes) => {
+  expect(hasDrawing(findGlyphByCharacter(completeTask(startReading(bytes))[0], 'a'))).toBe(true);
+});
+
 it.each(FILES)('gives %s new IDs each time', (_, bytes) => {
   const [first, second] = [0, 1].map(() => completeTask(startReading(bytes))[0]);
   expect(second.id).not.toBe(first.id);
@@ -50,6 +61,8 @@ it.each(
     ['Zip it together with its UFO folders', '<designspace format="5.0"/>'],
     ['Zip the whole .ufo folder', '<glyph name="A" format="2"/>'],
     ['FontLab or FontForge', 'SplineFontDB: 3.2'],
+    ['saved as UTF-16', Buffer.from('\uFEFF<svg/>', 'utf16le')],
+    ['saved as UTF-16', Buffer.from(`\uFEFF${GLYPHS_2_SOURCE}`, 'utf16le').swap16()],
     ['holds no font source', { 'notes.txt': '' }],
     ['not a font project', '{"familyName": "JSON"}'],
     ['damaged or incomplete', ufoBytes.subarray(0, 2000)],

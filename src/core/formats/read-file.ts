@@ -1,4 +1,6 @@
 /** The entry point for every file that Open file accepts. */
+import { strFromU8 } from 'fflate';
+
 import { DEFAULT_STYLE_NAME } from '../font/create-font';
 import { assignNewIds } from '../font/family';
 import type { Font } from '../font/types';
@@ -16,7 +18,7 @@ import {
   type ImportContext,
   type SourceImport,
 } from './sources/open-source';
-import { decodeText, removeExtension } from './sources/source-files';
+import { removeExtension } from './sources/source-files';
 import type { SourceMaster } from './sources/types';
 import { createFontFromSvg } from './svg/create-font-from-svg';
 import { openZip, ZipError, type ZipArchive } from './zip';
@@ -48,6 +50,7 @@ const CAUSES_BY_FILE_TYPE: Record<Exclude<FileType, 'zip' | 'glyphs' | 'svg'>, s
   ufoPart: 'This is one file from inside a UFO. Zip the whole .ufo folder and open the zip.',
   otherEditor: 'This is a FontLab or FontForge file. Export it as UFO there, then zip the UFO.',
   otherArchive: 'This kind of archive is not supported. Compress the fonts as a zip instead.',
+  utf16Text: 'This file was saved as UTF-16. Save or export it again with the UTF-8 encoding.',
   empty: 'The file is empty. If it is in cloud storage, download it first.',
   unknown: `The file is damaged, or is not a font project. ${ACCEPTED_FILES}`,
 };
@@ -93,7 +96,7 @@ function describeZipWithoutSources({ entries }: ZipArchive): string {
 }
 
 function openDrawing({ name, bytes }: InputFile, context: ImportContext): Task<Font> {
-  return createFontFromSvg(decodeText(bytes, name), {
+  return createFontFromSvg(strFromU8(bytes), {
     id: context.createId(),
     familyName: formatFamilyName(removeExtension(name)),
     styleName: DEFAULT_STYLE_NAME,

@@ -23,7 +23,7 @@ export class ZipError extends Error {
 }
 
 export interface ZipEntry {
-  /** The path in the archive, decoded as UTF-8. A directory's ends with `/`. */
+  /** The path in the archive. A directory's ends with `/`. */
   readonly name: string;
   readonly byteCount: number;
   readonly compressedByteCount: number;
@@ -35,6 +35,15 @@ export interface ZipEntry {
 
 function readUint64(view: DataView, offset: number): number {
   return view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
+}
+
+/**
+ * macOS writes UTF-8 without setting the flag for it, and Windows a code page that the archive does
+ * not name. Reading the latter as Latin-1 keeps different names different.
+ */
+function decodeName(bytes: Uint8Array): string {
+  const name = strFromU8(bytes);
+  return name.includes('\uFFFD') ? strFromU8(bytes, true) : name;
 }
 
 function findEndRecord(view: DataView): number {
@@ -92,7 +101,7 @@ function readEntryHeader(view: DataView, offset: number): { entry: ZipEntry; nex
   }
 
   const entry = {
-    name: strFromU8(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
+    name: decodeName(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
     byteCount: readSize(24),
     compressedByteCount: readSize(20),
     headerOffset: readSize(42),

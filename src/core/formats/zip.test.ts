@@ -49,6 +49,15 @@ it('reads a Zip64 archive', () => {
   expect(Buffer.from(readAll(bytes).a).toString()).toBe('hello');
 });
 
+it('keeps names in a Windows code page distinct', () => {
+  const zipText = Buffer.from(zipSync({ 'name-1': FILES.empty, 'name-2': FILES.empty })).toString(
+    'latin1',
+  );
+  // The Thai letters ก and ข in code page 874.
+  const patchedText = zipText.replaceAll('name-1', 'name-\xA1').replaceAll('name-2', 'name-\xA2');
+  expect(Object.keys(readAll(Buffer.from(patchedText, 'latin1')))).toHaveLength(2);
+});
+
 it('recognizes a zip by its first bytes', () => {
   expect([zipSync(FILES), strToU8('PK'), strToU8('<svg/>')].map(isZip)).toEqual([
     true,

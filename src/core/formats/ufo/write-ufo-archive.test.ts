@@ -126,3 +126,9 @@ describe('a drawn font', () => {
     ]);
   });
 });
+
+it('keeps a version number that is a year', () => {
+  const font = createTestFont();
+  const info = { ...font.info, version: '2027.100' };
+  expect(readBack([{ ...font, info }]).font.info.version).toBe('2027.100');
+});
