@@ -37,6 +37,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   passWithNoTests: false,
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -1,6 +1,20 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { findChromium } from './test/e2e/support/chromium';
+
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer process per test, which together take a third of its CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // The flag replaces Playwright's own list, of which these avoid background requests and delays.
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
 
 const port = Number(process.env.APP_PORT ?? 8099);
 
@@ -9,7 +23,7 @@ export default defineConfig({
   globalSetup: require.resolve('./test/e2e/support/build-bundle'),
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -23,7 +37,11 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Software WebGL draws the Skia canvas on machines without a GPU.
-      args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+      args: [
+        '--enable-unsafe-swiftshader',
+        '--disable-quic',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+      ],
     },
   },
   webServer: {
