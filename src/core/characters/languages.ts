@@ -1,4 +1,5 @@
 import { listCodePointRange, listCodePoints } from './code-points';
+import { OBSOLETE_THAI } from './thai';
 import type { CharacterSetId } from './types';
 
 export interface Language {
@@ -17,7 +18,7 @@ export interface LanguageCoverage {
 
 const ENGLISH_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const VIETNAMESE_LETTERS = 'àáảãạăằắẳẵặâầấẩẫậđèéẻẽẹêềếểễệìíỉĩịòóỏõọôồốổỗộơờớởỡợùúủũụưừứửữựỳýỷỹỵ';
-const OBSOLETE_CHARACTERS = listCodePoints('ฃฅฦゎゐゑヮヰヱ');
+const OBSOLETE_CHARACTERS = [...OBSOLETE_THAI, ...listCodePoints('ゎゐゑヮヰヱ')];
 
 function defineLatinLanguage(
   name: string,

@@ -32,3 +32,7 @@ export function getDisplayCharacter(codePoint: number): string {
   const character = String.fromCodePoint(codePoint);
   return getCategory(codePoint) === 'mark' ? DOTTED_CIRCLE + character : character;
 }
+
+export function isLetter(codePoint: number): boolean {
+  return ['lowercase', 'uppercase', 'caselessLetter'].includes(getCategory(codePoint));
+}

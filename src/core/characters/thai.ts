@@ -22,3 +22,6 @@ export const LOWER_MARKS = listCodePointRange(0x0e38, 0x0e3a);
 export function isThaiConsonant(codePoint: number): boolean {
   return codePoint >= KO_KAI && codePoint <= 0x0e2e;
 }
+
+/** Letters that no modern Thai text uses. */
+export const OBSOLETE_THAI = listCodePoints('ฃฅฦ');

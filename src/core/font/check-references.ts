@@ -1,3 +1,4 @@
+import { listFeatureGlyphIds } from './feature-lookup';
 import type { Font, GlyphId, KerningKey, KerningSide } from './types';
 
 export const MAX_COMPONENT_DEPTH = 16;
@@ -89,13 +90,8 @@ function checkKerning({ glyphs, kerning }: Font, report: ReportProblem): void {
 }
 
 function checkFeatures({ glyphs, features }: Font, report: ReportProblem): void {
-  const { ligatures, alternates, stylisticSets } = features;
-  const glyphIds = [
-    ...ligatures.flatMap((ligature) => [ligature.glyphId, ...ligature.componentIds]),
-    ...alternates.flatMap((list) => [list.baseId, ...list.alternateIds]),
-    ...stylisticSets.flatMap((set) => Object.entries(set.substitutions).flat()),
-  ];
-  for (const glyphId of glyphIds) {
+  const { alternates, stylisticSets } = features;
+  for (const glyphId of listFeatureGlyphIds(features)) {
     if (!glyphs[glyphId]) report(`A feature names the missing glyph ${glyphId}`, glyphId);
   }
   if (new Set(alternates.map((list) => list.baseId)).size < alternates.length) {

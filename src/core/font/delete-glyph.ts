@@ -1,9 +1,11 @@
+import { omitKey } from '../runtime/records';
 import { decomposeComponents } from './composition/decompose';
 import { getGlyphStatus } from './composition/missing-parts';
 import { listReplacedGlyphIds } from './feature-lookup';
 import { getGlyph, listSortedGlyphs } from './glyph-lookup';
 import { deleteKerningClass } from './kerning-classes';
 import { filterKerningPairs } from './kerning-edits';
+import { countKerningPairs } from './kerning-lookup';
 import type { Features, Font, Glyph, GlyphId, Ligature } from './types';
 
 /** What refers to a glyph, and so changes when it is deleted. */
@@ -70,13 +72,7 @@ function removeFromFeatures(features: Features, glyphId: GlyphId): Features {
 
 function removeMarkOffset(glyph: Glyph, markId: GlyphId): Glyph {
   if (!glyph.markOffsets[markId]) return glyph;
-  const markOffsets = { ...glyph.markOffsets };
-  delete markOffsets[markId];
-  return { ...glyph, markOffsets };
-}
-
-function countKerningPairs(font: Font): number {
-  return Object.values(font.kerning.pairs).reduce((sum, row) => sum + Object.keys(row).length, 0);
+  return { ...glyph, markOffsets: omitKey(glyph.markOffsets, markId) };
 }
 
 export function listGlyphDependents(font: Font, glyphId: GlyphId): GlyphDependents {

@@ -8,7 +8,7 @@ import { MAX_NAME_LENGTH, validateStyleName } from './validation';
 /** The slant of the editor's guides and of the `post` table in a new italic style. */
 const DEFAULT_ITALIC_ANGLE = -12;
 
-type StyleIdentity = Pick<Font, 'styleName' | 'weightClass' | 'italicAngle'>;
+export type StyleIdentity = Pick<Font, 'styleName' | 'weightClass' | 'italicAngle'>;
 
 /** Upright before italic within a weight, lighter weights first. */
 export function compareStyles(first: StyleIdentity, second: StyleIdentity): number {

@@ -18,3 +18,12 @@ const indexReplacedGlyphs = memoizeByIdentity((features: Features) => {
 export function listReplacedGlyphIds(features: Features, glyphId: GlyphId): readonly GlyphId[] {
   return indexReplacedGlyphs(features).get(glyphId) ?? [];
 }
+
+/** Every glyph that a rule refers to, with repeats. */
+export function listFeatureGlyphIds({ ligatures, alternates, stylisticSets }: Features): GlyphId[] {
+  return [
+    ...ligatures.flatMap((ligature) => [ligature.glyphId, ...ligature.componentIds]),
+    ...alternates.flatMap((list) => [list.baseId, ...list.alternateIds]),
+    ...stylisticSets.flatMap((set) => Object.entries(set.substitutions).flat()),
+  ];
+}

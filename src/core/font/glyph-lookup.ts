@@ -64,3 +64,7 @@ export function getGlyphLabel(glyph: Pick<Glyph, 'name' | 'codePoint'>): string 
 export function hasDrawing(glyph: Glyph): boolean {
   return glyph.components.length > 0 || glyph.layers.some((layer) => layer.shapes.length > 0);
 }
+
+export function hasAnyDrawing(font: Font): boolean {
+  return Object.values(font.glyphs).some(hasDrawing);
+}

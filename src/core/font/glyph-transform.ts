@@ -5,6 +5,7 @@ import {
   transformPoint,
 } from '../geometry/transform';
 import type { Point, Transform } from '../geometry/types';
+import { mapValues } from '../runtime/records';
 import { findFlattenedOutline, primeFlattenedOutline } from './layer-resolution';
 import type { Glyph, Layer } from './types';
 
@@ -26,9 +27,7 @@ export function transformPointRecord(
   points: Readonly<Record<string, Point>>,
   transform: Transform,
 ): Record<string, Point> {
-  return Object.fromEntries(
-    Object.entries(points).map(([name, point]) => [name, transformPoint(point, transform)]),
-  );
+  return mapValues(points, (point) => transformPoint(point, transform));
 }
 
 /** Transforms layers, components and stored anchors. The advance width and mark offsets stay. */

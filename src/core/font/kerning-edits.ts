@@ -1,3 +1,4 @@
+import { clamp } from '../runtime/clamp';
 import { findKerningPair, isClassKey } from './kerning-lookup';
 import type { Font, FontMetrics, Kerning, KerningKey, KerningPair } from './types';
 import { getUnitScale } from './units';
@@ -13,7 +14,7 @@ export function getKerningLimit(metrics: FontMetrics): number {
 function clampKerningValue(value: number, metrics: FontMetrics): number {
   const limit = getKerningLimit(metrics);
   // `|| 0` replaces -0, which JSON does not round-trip.
-  return Math.min(limit, Math.max(-limit, Math.round(value))) || 0;
+  return clamp(Math.round(value), -limit, limit) || 0;
 }
 
 function putKerningPair(font: Font, left: KerningKey, right: KerningKey, pair: KerningPair): Font {

@@ -1,6 +1,6 @@
 import { getCategory } from '../characters/properties';
 import { getGlyphLabel, listSortedGlyphs } from './glyph-lookup';
-import { findKerningClass, isClassKey, type KerningMatch } from './kerning-lookup';
+import { findKerningClass, isClassKey, listGlyphKeys, type KerningMatch } from './kerning-lookup';
 import type { Font, Glyph, Kerning, KerningKey } from './types';
 
 function isDigitOrPunctuation({ codePoint }: Glyph): boolean {
@@ -48,9 +48,8 @@ export function filterPairsByGlyphs(
   [firstId, secondId]: readonly KerningKey[],
 ): KerningMatch[] {
   if (firstId === undefined) return [];
-  const rightId = secondId ?? firstId;
-  const leftKeys = [firstId, findKerningClass(kerning, firstId, 'left')?.id];
-  const rightKeys = [rightId, findKerningClass(kerning, rightId, 'right')?.id];
+  const leftKeys = listGlyphKeys(kerning, firstId, 'left');
+  const rightKeys = listGlyphKeys(kerning, secondId ?? firstId, 'right');
   return pairs.filter(({ left, right }) =>
     secondId === undefined
       ? leftKeys.includes(left) || rightKeys.includes(right)

@@ -1,5 +1,13 @@
 import { memoizeByIdentity } from '../runtime/memoize';
-import type { GlyphId, Kerning, KerningClass, KerningKey, KerningPair, KerningSide } from './types';
+import type {
+  Font,
+  GlyphId,
+  Kerning,
+  KerningClass,
+  KerningKey,
+  KerningPair,
+  KerningSide,
+} from './types';
 
 export interface KerningMatch {
   readonly left: KerningKey;
@@ -28,7 +36,8 @@ export function findKerningClass(
   return indexClasses(kerning.classes)[side].get(glyphId);
 }
 
-function listKeys(kerning: Kerning, glyphId: GlyphId, side: KerningSide): KerningKey[] {
+/** The keys under which pairs of the glyph are stored: its own, then that of its class. */
+export function listGlyphKeys(kerning: Kerning, glyphId: GlyphId, side: KerningSide): KerningKey[] {
   const kerningClass = findKerningClass(kerning, glyphId, side);
   return kerningClass ? [glyphId, kerningClass.id] : [glyphId];
 }
@@ -39,8 +48,8 @@ export function findKerningPair(
   leftGlyphId: GlyphId,
   rightGlyphId: GlyphId,
 ): KerningMatch | undefined {
-  const rightKeys = listKeys(kerning, rightGlyphId, 'right');
-  for (const left of listKeys(kerning, leftGlyphId, 'left')) {
+  const rightKeys = listGlyphKeys(kerning, rightGlyphId, 'right');
+  for (const left of listGlyphKeys(kerning, leftGlyphId, 'left')) {
     for (const right of rightKeys) {
       const pair = kerning.pairs[left]?.[right];
       if (pair) return { left, right, pair };
@@ -55,4 +64,8 @@ export function getKerningValue(
   rightGlyphId: GlyphId,
 ): number {
   return findKerningPair(kerning, leftGlyphId, rightGlyphId)?.pair.value ?? 0;
+}
+
+export function countKerningPairs(font: Font): number {
+  return Object.values(font.kerning.pairs).reduce((sum, row) => sum + Object.keys(row).length, 0);
 }

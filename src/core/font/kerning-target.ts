@@ -1,4 +1,4 @@
-import { findKerningClass, findKerningPair } from './kerning-lookup';
+import { findKerningPair, listGlyphKeys } from './kerning-lookup';
 import type { GlyphId, Kerning, KerningKey, KerningPair } from './types';
 
 /** The stored pair that an edit of the gap between two glyphs writes. */
@@ -22,10 +22,8 @@ export function listPairKeys(
   leftGlyphId: GlyphId,
   rightGlyphId: GlyphId,
 ): (readonly [KerningKey, KerningKey])[] {
-  const leftClass = findKerningClass(kerning, leftGlyphId, 'left');
-  const rightClass = findKerningClass(kerning, rightGlyphId, 'right');
-  const leftKeys = leftClass ? [leftGlyphId, leftClass.id] : [leftGlyphId];
-  const rightKeys = rightClass ? [rightGlyphId, rightClass.id] : [rightGlyphId];
+  const leftKeys = listGlyphKeys(kerning, leftGlyphId, 'left');
+  const rightKeys = listGlyphKeys(kerning, rightGlyphId, 'right');
   return leftKeys.flatMap((left) => rightKeys.map((right) => [left, right] as const));
 }
 

@@ -1,7 +1,8 @@
-import { splitIntoShapes } from '../geometry/booleans';
+import type { Contour } from '../geometry/types';
 import { createLayer } from './create-glyph';
-import { flattenLayers, resolveColorLayers } from './layer-resolution';
-import type { Color, Font, Glyph, Layer, Shape } from './types';
+import { flattenLayers, listPaintedLayers, resolveColorLayers } from './layer-resolution';
+import { createShapes, listOpenContours } from './shapes';
+import type { Color, Font, Glyph, Layer } from './types';
 
 export type LayerChanges = Partial<Omit<Layer, 'id'>>;
 
@@ -56,11 +57,8 @@ export function moveLayer(glyph: Glyph, layerId: number, index: number): Glyph {
     : { ...glyph, layers };
 }
 
-function listOpenShapes(layers: readonly Layer[]): Shape[] {
-  return layers
-    .flatMap(({ shapes }) => shapes.flatMap(({ contours }) => contours))
-    .filter(({ closed }) => !closed)
-    .map((contour) => ({ contours: [contour] }));
+function listVisibleOpenContours({ layers }: Glyph): Contour[] {
+  return layers.flatMap(({ isVisible, shapes }) => (isVisible ? listOpenContours(shapes) : []));
 }
 
 /**
@@ -74,22 +72,21 @@ export function flattenGlyph(glyph: Glyph, unitScale: number): Glyph {
   const unitingLayers = visibleLayers.map((layer): Layer => {
     return layer.booleanMode === 'none' ? { ...layer, booleanMode: 'unite' } : layer;
   });
-  const colorLayers = resolveColorLayers(unitingLayers, unitScale);
-  const results =
-    colorLayers.length > 0
-      ? colorLayers
-      : [{ color: null, outline: flattenLayers(glyph.layers, unitScale) }];
+  const results = listPaintedLayers({
+    colorLayers: resolveColorLayers(unitingLayers, unitScale),
+    outline: flattenLayers(glyph.layers, unitScale),
+  });
   const flattenedLayers = results.map(({ color, outline }, index): Layer => {
-    const shapes = splitIntoShapes(outline).map((contours) => ({ contours }));
-    const openShapes = index === results.length - 1 ? listOpenShapes(visibleLayers) : [];
-    return { ...createLayer(visibleLayers[index]!.id), color, shapes: [...shapes, ...openShapes] };
+    const openContours = index === results.length - 1 ? listVisibleOpenContours(glyph) : [];
+    const shapes = createShapes([...outline, ...openContours]);
+    return { ...createLayer(visibleLayers[index]!.id), color, shapes };
   });
   const hiddenLayers = glyph.layers.filter(({ isVisible }) => !isVisible);
   return { ...glyph, layers: [...hiddenLayers, ...flattenedLayers] };
 }
 
 export function countOpenContours(glyph: Glyph): number {
-  return listOpenShapes(glyph.layers.filter(({ isVisible }) => isVisible)).length;
+  return listVisibleOpenContours(glyph).length;
 }
 
 /** The layer colors in use, most frequent first. */

@@ -1,7 +1,7 @@
 /** Applies the boolean modes of a glyph's layers, bottom to top. Hidden layers have no effect. */
 import { combineOutlines, uniteOutlines } from '../geometry/booleans';
 import type { Outline } from '../geometry/types';
-import type { ColorLayer } from './resolved-types';
+import type { ColorLayer, ResolvedGlyph } from './resolved-types';
 import type { Layer, Shape } from './types';
 
 const NO_COLOR_LAYERS: readonly ColorLayer[] = [];
@@ -128,4 +128,12 @@ export function resolveColorLayers(
   const colorLayers = stack.some(({ color }) => color !== null) ? stack : NO_COLOR_LAYERS;
   colorLayerLists.set(layers, colorLayers);
   return colorLayers;
+}
+
+/** The color layers, or else the outline as one layer in the text color. */
+export function listPaintedLayers({
+  colorLayers,
+  outline,
+}: Pick<ResolvedGlyph, 'colorLayers' | 'outline'>): readonly ColorLayer[] {
+  return colorLayers.length > 0 ? colorLayers : [{ color: null, outline }];
 }

@@ -1,15 +1,9 @@
 import { createScaling } from '../geometry/transform';
 import type { Point } from '../geometry/types';
+import { mapValues } from '../runtime/records';
 import type { Task } from '../runtime/task';
 import { transformLayers } from './glyph-transform';
 import type { Font, FontMetrics, Glyph, KerningRow } from './types';
-
-function mapValues<Value>(
-  record: Readonly<Record<string, Value>>,
-  mapValue: (value: Value) => Value,
-): Record<string, Value> {
-  return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, mapValue(value)]));
-}
 
 /** Rounds to an integer; `|| 0` turns -0 into 0. */
 function scaleLength(length: number, factor: number): number {

@@ -1,4 +1,5 @@
 import { getCategory } from '../characters/properties';
+import { clamp } from '../runtime/clamp';
 import { completeTask, type Task } from '../runtime/task';
 import { putGlyphs, updateGlyph } from './glyph-edits';
 import { getGlyph } from './glyph-lookup';
@@ -134,7 +135,7 @@ export function limitSideBearingChange(
 ): SideBearings {
   const maxAdvanceWidth = Math.max(getMaxAdvanceWidth(font), advanceWidth);
   const limit = (delta: number, width: number) =>
-    Math.min(maxAdvanceWidth - width, Math.max(-width, delta)) || 0;
+    clamp(delta, -width, maxAdvanceWidth - width) || 0;
   const left = Math.round(change.left ?? 0);
   const right = Math.round(change.right ?? 0);
   if (right === 0) return { left: limit(left, advanceWidth), right: 0 };

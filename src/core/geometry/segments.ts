@@ -89,7 +89,7 @@ export function reverseContour({ closed, points }: Contour): Contour {
   return { closed, points: reversed };
 }
 
-export function reverseSegment(segment: Segment): Segment {
+function reverseSegment(segment: Segment): Segment {
   return segment.kind === 'line'
     ? createLine(segment.end, segment.start)
     : createCubic(segment.end, segment.control2, segment.control1, segment.start);

@@ -33,7 +33,7 @@ export function formatSvgPath(outline: Outline): string {
 }
 
 /** The cubic that equals the quadratic Bézier curve. */
-export function elevateQuadratic(start: Point, control: Point, end: Point): Segment {
+function elevateQuadratic(start: Point, control: Point, end: Point): Segment {
   const control1 = interpolatePoints(start, control, 2 / 3);
   return createCubic(start, control1, interpolatePoints(end, control, 2 / 3), end);
 }

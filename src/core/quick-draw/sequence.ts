@@ -1,6 +1,7 @@
 /** The order in which Quick draw asks for characters. It omits every one that can be built. */
 import { listCodePointRange, listCodePoints } from '../characters/code-points';
 import { getCategory, getScript } from '../characters/properties';
+import { OBSOLETE_THAI } from '../characters/thai';
 import { isBuildable } from '../font/composition/missing-parts';
 import {
   findGlyphByCodePoint,
@@ -31,9 +32,6 @@ interface SectionDefinition {
   /** A list in drawing order, or a filter on the characters that no earlier section has. */
   readonly codePoints: readonly number[] | ((codePoint: number) => boolean);
 }
-
-/** Letters that no modern Thai text uses, which the grid still offers. */
-const OBSOLETE_THAI = listCodePoints('ฃฅฦ');
 
 function isLatinLetter(codePoint: number): boolean {
   return getScript(codePoint) === 'latin' && getCategory(codePoint).endsWith('case');

@@ -14,7 +14,7 @@ import { MARKS } from './marks';
 import { SYMBOLS } from './symbols';
 import { UPPERCASE } from './uppercase';
 
-export const SAMPLE_FAMILY_NAME = 'Sample Hand';
+const SAMPLE_FAMILY_NAME = 'Sample Hand';
 
 export interface SampleFontOptions {
   readonly id: ProjectId;

@@ -6,7 +6,6 @@ import {
   createOutlineGeometry,
   createResolvedGlyph,
   deriveSubstituteGeometry,
-  mapAnchors,
 } from '../font/composition/glyph-geometry';
 import { replaceAnchors } from '../font/composition/imported-anchors';
 import { createTailRemover } from '../font/composition/remove-parts';
@@ -16,6 +15,7 @@ import type { Font, FontMetrics, GlyphId } from '../font/types';
 import { createPolygonContour, reverseContour } from '../geometry/segments';
 import { createScaling, transformOutline, transformPoint } from '../geometry/transform';
 import { memoizeByIdentity } from '../runtime/memoize';
+import { mapValues } from '../runtime/records';
 
 export const NOTDEF_ID = '.notdef';
 
@@ -97,7 +97,7 @@ export const getNarrowForm = memoizeByIdentity((vowel: ResolvedGlyph) => {
   };
   return createResolvedGlyph(identity, 'built', {
     ...deriveSubstituteGeometry(vowel, (outline) => transformOutline(outline, scaling)),
-    getAnchors: () => mapAnchors(vowel.anchors, (anchor) => transformPoint(anchor, scaling)),
+    getAnchors: () => mapValues(vowel.anchors, (anchor) => transformPoint(anchor, scaling)),
   });
 });
 

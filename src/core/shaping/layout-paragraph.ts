@@ -1,3 +1,4 @@
+import { SMALL_KANA } from '../characters/kana';
 import { shapeText } from './shape-text';
 import type { FeatureSwitches, LayoutRules, ShapedGlyph } from './types';
 
@@ -11,7 +12,7 @@ export interface ShapedLine {
 const BREAKING_SPACES = ' \t\u3000';
 const DASHES = '-–—';
 /** Japanese lines neither start with the first group nor end with the second. */
-const NO_BREAK_BEFORE = '、。」』）・ー゛゜ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
+const NO_BREAK_BEFORE = `、。」』）・ー゛゜${SMALL_KANA}`;
 const NO_BREAK_AFTER = '「『（';
 /** Thai vowels that are written before, or after, the consonant that they belong to. */
 const THAI_LEADING_VOWELS = 'เแโใไ';

@@ -1,9 +1,8 @@
 import { memoizeByCodePoint } from '../characters/memoize-by-code-point';
-import { getCategory } from '../characters/properties';
-import { getDefaultAdvanceWidth } from '../font/create-glyph';
 import { getKerningValue } from '../font/kerning-lookup';
 import { attachMarks, type GlyphRun } from './attach-marks';
 import { normalizeText } from './normalize-text';
+import { getPlaceholderAdvance } from './placeholder-advance';
 import { substituteGlyphs, type RunItem } from './substitute-glyphs';
 import type { FeatureSwitches, LayoutRules, ShapedGlyph } from './types';
 
@@ -54,11 +53,6 @@ function findKerning(rules: LayoutRules, run: GlyphRun, index: number): number {
   return right ? getKerningValue(rules.kerning, left.id, right.id) : 0;
 }
 
-function getPlaceholderAdvance(rules: LayoutRules, text: string): number {
-  const codePoint = text.codePointAt(0)!;
-  return getCategory(codePoint) === 'mark' ? 0 : getDefaultAdvanceWidth(codePoint, rules.metrics);
-}
-
 /** Shapes one line as HarfBuzz shapes it with the compiled font. */
 export function shapeText(
   rules: LayoutRules,
@@ -82,7 +76,9 @@ export function shapeText(
   run.forEach((glyph, index) => {
     const { text: glyphText, cluster } = items[index]!;
     const kerning = isKerningOn ? findKerning(rules, run, index) : 0;
-    const advance = glyph ? glyph.advanceWidth + kerning : getPlaceholderAdvance(rules, glyphText);
+    const advance = glyph
+      ? glyph.advanceWidth + kerning
+      : getPlaceholderAdvance(glyphText.codePointAt(0)!, rules.metrics);
     const position = markPositions.get(index);
     const x = position ? shapedGlyphs[position.targetIndex]!.x + position.deltaX : penX;
     const y = position?.y ?? 0;

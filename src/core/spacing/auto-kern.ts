@@ -1,7 +1,8 @@
 import { listSortedGlyphs } from '../font/glyph-lookup';
-import { findKerningClass, getKerningValue } from '../font/kerning-lookup';
+import { getKerningValue, listGlyphKeys } from '../font/kerning-lookup';
 import type { AutoSpacingSettings, Font, GlyphId, Kerning } from '../font/types';
 import { getUnitScale } from '../font/units';
+import { clamp } from '../runtime/clamp';
 import { scaleProgress, type Task } from '../runtime/task';
 import { measureGap } from './bands';
 import { getKeptValue, isUnderLock, selectKeptKerning, type AutoKernOptions } from './kept-kerning';
@@ -35,7 +36,7 @@ function createValueFunction(font: Font, settings: AutoSpacingSettings) {
       first.advanceWidth < second.advanceWidth ? first.advanceWidth : second.advanceWidth;
     const value = method.computeKerning(gap, smallerAdvanceWidth, settings);
     // `|| 0` replaces -0, which JSON does not round-trip.
-    return value === 0 ? 0 : Math.max(-limit, Math.min(limit, Math.round(value))) || 0;
+    return value === 0 ? 0 : clamp(Math.round(value), -limit, limit) || 0;
   };
 }
 
@@ -76,8 +77,7 @@ function* measureGlyphs(font: Font, settings: AutoSpacingSettings): Task<Measure
 }
 
 function hasPairs(kerning: Kerning, leftGlyphId: GlyphId): boolean {
-  const leftClass = findKerningClass(kerning, leftGlyphId, 'left');
-  return leftGlyphId in kerning.pairs || (leftClass !== undefined && leftClass.id in kerning.pairs);
+  return listGlyphKeys(kerning, leftGlyphId, 'left').some((key) => key in kerning.pairs);
 }
 
 /** Replaces the kerning of every pair of drawn or built glyphs, except where a lock covers it. */

@@ -1,33 +1,24 @@
 /** Decides which glyphs automatic spacing applies to, and as what kind of character. */
 import { getCategory, getScript } from '../characters/properties';
 import { SARA_AM } from '../characters/thai';
-import { findBaseCodePoint } from '../font/composition/base-character';
+import { listDepictedCodePoints } from '../font/composition/base-character';
 import { resolveGlyph } from '../font/resolve-glyph';
-import type { Font, GlyphId, KerningSide } from '../font/types';
+import type { Font, GlyphId } from '../font/types';
 import { memoizeByIdentity } from '../runtime/memoize';
 import type { CharacterTraits, SpacedGlyph } from './types';
 
-/** The character that one side of a glyph depicts, or `null` when it depicts none. */
-function findCodePoint(font: Font, glyphId: GlyphId, side: KerningSide): number | null {
-  const componentIds = font.features.ligatures.find(
-    (rule) => rule.glyphId === glyphId,
-  )?.componentIds;
-  const outerId = componentIds?.[side === 'left' ? 0 : componentIds.length - 1] ?? glyphId;
-  const glyph = font.glyphs[outerId];
-  return glyph ? findBaseCodePoint(font, glyph) : null;
-}
-
-function findTraits(font: Font, glyphId: GlyphId, side: KerningSide): CharacterTraits | null {
-  const codePoint = findCodePoint(font, glyphId, side);
+function findTraits(codePoint: number | undefined): CharacterTraits | null {
   // Shapers replace sara am with two other glyphs, and its ring overhangs the previous letter.
-  if (codePoint === null || codePoint === SARA_AM) return null;
+  if (codePoint === undefined || codePoint === SARA_AM) return null;
   const traits = { category: getCategory(codePoint), script: getScript(codePoint) };
   return traits.category === 'space' || traits.script === 'kana' ? null : traits;
 }
 
 function createSpacedGlyph(font: Font, glyphId: GlyphId): SpacedGlyph | null {
-  const left = findTraits(font, glyphId, 'left');
-  const right = findTraits(font, glyphId, 'right');
+  const storedGlyph = font.glyphs[glyphId];
+  const codePoints = storedGlyph ? listDepictedCodePoints(font, storedGlyph) : [];
+  const left = findTraits(codePoints[0]);
+  const right = findTraits(codePoints[codePoints.length - 1]);
   if (!left || !right) return null;
   const glyph = resolveGlyph(font, glyphId);
   const { bounds, status, advanceWidth } = glyph;

@@ -1,4 +1,5 @@
 import { DEFAULT_STYLE_NAME } from '../font/create-font';
+import type { StyleIdentity } from '../font/family';
 import {
   BOLD_WEIGHT_CLASS,
   inferWeightClass,
@@ -17,8 +18,6 @@ export type DerivedStyle = (typeof DERIVED_STYLES)[number];
 const BOLD_WEIGHT_RATIO = 1.6;
 /** Units per 1000 em. A heavy font has little white left in e, a and s, so its stems gain less. */
 const MAX_BOLD_GROWTH = 46;
-
-type StyleIdentity = Pick<Font, 'styleName' | 'weightClass' | 'italicAngle'>;
 
 function isItalic({ styleName, italicAngle }: StyleIdentity): boolean {
   return italicAngle !== 0 || isItalicStyleName(styleName);

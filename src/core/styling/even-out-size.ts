@@ -1,4 +1,5 @@
 /** Fits a drawn letter to the guides without changing its stroke width. */
+import { SMALL_KANA } from '../characters/kana';
 import { getCategory, getScript } from '../characters/properties';
 import { findBaseCodePoint } from '../font/composition/base-character';
 import { getKanaFrame } from '../font/composition/guides';
@@ -24,8 +25,6 @@ const MAX_SCALE = 3.5;
 const MIN_OFFSET_SCALE_CHANGE = 0.02;
 /** A letter that reaches below the baseline by this fraction of its top has a tail. */
 const TAIL_RATIO = 0.18;
-/** Kana that are written small, which the frame says nothing about. */
-const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
 
 /** The size that a drawing has and should have, and where it belongs. */
 interface Fit {

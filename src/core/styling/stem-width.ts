@@ -1,7 +1,7 @@
-import { getCategory } from '../characters/properties';
+import { isLetter } from '../characters/properties';
 import { hasDrawing, listSortedGlyphs } from '../font/glyph-lookup';
 import { flattenLayers } from '../font/layer-resolution';
-import type { Font, Glyph } from '../font/types';
+import type { Font } from '../font/types';
 import { getUnitScale } from '../font/units';
 import { measureStrokeWidth } from '../geometry/stroke-width';
 import { memoizeByIdentity } from '../runtime/memoize';
@@ -9,16 +9,11 @@ import { memoizeByIdentity } from '../runtime/memoize';
 /** Enough glyphs for a stable median, and few enough to measure during a render. */
 const MAX_MEASURED_GLYPH_COUNT = 15;
 
-function isLetter({ codePoint }: Glyph): boolean {
-  if (codePoint === null) return false;
-  return ['lowercase', 'uppercase', 'caselessLetter'].includes(getCategory(codePoint));
-}
-
 /** The font's typical stroke width in font units, or `null` when nothing is drawn. */
 export const measureStemWidth = memoizeByIdentity((font: Font): number | null => {
   const unitScale = getUnitScale(font.metrics);
   const drawnGlyphs = listSortedGlyphs(font).filter(hasDrawing);
-  const letters = drawnGlyphs.filter(isLetter);
+  const letters = drawnGlyphs.filter(({ codePoint }) => codePoint !== null && isLetter(codePoint));
   const widths: number[] = [];
   for (const { layers } of letters.length > 0 ? letters : drawnGlyphs) {
     const width = measureStrokeWidth(flattenLayers(layers, unitScale), unitScale);

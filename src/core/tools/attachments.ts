@@ -1,11 +1,11 @@
 /** Drags the anchors of a drawn glyph, and the marks of a glyph that is built from parts. */
-import { addPoints, roundPoint, subtractPoints } from '../font/composition/glyph-geometry';
 import { listEditableAnchors } from '../font/composition/editor-parts';
 import { moveAnchor, moveMark } from '../font/composition/edits';
 import { getGlyph } from '../font/glyph-lookup';
 import { resolveGlyph } from '../font/resolve-glyph';
 import type { Font, FontEdit, GlyphId } from '../font/types';
 import { getBoundsCenter } from '../geometry/bounds';
+import { addPoints, roundPoint, subtractPoints } from '../geometry/point-arithmetic';
 import type { Point } from '../geometry/types';
 import { exceedsDragThreshold } from './drag-threshold';
 import { findNearest, TOUCH_RADIUS } from './hit-testing';

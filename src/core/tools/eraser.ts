@@ -1,6 +1,7 @@
+import { createShapes, listOpenContours } from '../font/shapes';
 import type { Shape } from '../font/types';
 import { getOutlineArea } from '../geometry/area';
-import { combineOutlines, splitIntoShapes } from '../geometry/booleans';
+import { combineOutlines } from '../geometry/booleans';
 import { doBoundsOverlap, getOutlineBounds } from '../geometry/bounds';
 import type { Outline } from '../geometry/types';
 import { reduceStroke, type StrokeState } from './stroke-input';
@@ -15,8 +16,7 @@ function eraseShape(shape: Shape, eraser: Outline, unitScale: number): Shape[] {
   const overlap = combineOutlines(closedContours, eraser, 'intersect', unitScale);
   if (getOutlineArea(overlap) === 0) return [shape];
   const remainder = combineOutlines(closedContours, eraser, 'subtract', unitScale);
-  const openPaths = shape.contours.filter(({ closed }) => !closed).map((contour) => [contour]);
-  return [...splitIntoShapes(remainder), ...openPaths].map((contours) => ({ contours }));
+  return createShapes([...remainder, ...listOpenContours([shape])]);
 }
 
 /** Subtracts the stroke from the active layer. Open contours have no area and are kept. */

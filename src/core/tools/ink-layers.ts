@@ -1,7 +1,8 @@
 /** What the editor's canvas fills. */
-import { flattenLayers, resolveColorLayers } from '../font/layer-resolution';
+import { flattenLayers, listPaintedLayers, resolveColorLayers } from '../font/layer-resolution';
 import { resolveGlyph } from '../font/resolve-glyph';
-import type { ColorLayer, ResolvedGlyph } from '../font/resolved-types';
+import type { ResolvedGlyph } from '../font/resolved-types';
+import { hasClosedContour } from '../font/shapes';
 import type { Font, Glyph, Layer, Shape } from '../font/types';
 import type { Outline } from '../geometry/types';
 import { memoizeByIdentity } from '../runtime/memoize';
@@ -14,21 +15,13 @@ export interface InkLayer extends Pick<Layer, 'color' | 'booleanMode' | 'shapes'
 
 const wrapOutline = memoizeByIdentity((contours: Outline): readonly Shape[] => [{ contours }]);
 
-function convertToInk(colorLayers: readonly ColorLayer[], outline: Outline): InkLayer[] {
-  return (colorLayers.length > 0 ? colorLayers : [{ color: null, outline }]).map((layer) => ({
-    color: layer.color,
+export function listResolvedInk(glyph: Pick<ResolvedGlyph, 'colorLayers' | 'outline'>): InkLayer[] {
+  return listPaintedLayers(glyph).map(({ color, outline }) => ({
+    color,
     booleanMode: 'none',
-    shapes: wrapOutline(layer.outline),
+    shapes: wrapOutline(outline),
     isActive: false,
   }));
-}
-
-export function listResolvedInk(glyph: Pick<ResolvedGlyph, 'colorLayers' | 'outline'>): InkLayer[] {
-  return convertToInk(glyph.colorLayers, glyph.outline);
-}
-
-function hasClosedContour(shapes: readonly Shape[]): boolean {
-  return shapes.some(({ contours }) => contours.some(({ closed }) => closed));
 }
 
 /**
@@ -43,8 +36,10 @@ export function listLayerInk(
 ): InkLayer[] {
   const visibleLayers = glyph.layers.filter(({ isVisible }) => isVisible);
   if (!isEditing && visibleLayers.some(({ booleanMode }) => booleanMode !== 'none')) {
-    const { layers } = glyph;
-    return convertToInk(resolveColorLayers(layers, unitScale), flattenLayers(layers, unitScale));
+    return listResolvedInk({
+      colorLayers: resolveColorLayers(glyph.layers, unitScale),
+      outline: flattenLayers(glyph.layers, unitScale),
+    });
   }
   return visibleLayers.map((layer) => {
     const isActive = layer.id === activeLayer.id;

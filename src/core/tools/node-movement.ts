@@ -1,6 +1,6 @@
 /** Edits that move nodes and handles while smooth nodes stay smooth. */
-import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
 import type { Shape } from '../font/types';
+import { addPoints, subtractPoints } from '../geometry/point-arithmetic';
 import {
   arePointsEqual,
   getDirection,

@@ -1,5 +1,5 @@
 /** Selects and drags nodes and handles, adds a node on a tapped segment, and lassos nodes. */
-import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
+import { addPoints, subtractPoints } from '../geometry/point-arithmetic';
 import type { Point } from '../geometry/types';
 import {
   findNode,

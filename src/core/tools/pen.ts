@@ -1,6 +1,6 @@
 /** Tap for a corner, drag for a smooth node, and tap the first node to close the contour. */
-import { addPoints, subtractPoints } from '../font/composition/glyph-geometry';
 import type { Shape } from '../font/types';
+import { addPoints, subtractPoints } from '../geometry/point-arithmetic';
 import { interpolatePoints } from '../geometry/points';
 import { reverseContour } from '../geometry/segments';
 import type { Contour, Point } from '../geometry/types';

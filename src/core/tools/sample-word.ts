@@ -1,8 +1,8 @@
 /** Chooses the text in which the editor shows a glyph among its neighbors. */
 import { listCodePoints } from '../characters/code-points';
 import { getCategory, getScript } from '../characters/properties';
+import { listDepictedCodePoints } from '../font/composition/base-character';
 import type { Font, Glyph } from '../font/types';
-import { listDepictedCodePoints } from './template';
 
 /** For a to z. */
 const LOWERCASE_PHRASES = (

@@ -1,6 +1,6 @@
 /** Selects shapes by tap or lasso, and moves, scales and rotates them with a frame. */
-import { doBoundsOverlap, getPointBounds } from '../geometry/bounds';
-import type { Bounds, Point } from '../geometry/types';
+import { isOutsideBounds } from '../geometry/bounds';
+import type { Point } from '../geometry/types';
 import { exceedsDragThreshold } from './drag-threshold';
 import { findNearest, findShapeAt, findShapesInLasso, TOUCH_RADIUS } from './hit-testing';
 import {
@@ -28,10 +28,6 @@ export interface SelectState {
 
 export const INITIAL_SELECT_STATE: SelectState = { selection: [], gesture: null };
 
-function containsPoint(bounds: Bounds, point: Point): boolean {
-  return doBoundsOverlap(bounds, getPointBounds([point])!);
-}
-
 function beginGesture(state: SelectState, downPoint: Point, context: ToolContext): SelectState {
   const { shapes, zoom } = context;
   // An undo can remove selected shapes.
@@ -41,9 +37,9 @@ function beginGesture(state: SelectState, downPoint: Point, context: ToolContext
   const gesture = { points: [downPoint], touchedIndex, previousSelection, isDragging: false };
 
   if (bounds) {
-    const handles = containsPoint(bounds, downPoint) ? [] : listFrameHandles(bounds, zoom);
+    const handles = isOutsideBounds(downPoint, bounds) ? listFrameHandles(bounds, zoom) : [];
     const handle = findNearest(handles, downPoint, TOUCH_RADIUS / zoom);
-    if (handle || containsPoint(getFrameBounds(bounds, zoom), downPoint)) {
+    if (handle || !isOutsideBounds(downPoint, getFrameBounds(bounds, zoom))) {
       const drag = { handle, bounds, downPoint };
       return { selection: previousSelection, gesture: { ...gesture, drag } };
     }

@@ -1,6 +1,6 @@
 /** The frame around selected shapes: where its handles are, and what dragging one does. */
-import { addPoints, roundPoint, subtractPoints } from '../font/composition/glyph-geometry';
 import { getBoundsCenter } from '../geometry/bounds';
+import { addPoints, roundPoint, subtractPoints } from '../geometry/point-arithmetic';
 import { getCrossProduct, getDotProduct } from '../geometry/points';
 import { createRotation, createScaling, createTranslation } from '../geometry/transform';
 import type { Bounds, Point, Transform } from '../geometry/types';

@@ -68,10 +68,7 @@ export function deleteShapes(shapes: readonly Shape[], selection: ShapeSelection
 }
 
 /** Adds `addedShapes` on top and selects them. */
-export function appendShapes(
-  shapes: readonly Shape[],
-  addedShapes: readonly Shape[],
-): ShapeEditResult {
+function appendShapes(shapes: readonly Shape[], addedShapes: readonly Shape[]): ShapeEditResult {
   return {
     shapes: [...shapes, ...addedShapes],
     selection: addedShapes.map((_, index) => shapes.length + index),

@@ -23,7 +23,7 @@ export interface StrokeInput {
 export type StrokeState = (StrokeInput & { readonly lastHoldIndex: number }) | null;
 
 /** Units per 1000 em: thin, and still visible in text. */
-export const PENCIL_SIZE = 16;
+const PENCIL_SIZE = 16;
 const PENCIL_SMOOTHING = 0.6;
 /** Screen points that a resting finger drifts between samples. */
 const JITTER_DISTANCE = 3;

@@ -1,6 +1,6 @@
 /** Sizes the system font's letter so that it sits on the font's guides. */
 import { getCategory, getScript } from '../characters/properties';
-import { findBaseCodePoint } from '../font/composition/base-character';
+import { listDepictedCodePoints } from '../font/composition/base-character';
 import { getThaiConsonantHeight } from '../font/composition/guides';
 import { getMarkBackdrop } from '../font/composition/mark-previews';
 import type { Font, FontMetrics, Glyph } from '../font/types';
@@ -25,13 +25,6 @@ function getFontSize(codePoint: number, metrics: FontMetrics): number {
   return category === 'lowercase' || category === 'mark'
     ? metrics.xHeight / SYSTEM_X_HEIGHT
     : metrics.capHeight / SYSTEM_CAP_HEIGHT;
-}
-
-/** The characters that a glyph depicts; a ligature has those of its components. */
-export function listDepictedCodePoints(font: Font, glyph: Glyph): number[] {
-  const ligature = font.features.ligatures.find(({ glyphId }) => glyphId === glyph.id);
-  const glyphs = ligature ? ligature.componentIds.map((id) => font.glyphs[id]) : [glyph];
-  return glyphs.flatMap((part) => (part && findBaseCodePoint(font, part)) ?? []);
 }
 
 /**

@@ -1,5 +1,6 @@
 /** The mapping between font units (y up) and canvas points (y down). */
 import type { Bounds, Point } from '../geometry/types';
+import { clamp } from '../runtime/clamp';
 
 export interface Viewport {
   /** Screen points per font unit. */
@@ -62,7 +63,7 @@ export function pinchViewport(
 ): Viewport {
   'worklet';
   const emSize = viewport.zoom * unitsPerEm * factor;
-  const zoom = Math.min(MAX_EM_SIZE, Math.max(MIN_EM_SIZE, emSize)) / unitsPerEm;
+  const zoom = clamp(emSize, MIN_EM_SIZE, MAX_EM_SIZE) / unitsPerEm;
   const focus = convertToFontUnits(viewport, from);
   return { zoom, originX: to.x - focus.x * zoom, originY: to.y + focus.y * zoom };
 }
@@ -76,8 +77,8 @@ export function placeLoupe(target: Point, radius: number, size: Size): Point {
   'worklet';
   const margin = radius + LOUPE_MARGIN;
   const y = Math.max(margin, target.y - LOUPE_DISTANCE);
-  const rise = Math.min(LOUPE_DISTANCE, Math.max(0, target.y - y));
+  const rise = clamp(target.y - y, 0, LOUPE_DISTANCE);
   const sideways = Math.sqrt(LOUPE_DISTANCE * LOUPE_DISTANCE - rise * rise);
   const x = target.x + (target.x > size.width / 2 ? -sideways : sideways);
-  return { x: Math.min(size.width - margin, Math.max(margin, x)), y };
+  return { x: clamp(x, margin, size.width - margin), y };
 }

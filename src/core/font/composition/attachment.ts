@@ -1,9 +1,9 @@
 /** How a mark finds its position. Composites, previews and GPOS all follow these rules. */
 import { getCombiningClass } from '../../characters/normalization';
 import { LOWER_MARKS, UPPER_MARKS } from '../../characters/thai';
+import { subtractPoints } from '../../geometry/point-arithmetic';
 import type { Point } from '../../geometry/types';
 import type { Anchors } from '../resolved-types';
-import { subtractPoints } from './glyph-geometry';
 
 const DEFAULT_ANCHOR_NAMES = [
   'top',

@@ -1,12 +1,11 @@
 import { doBoundsOverlap } from '../../geometry/bounds';
+import { addPoints, roundPoint } from '../../geometry/point-arithmetic';
 import type { Bounds, Point } from '../../geometry/types';
 import type { Anchors, GlyphPart, ResolvedGlyph } from '../resolved-types';
 import type { FontMetrics, Glyph } from '../types';
 import { getUnitScale } from '../units';
 import { findAttachment } from './attachment';
 import {
-  addPoints,
-  roundPoint,
   translateBounds,
   translateGeometry,
   ZERO_OFFSET,

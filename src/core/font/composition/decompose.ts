@@ -1,11 +1,12 @@
 /** Turns built glyphs and components into layers that the user can edit. */
-import { splitIntoShapes } from '../../geometry/booleans';
 import { createTranslation, IDENTITY_TRANSFORM, transformOutline } from '../../geometry/transform';
-import type { Outline, Transform } from '../../geometry/types';
+import type { Transform } from '../../geometry/types';
 import { createLayer } from '../create-glyph';
 import { updateGlyph } from '../glyph-edits';
+import { listPaintedLayers } from '../layer-resolution';
 import { resolveGlyph } from '../resolve-glyph';
 import type { ResolvedGlyph } from '../resolved-types';
+import { createShapes } from '../shapes';
 import type { Color, Component, Font, Glyph, GlyphId, Layer, Shape } from '../types';
 
 export interface PlacedGlyph {
@@ -13,17 +14,11 @@ export interface PlacedGlyph {
   readonly transform: Transform;
 }
 
-export function createShapes(outline: Outline): Shape[] {
-  return splitIntoShapes(outline).map((contours) => ({ contours }));
-}
-
 /** Layers numbered from `firstId`. Neighbors of one color share a layer and stay separate shapes. */
 function createLayersFromGlyphs(placedGlyphs: readonly PlacedGlyph[], firstId: number): Layer[] {
   const groups: { color: Color | null; shapes: Shape[] }[] = [];
   for (const { glyph, transform } of placedGlyphs) {
-    const colorLayers =
-      glyph.colorLayers.length > 0 ? glyph.colorLayers : [{ color: null, outline: glyph.outline }];
-    for (const { color, outline } of colorLayers) {
+    for (const { color, outline } of listPaintedLayers(glyph)) {
       const shapes = createShapes(transformOutline(outline, transform));
       const last = groups[groups.length - 1];
       if (last && last.color === color) last.shapes.push(...shapes);
@@ -76,3 +71,5 @@ export function decomposeGlyph(font: Font, glyphId: GlyphId): Font {
     markOffsets: {},
   }));
 }
+
+export { createShapes };

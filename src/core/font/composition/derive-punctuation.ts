@@ -9,6 +9,7 @@ import {
   translateOutline,
 } from '../../geometry/transform';
 import type { Outline, Transform } from '../../geometry/types';
+import { clamp } from '../../runtime/clamp';
 import type { ResolvedGlyph } from '../resolved-types';
 import type { FontMetrics } from '../types';
 import { getUnitScale } from '../units';
@@ -67,7 +68,7 @@ export function deriveDash(
   const extension = Math.round(Math.max(minWidth, width * minRatio) - width);
   const endLength = Math.min((yMax - yMin) / 2, width / 3);
   const stretchX = (x: number) =>
-    x + extension * Math.min(1, Math.max(0, (x - xMin - endLength) / (width - 2 * endLength)));
+    x + extension * clamp((x - xMin - endLength) / (width - 2 * endLength), 0, 1);
   const stretch = (outline: Outline) =>
     outline.map(({ closed, points }) => ({
       closed,
@@ -79,7 +80,7 @@ export function deriveDash(
 export function deriveEllipsis(period: ResolvedGlyph): GlyphGeometry {
   const width = period.bounds!.xMax - period.bounds!.xMin;
   const pitch = Math.round(
-    Math.min(MAX_ELLIPSIS_PITCH * width, Math.max(MIN_ELLIPSIS_PITCH * width, period.advanceWidth)),
+    clamp(period.advanceWidth, MIN_ELLIPSIS_PITCH * width, MAX_ELLIPSIS_PITCH * width),
   );
   const repeat = (outline: Outline) =>
     [0, 1, 2].flatMap((index) => translateOutline(outline, index * pitch, 0));

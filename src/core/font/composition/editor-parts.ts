@@ -1,6 +1,7 @@
 /** What the glyph editor shows of a glyph's parts and anchors. */
 import { findEquivalentCharacter } from '../../characters/normalization';
-import { getCategory } from '../../characters/properties';
+import { isLetter } from '../../characters/properties';
+import { roundPoint } from '../../geometry/point-arithmetic';
 import type { Point } from '../../geometry/types';
 import { memoizeByIdentity } from '../../runtime/memoize';
 import { findGlyphByCodePoint, getGlyph } from '../glyph-lookup';
@@ -9,10 +10,8 @@ import type { ResolvedGlyph } from '../resolved-types';
 import type { Font, GlyphId } from '../types';
 import { findMarkAnchorName, isDefaultAnchorName } from './attachment';
 import { findBaseCodePoint } from './base-character';
-import { roundPoint } from './glyph-geometry';
 
 const CEDILLA = 0x0327;
-const LETTER_CATEGORIES = ['lowercase', 'uppercase', 'caselessLetter'];
 
 export interface EditableAnchor {
   readonly name: string;
@@ -54,8 +53,7 @@ export function listEditableAnchors(font: Font, glyphId: GlyphId): EditableAncho
   const { anchors, status } = resolveGlyph(font, glyphId);
   if (status !== 'drawn') return [];
   const codePoint = findBaseCodePoint(font, glyph);
-  const takesMarks =
-    glyph.isMark || codePoint === null || LETTER_CATEGORIES.includes(getCategory(codePoint));
+  const takesMarks = glyph.isMark || codePoint === null || isLetter(codePoint);
   const withCedilla = codePoint === null ? null : findEquivalentCharacter(codePoint, CEDILLA);
   const takesCedilla =
     withCedilla !== null && findGlyphByCodePoint(font, withCedilla) !== undefined;

@@ -1,16 +1,10 @@
+import { roundPoint } from '../../geometry/point-arithmetic';
 import type { Point } from '../../geometry/types';
+import { omitKey } from '../../runtime/records';
 import { addCharacters, updateGlyph } from '../glyph-edits';
 import { findGlyphByCodePoint } from '../glyph-lookup';
 import type { Font, GlyphId } from '../types';
-import { roundPoint } from './glyph-geometry';
 import { findImplicitCodePoint } from './implicit-glyphs';
-
-function omitKey<Value>(
-  record: Readonly<Record<string, Value>>,
-  key: string,
-): Record<string, Value> {
-  return Object.fromEntries(Object.entries(record).filter(([candidate]) => candidate !== key));
-}
 
 /** Moves the anchor, and with it the marks of every glyph that is built on this one. */
 export function moveAnchor(font: Font, glyphId: GlyphId, name: string, point: Point): Font {

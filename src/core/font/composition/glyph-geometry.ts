@@ -1,7 +1,9 @@
 import { getOutlineBounds } from '../../geometry/bounds';
+import { addPoints, roundPoint } from '../../geometry/point-arithmetic';
 import { translateOutline } from '../../geometry/transform';
 import type { Bounds, Outline, Point } from '../../geometry/types';
 import { computeOnce } from '../../runtime/compute-once';
+import { mapValues } from '../../runtime/records';
 import type { Anchors, ColorLayer, Construction, ResolvedGlyph } from '../resolved-types';
 
 export type GlyphIdentity = Pick<
@@ -73,25 +75,6 @@ export function translateBounds(bounds: Bounds, { x, y }: Point): Bounds {
   };
 }
 
-export function mapAnchors(anchors: Anchors, mapPoint: (point: Point) => Point): Anchors {
-  return Object.fromEntries(
-    Object.entries(anchors).map(([name, point]) => [name, mapPoint(point)]),
-  );
-}
-
-export function addPoints(first: Point, second: Point): Point {
-  return { x: first.x + second.x, y: first.y + second.y };
-}
-
-export function subtractPoints(first: Point, second: Point): Point {
-  return { x: first.x - second.x, y: first.y - second.y };
-}
-
-/** Adding 0 turns -0 into 0. */
-export function roundPoint({ x, y }: Point): Point {
-  return { x: Math.round(x) + 0, y: Math.round(y) + 0 };
-}
-
 /** GPOS and hmtx hold integers, so anchors and the advance are rounded here, for every consumer. */
 export function createResolvedGlyph(
   identity: GlyphIdentity,
@@ -100,7 +83,7 @@ export function createResolvedGlyph(
 ): ResolvedGlyph {
   const getOutline = computeOnce(geometry.getOutline);
   const getColorLayers = computeOnce(geometry.getColorLayers);
-  const getAnchors = computeOnce(() => mapAnchors(geometry.getAnchors?.() ?? {}, roundPoint));
+  const getAnchors = computeOnce(() => mapValues(geometry.getAnchors?.() ?? {}, roundPoint));
   return {
     id: identity.id,
     name: identity.name,
@@ -132,6 +115,8 @@ export function translateGeometry(glyph: ResolvedGlyph, offset: Point): GlyphGeo
     construction: glyph.construction,
     getOutline: () => translate(glyph.outline),
     getColorLayers: () => mapColorLayers(glyph, translate),
-    getAnchors: () => mapAnchors(glyph.anchors, (anchor) => addPoints(anchor, offset)),
+    getAnchors: () => mapValues(glyph.anchors, (anchor) => addPoints(anchor, offset)),
   };
 }
+
+export { roundPoint, subtractPoints } from '../../geometry/point-arithmetic';

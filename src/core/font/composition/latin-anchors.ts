@@ -3,6 +3,7 @@ import { listCodePoints } from '../../characters/code-points';
 import { getBoundsCenter } from '../../geometry/bounds';
 import { getDistance } from '../../geometry/points';
 import type { Point } from '../../geometry/types';
+import { clamp } from '../../runtime/clamp';
 import type { Anchors } from '../resolved-types';
 import type { FontMetrics } from '../types';
 import { getUnitScale } from '../units';
@@ -52,7 +53,7 @@ export function computeLatinBaseAnchors(
   const depth = JOIN_DEPTH * unitScale;
 
   // Halves are measured apart, so that a tail or a foot does not pull an accent sideways.
-  const middleY = (Math.max(bounds.yMin, Math.min(0, bounds.yMax)) + bounds.yMax) / 2;
+  const middleY = (clamp(0, bounds.yMin, bounds.yMax) + bounds.yMax) / 2;
   const topX = measureCenter(samples, middleY, bounds.yMax, slope);
   const bottomX = measureCenter(samples, bounds.yMin, middleY, slope);
   const belowBase = { x: bottomX + slope * bounds.yMin, y: bounds.yMin - markDistance };
@@ -81,8 +82,7 @@ export function computeLatinMarkAnchors(
   const center = getBoundsCenter(bounds);
   const depth = JOIN_DEPTH * unitScale;
   const tightening = STACK_TIGHTENING * unitScale;
-  const clampGap = (gap: number) =>
-    Math.min(MAX_MARK_GAP * unitScale, Math.max(MIN_MARK_GAP * unitScale, gap));
+  const clampGap = (gap: number) => clamp(gap, MIN_MARK_GAP * unitScale, MAX_MARK_GAP * unitScale);
   const bottom = { x: center.x, y: bounds.yMin + tightening };
 
   switch (anchorName) {

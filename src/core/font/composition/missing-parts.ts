@@ -1,6 +1,7 @@
 /** Questions about building that need no outline, so they are cheap for a whole font. */
 import { findGlyphByCodePoint, getGlyph } from '../glyph-lookup';
 import type { ResolvedGlyph } from '../resolved-types';
+import { hasClosedContour } from '../shapes';
 import type { Font, Glyph, GlyphId } from '../types';
 import { listRecipes, type Recipe } from './recipes';
 
@@ -10,10 +11,7 @@ export const DOTTED_CIRCLE = 0x25cc;
 export function hasFilledDrawing(glyph: Glyph): boolean {
   return (
     glyph.components.length > 0 ||
-    glyph.layers.some(
-      ({ isVisible, shapes }) =>
-        isVisible && shapes.some(({ contours }) => contours.some(({ closed }) => closed)),
-    )
+    glyph.layers.some(({ isVisible, shapes }) => isVisible && hasClosedContour(shapes))
   );
 }
 

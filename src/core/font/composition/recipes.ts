@@ -1,5 +1,6 @@
 /** Which characters are built from which, when the user has not drawn them. */
 import { listCodePoints } from '../../characters/code-points';
+import { FULL_SIZE_KANA, SMALL_KANA } from '../../characters/kana';
 import { memoizeByCodePoint } from '../../characters/memoize-by-code-point';
 import { decomposeCharacter, findEquivalentCharacter } from '../../characters/normalization';
 import { getCategory } from '../../characters/properties';
@@ -23,7 +24,7 @@ import {
   deriveQuote,
   deriveSpacingAccent,
 } from './derive-punctuation';
-import { deriveGeometry,  type GlyphGeometry } from './glyph-geometry';
+import { deriveGeometry, type GlyphGeometry } from './glyph-geometry';
 import { isSoftDotted } from './remove-parts';
 
 export interface Recipe {
@@ -51,8 +52,6 @@ export const DOTLESS_CODE_POINTS: ReadonlyMap<number, number> = new Map([
 const SPACING_ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸˛';
 const COMBINING_ACCENTS =
   '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030A\u030B\u030C\u0327\u0328';
-const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶ';
-const FULL_SIZE_KANA = 'あいうえおつやゆよわかけアイウエオツヤユヨワカケ';
 
 const copySource: Derive = (source) => deriveGeometry(source, (outline) => outline);
 
@@ -136,6 +135,9 @@ export const listRecipes = memoizeByCodePoint((codePoint): readonly Recipe[] => 
   if (mark !== undefined)
     return getCategory(mark) === 'mark' ? listCompositeRecipes(base, mark) : [];
   // A second code point for the same character, such as the ångström sign for Å.
-  const build: Recipe['build'] = ([source], metrics) => ({ ...copySource(source!, metrics), getAnchors: () => source!.anchors });
+  const build: Recipe['build'] = ([source], metrics) => ({
+    ...copySource(source!, metrics),
+    getAnchors: () => source!.anchors,
+  });
   return [{ partCodePoints: [base], requiresDrawnSource: false, build }];
 });

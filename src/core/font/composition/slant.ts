@@ -2,6 +2,7 @@
  * The slant of one glyph as dx / dy. Each glyph is measured alone: handwriting varies from letter
  * to letter, and a font-wide value would make every glyph depend on every other.
  */
+import { clamp } from '../../runtime/clamp';
 import { interpolateHeight, measureCenter, type OutlineSamples } from './outline-samples';
 
 const MIN_SLOPE = -0.25;
@@ -10,7 +11,7 @@ const MAX_SLOPE = 0.45;
 const TRIMMED_FRACTION = 0.25;
 
 function clampSlope(slope: number): number {
-  return Math.min(MAX_SLOPE, Math.max(MIN_SLOPE, slope));
+  return clamp(slope, MIN_SLOPE, MAX_SLOPE);
 }
 
 /** The trimmed mean slope of the edges above the baseline, weighted by their heights. */

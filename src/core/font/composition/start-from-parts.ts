@@ -7,9 +7,10 @@ import { updateGlyph } from '../glyph-edits';
 import { getGlyph } from '../glyph-lookup';
 import { resolveCharacter } from '../resolve-glyph';
 import type { ResolvedGlyph } from '../resolved-types';
+import { createShapes } from '../shapes';
 import type { Font, FontMetrics, GlyphId } from '../types';
 import { getUnitScale } from '../units';
-import { appendPlacedGlyphs, createShapes } from './decompose';
+import { appendPlacedGlyphs } from './decompose';
 import { interpolateHeight, measureRegion, sampleOutline } from './outline-samples';
 import { measureStrokeWidth } from '../../geometry/stroke-width';
 
