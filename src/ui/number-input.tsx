@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { clamp } from '@/core/runtime/clamp';
 
 import { formatNumber, parseInteger } from './format';
 import { SIGNED_NUMBER_KEYBOARD, TextInput, type TextInputProps } from './text-input';
@@ -12,16 +14,18 @@ export interface NumberInputProps {
   readonly max: number;
   /** Called when editing ends with another whole number, clamped to `min`..`max`. */
   readonly onChange: (value: number) => void;
+  readonly onFocus?: () => void;
   readonly style?: TextInputProps['style'];
 }
 
-/** A whole number that can be typed over. */
+/** A whole number that can be typed over. It needs a new `key` when it edits another quantity. */
 export function NumberInput({
   accessibilityLabel,
   value,
   min,
   max,
   onChange,
+  onFocus,
   style,
 }: NumberInputProps) {
   const [draft, setDraft] = useState<{ text: string; baseValue: number } | null>(null);
@@ -32,15 +36,20 @@ export function NumberInput({
     const typedValue = draft && parseInteger(draft.text);
     setDraft(null);
     if (typedValue === null) return;
-    const clampedValue = Math.min(max, Math.max(min, typedValue));
+    const clampedValue = clamp(typedValue, min, max);
     if (clampedValue !== value) onChange(clampedValue);
   }
+
+  // A focused input gets no blur event when its sheet closes or its screen is left.
+  const commitOnUnmount = useEffectEvent(commitDraft);
+  useEffect(() => () => commitOnUnmount(), []);
 
   return (
     <TextInput
       accessibilityLabel={accessibilityLabel}
       value={draft?.text ?? formatNumber(value)}
       onChangeText={(text) => setDraft({ text, baseValue: value })}
+      onFocus={onFocus}
       onBlur={commitDraft}
       keyboardType={SIGNED_NUMBER_KEYBOARD}
       returnKeyType="done"

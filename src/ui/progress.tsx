@@ -1,6 +1,6 @@
 import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from './text';
 import { createThemedStyles, useColors } from './theme';
@@ -10,6 +10,10 @@ const RING_SIZE = 26;
 const RING_STROKE_WIDTH = 3.5;
 const RING_RADIUS = (RING_SIZE - RING_STROKE_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+/** An SVG circle starts at its right; the rotation moves the start to the top. */
+const RING_ROTATION = `rotate(-90 ${RING_SIZE / 2} ${RING_SIZE / 2})`;
+/** Without it, a full ring looks like an unselected radio button. */
+const CHECK_PATH = 'M8.75 13.25l3 3l5.5 -6';
 
 interface ProgressProps {
   /** In 0..1. */
@@ -55,9 +59,20 @@ export function ProgressRing(props: ProgressProps) {
     <View {...getProgressRoleProps(props)} style={styles.ring}>
       <Svg width={RING_SIZE} height={RING_SIZE}>
         <Circle {...circle} stroke={colors.fill} />
+        {props.progress >= 1 && (
+          <Path
+            d={CHECK_PATH}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2.25}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        )}
         {props.progress > 0 && (
           <Circle
             {...circle}
+            transform={RING_ROTATION}
             stroke={colors.accent}
             strokeLinecap="round"
             strokeDasharray={[props.progress * RING_LENGTH, RING_LENGTH]}
@@ -83,7 +98,6 @@ export function LoadingState({ label }: { readonly label: string }) {
 const useStyles = createThemedStyles((colors) => ({
   track: { height: 5, borderRadius: RADII.full, backgroundColor: colors.fill, overflow: 'hidden' },
   fill: { flex: 1, backgroundColor: colors.accent, transformOrigin: 'left' },
-  // An SVG circle starts at its right; the rotation moves the start to the top.
-  ring: { width: RING_SIZE, height: RING_SIZE, transform: [{ rotate: '-90deg' }] },
+  ring: { width: RING_SIZE, height: RING_SIZE },
   loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: 24 },
 }));

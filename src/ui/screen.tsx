@@ -6,15 +6,10 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { ScrollFade } from './scroll-fade';
 import { Text } from './text';
 import { useColors } from './theme';
-import {
-  MAX_BAR_FONT_SCALE,
-  MAX_CONTENT_WIDTH,
-  MIN_TOUCH_SIZE,
-  SCREEN_MARGIN,
-  type ColorName,
-} from './tokens';
+import { CONTENT_COLUMN, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
 interface ChildrenProps {
@@ -111,14 +106,17 @@ export function Header({ title, subtitle, onBack, titleAction, children }: Heade
 /** The scrolling body of a screen. It keeps the focused field above the keyboard. */
 export function ScreenBody({ children }: ChildrenProps) {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={48}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.body}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={48}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroll}
+        contentContainerStyle={styles.body}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <ScrollFade />
+    </>
   );
 }
 
@@ -127,19 +125,12 @@ export function ScreenFooter({ children }: ChildrenProps) {
   return <View style={styles.footer}>{children}</View>;
 }
 
-const contentColumn = {
-  width: '100%',
-  maxWidth: MAX_CONTENT_WIDTH,
-  alignSelf: 'center',
-  paddingHorizontal: SCREEN_MARGIN,
-} as const;
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 8 },
   titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
   scroll: { flex: 1 },
-  body: { ...contentColumn, flexGrow: 1, gap: 12, paddingTop: 4, paddingBottom: 16 },
-  footer: { ...contentColumn, gap: 8, paddingTop: 8, paddingBottom: 12 },
+  body: { ...CONTENT_COLUMN, flexGrow: 1, gap: 12, paddingTop: 4, paddingBottom: 16 },
+  footer: { ...CONTENT_COLUMN, gap: 8, paddingTop: 8, paddingBottom: 12 },
 });

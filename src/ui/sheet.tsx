@@ -1,12 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { Portal, PortalProvider } from '@gorhom/portal';
-import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { useEffect, useId, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, ScrollView, useTapGesture } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollFade } from './scroll-fade';
 import { SheetHeader, SheetHeaderContext } from './sheet-header';
 import { createThemedStyles } from './theme';
 import { MAX_CONTENT_WIDTH, RADII } from './tokens';
@@ -15,6 +16,8 @@ import { useBackButton } from './use-back-button';
 const SLIDE_ANIMATION = { duration: 240 };
 const TOP_GAP = 12;
 const BACKDROP_OPACITY = 0.45;
+/** The room for a hint or an error below a field. */
+const FIELD_NOTE_HEIGHT = 36;
 
 export interface SheetProps {
   readonly isOpen: boolean;
@@ -59,6 +62,11 @@ export function Sheet(props: SheetProps) {
     setShown({ ...shown, isOpen: false });
   }
 
+  // A field behind the sheet would keep the keyboard. The sheet's own fields mount a render later.
+  useEffect(() => {
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
+
   const isClosing = shown?.isOpen === false;
   useEffect(() => {
     if (!isClosing) return;
@@ -101,6 +109,17 @@ function SheetOverlay({
     opacity: interpolate(openingIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
   }));
 
+  function handleBackdropTap() {
+    if (isDismissible && keyboardHeight === 0) onClose();
+    else Keyboard.dismiss();
+  }
+
+  // On Android, a transparent view without a gesture passes touches to the canvas behind it.
+  const backdropTap = useTapGesture({
+    runOnJS: true,
+    onActivate: handleBackdropTap,
+  });
+
   useBackButton(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
@@ -124,11 +143,9 @@ function SheetOverlay({
       {backdrop === 'dim' && (
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]} />
       )}
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={isDismissible ? onClose : Keyboard.dismiss}
-        style={StyleSheet.absoluteFill}
-      />
+      <GestureDetector gesture={backdropTap}>
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      </GestureDetector>
       <SheetHeaderContext
         value={{ title, onClose, actions: headerActions, onHeightChange: setHeaderHeight }}
       >
@@ -163,17 +180,38 @@ function SheetOverlay({
   );
 }
 
-/** The scrolling content of a sheet. */
+/** The scrolling content of a sheet. It keeps the focused field in view when the keyboard opens. */
 export function SheetBody({ children }: { readonly children: ReactNode }) {
   const styles = useStyles();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  function revealFocusedInput(visibleHeight: number) {
+    if (!isKeyboardVisible || !contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_x, top, _width, height) => {
+        const overflow = top + height + FIELD_NOTE_HEIGHT - visibleHeight;
+        if (overflow > 0) scrollRef.current?.scrollTo({ y: Math.min(top, overflow) });
+      },
+    );
+  }
+
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-      contentContainerStyle={styles.body}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => revealFocusedInput(event.nativeEvent.layout.height)}
+        style={styles.scroll}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.body}>
+          {children}
+        </View>
+      </ScrollView>
+      <ScrollFade ground="surface" />
+    </>
   );
 }
 

@@ -68,6 +68,12 @@ export const ICON_SIZE = 22;
 export const MIN_TOUCH_SIZE = 44;
 /** Forms and lists stop growing at this width on tablets. */
 export const MAX_CONTENT_WIDTH = 640;
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SCREEN_MARGIN,
+} as const;
 export const MAX_FONT_SCALE = 2;
 /** The limit for text in bars of a fixed width, such as the tab bar. */
 export const MAX_BAR_FONT_SCALE = 1.3;

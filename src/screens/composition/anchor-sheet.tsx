@@ -60,6 +60,7 @@ function AnchorControls({ glyphId }: { readonly glyphId: GlyphId }) {
           : `Marks are pinned to this point in every glyph built on ${getGlyphLabel(glyph)}.`}
       </Text>
       <PositionFields
+        key={name}
         point={point}
         metrics={font.metrics}
         resetLabel="Follow the shape again"

@@ -51,6 +51,7 @@ function MarkControls({ glyphId }: { readonly glyphId: GlyphId }) {
         onSelect={setMarkIndex}
       />
       <PositionFields
+        key={mark.id}
         point={shift ?? ZERO_OFFSET}
         metrics={font.metrics}
         resetLabel={`Reset the ${getPartName(mark)}`}

@@ -104,7 +104,7 @@ function Editor({ glyphId }: { readonly glyphId: GlyphId }) {
 export function EditorScreen() {
   const { glyphId } = useLocalSearchParams<{ glyphId: string }>();
   const projectId = useFontSelector((font) => font.id);
-  const hasGlyph = useFontSelector((font) => Object.keys(font.glyphs).includes(glyphId));
+  const hasGlyph = useFontSelector((font) => Object.hasOwn(font.glyphs, glyphId));
   return (
     <>
       {/* The back swipe would take strokes that start at the edge. */}

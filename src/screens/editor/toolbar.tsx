@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { ToolName } from '@/core/tools/tool-states';
+import { useServices } from '@/services/services-context';
 import type { IconComponent } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
@@ -41,6 +42,13 @@ interface ToolbarProps {
 export function Toolbar({ mode, layerId, onSelectTool, onOpenLayers }: ToolbarProps) {
   const colors = useColors();
   const styles = useStyles();
+  const { haptics } = useServices();
+
+  function selectTool(tool: ToolName) {
+    haptics.playFeedback('selection');
+    onSelectTool(tool);
+  }
+
   return (
     <View style={styles.margin}>
       <View role="toolbar" aria-label="Tools" style={styles.bar}>
@@ -50,7 +58,7 @@ export function Toolbar({ mode, layerId, onSelectTool, onOpenLayers }: ToolbarPr
             role="radio"
             aria-checked={tool === mode}
             accessibilityLabel={label}
-            onPress={() => onSelectTool(tool)}
+            onPress={() => selectTool(tool)}
             style={[styles.button, tool === mode && styles.activeButton]}
           >
             <Icon size={ICON_SIZE} color={tool === mode ? colors.toolbar : colors.onToolbar} />

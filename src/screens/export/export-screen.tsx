@@ -21,11 +21,12 @@ import { Text } from '@/ui/text';
 import { DEFAULT_EXPORT_SETTINGS } from '@/workflows/export-font';
 import { shareSpecimen } from '@/workflows/export-image';
 
+import { SpecimenCard } from '../shared/specimen-card';
 import { ExportActions } from './export-actions';
 import { listCheckItems } from './font-check-items';
 import { FontCheckRows } from './font-check-rows';
 import { MoreRows } from './more-rows';
-import { SpecimenCard } from './specimen-card';
+
 import { useFileSize } from './use-file-size';
 
 const FORMAT_OPTIONS = FONT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }));

@@ -57,7 +57,13 @@ export function NewRuleSheets({ font, sheet, setSheet }: FeatureSheetProps) {
           onSubmit={(ids) => addRule((current) => addAlternate(current, ids[0] as GlyphId))}
         />
       </Sheet>
-      <Sheet isOpen={setNumber !== null} title="Add a letter to the set" onClose={closeSheet}>
+      <Sheet
+        isOpen={setNumber !== null}
+        title="Add a letter to the set"
+        onClose={() =>
+          setSheet(setNumber === null ? null : { type: 'stylisticSet', number: setNumber })
+        }
+      >
         {setNumber !== null && (
           <GlyphChoiceForm
             font={font}

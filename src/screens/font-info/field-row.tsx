@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     maxHeight: 180,
     paddingVertical: 8,
     fontSize: 15,
+    fontWeight: '500',
     textAlignVertical: 'top',
   },
   error: { marginTop: -4, paddingBottom: 10 },

@@ -13,6 +13,7 @@ import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Screen } from '@/ui/screen';
 
+import { useScreenBackButton } from '../shared/use-screen-back-button';
 import { AddCharactersSheet } from './add-characters-sheet';
 import { FilterChips } from './filter-chips';
 import { GlyphActions } from './glyph-actions';
@@ -41,6 +42,8 @@ export function GridScreen() {
     const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_MS);
     return () => clearTimeout(timer);
   }, [highlightedId]);
+
+  useScreenBackButton(query !== null, () => setQuery(null));
 
   function showGlyphActions(glyphId: GlyphId) {
     haptics.playFeedback('impact');

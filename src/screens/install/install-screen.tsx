@@ -6,15 +6,13 @@ import { Card } from '@/ui/card';
 import { Header, Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { FontText } from '../shared/font-text';
+import { FamilyTitle } from '../shared/family-title';
 import { goBackInProject } from '../shared/navigation';
 import { TaskProgress } from '../shared/task-progress';
 import { FileSteps, ProfileSteps } from './install-steps';
 import { StateNotice } from './state-notice';
 import { UsageTips } from './usage-tips';
 import { type InstallGuide, useInstallGuide } from './use-install-guide';
-
-const SPECIMEN_FONT_SIZE = 52;
 
 const INTRODUCTIONS = {
   profile: 'Three steps, and it appears in other apps’ font menus.',
@@ -36,12 +34,7 @@ export function InstallScreen() {
       {/* A new state starts at the top, where its notice is. */}
       <ScreenBody key={state}>
         <View style={styles.introduction}>
-          <FontText
-            font={font}
-            text={font.familyName}
-            fontSize={SPECIMEN_FONT_SIZE}
-            overflow="shrink"
-          />
+          <FamilyTitle font={font} />
           {(state === 'steps' || isSaved) && (
             <Text color="textSecondary" style={styles.introductionText}>
               {INTRODUCTIONS[method]}

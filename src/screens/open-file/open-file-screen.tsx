@@ -103,7 +103,7 @@ function OpenFileSteps({ file, onPickFile }: OpenFileStepsProps) {
           tone="error"
           hasWayBack
           icon={HardDrive}
-          title={step.isDiskFull ? 'Storage is full' : "Can't save this project"}
+          title={step.isDiskFull ? 'Storage is full' : 'Couldn’t save this project'}
           message={`Nothing was added. ${step.isDiskFull ? 'Free some space on this device, then try' : 'Try'} again.`}
           action={{ label: 'Try again', onPress: () => save(step.fonts) }}
         />

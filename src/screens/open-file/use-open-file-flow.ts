@@ -91,7 +91,7 @@ export function useOpenFileFlow(file: PickedFile) {
       (error: unknown) => {
         isSavingRef.current = false;
         setStep({ type: 'saveFailed', fonts, isDiskFull: error instanceof DiskFullError });
-        if (signal?.aborted) showMessage({ tone: 'error', title: "Can't save this project" });
+        if (signal?.aborted) showMessage({ tone: 'error', title: 'Couldn’t save this project' });
       },
     );
   }

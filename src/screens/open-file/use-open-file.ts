@@ -11,7 +11,7 @@ export function useFilePicker(onPick: (file: PickedFile) => void): () => void {
   return () => {
     filePicker.pickFile().then(
       (file) => file && onPick(file),
-      (error: unknown) => showError(error, "Can't show your files"),
+      (error: unknown) => showError(error, 'Couldn’t show your files'),
     );
   };
 }

@@ -15,8 +15,9 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { LoadingState } from '@/ui/progress';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
+import { ScrollFade } from '@/ui/scroll-fade';
 import { Text } from '@/ui/text';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/ui/tokens';
+import { CONTENT_COLUMN } from '@/ui/tokens';
 import { groupByFamily } from '@/workflows/families';
 
 import { NewProjectSheet } from './new-project-sheet';
@@ -49,7 +50,7 @@ export function ProjectsScreen() {
   const startCreating = () => setIsCreating(true);
   return (
     <Screen>
-      <View style={[styles.column, styles.toolbar, isEmpty && styles.emptyToolbar]}>
+      <View style={[CONTENT_COLUMN, styles.toolbar, isEmpty && styles.emptyToolbar]}>
         <Button
           label="Open file"
           variant="plain"
@@ -66,6 +67,7 @@ export function ProjectsScreen() {
       ) : (
         <>
           <ProjectList summaries={summaries} onShowActions={setMenuProject} />
+          <ScrollFade />
           <ScreenFooter>
             <Button label="New font" icon={Plus} onPress={startCreating} />
           </ScreenFooter>
@@ -99,7 +101,7 @@ function ProjectList({ summaries, onShowActions }: ProjectListProps) {
     <FlatList
       data={groupByFamily(summaries)}
       keyExtractor={(projects) => projects[0]?.familyId ?? ''}
-      contentContainerStyle={[styles.column, styles.list]}
+      contentContainerStyle={[CONTENT_COLUMN, styles.list]}
       ListHeaderComponent={
         <Text role="heading" variant="largeTitle" style={styles.title}>
           Fonts
@@ -134,12 +136,6 @@ function LoadFailure() {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SCREEN_MARGIN,
-  },
   toolbar: { flexDirection: 'row', justifyContent: 'flex-end', paddingTop: 6 },
   emptyToolbar: { justifyContent: 'space-between' },
   title: { paddingLeft: 4 },

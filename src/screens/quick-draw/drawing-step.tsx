@@ -13,6 +13,7 @@ import { listQuickDrawSections, listQuickDrawSteps } from '@/core/quick-draw/seq
 import { BrushCanvas } from '@/screens/editor/brush-canvas';
 import type { GuideLabelMap } from '@/screens/editor/canvas/guide-labels';
 import { useSpacingOnLeave } from '@/screens/editor/use-spacing-on-leave';
+import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -49,6 +50,7 @@ interface DrawingStepProps {
 
 export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
   const session = useProjectSession();
+  const { haptics } = useServices();
   const font = useFont();
   const showsStrip = useWindowDimensions().height >= MIN_HEIGHT_FOR_STRIP;
   const [version, setVersion] = useState({ baseId, glyphId: baseId });
@@ -67,6 +69,7 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
   const canFinish = Object.values(font.glyphs).some(hasDrawing);
 
   function selectGlyph({ id, codePoint }: Glyph) {
+    haptics.playFeedback('selection');
     setVersion({ baseId: id, glyphId: id });
     session.applyEdit((current) => updateSettings(current, { quickDrawCodePoint: codePoint }));
   }
@@ -86,6 +89,7 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
       <QuickDrawHeader
         step={step}
         glyphId={glyphId}
+        namesLetter={!showsStrip}
         onClose={onClose}
         onShowSections={() => setOpenSheet('sections')}
       />

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Font } from '@/core/font/types';
 import { finishQuickDraw } from '@/core/quick-draw/edits';
-import { SpecimenCard } from '@/screens/export/specimen-card';
+
 import { getProjectPath, type ProjectPage } from '@/screens/shared/navigation';
 import { TaskProgress } from '@/screens/shared/task-progress';
 import { useTaskRunner } from '@/screens/shared/use-task-runner';
@@ -25,6 +25,8 @@ import { Text } from '@/ui/text';
 import { DEFAULT_EXPORT_SETTINGS, shareFont } from '@/workflows/export-font';
 import { runTask } from '@/workflows/run-task';
 
+import { SpecimenCard } from '../shared/specimen-card';
+
 interface FinishStepProps {
   readonly onKeepDrawing: () => void;
   readonly onClose: () => void;
@@ -37,7 +39,7 @@ export function FinishStep({ onKeepDrawing, onClose }: FinishStepProps) {
   const font = useFont();
   const runner = useTaskRunner();
   const [isReady, setIsReady] = useState(false);
-  const openPage = (page: ProjectPage) => router.push(getProjectPath(font.id, page));
+  const openPage = (page: ProjectPage) => router.navigate(getProjectPath(font.id, page));
 
   function applyResult(result: Font | undefined) {
     if (!result) return onKeepDrawing();

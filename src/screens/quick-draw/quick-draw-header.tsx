@@ -3,7 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
-import { hasDrawing } from '@/core/font/glyph-lookup';
+import { getGlyphLabel, hasDrawing } from '@/core/font/glyph-lookup';
 import type { GlyphId } from '@/core/font/types';
 import type { QuickDrawStep } from '@/core/quick-draw/sequence';
 import { useProjectSession, useUndoState } from '@/store/session-context';
@@ -27,11 +27,19 @@ interface QuickDrawHeaderProps {
   readonly step: QuickDrawStep;
   /** The version on the canvas. */
   readonly glyphId: GlyphId;
+  /** For when no letter strip shows which letter to draw. */
+  readonly namesLetter: boolean;
   readonly onClose: () => void;
   readonly onShowSections: () => void;
 }
 
-export function QuickDrawHeader({ step, glyphId, onClose, onShowSections }: QuickDrawHeaderProps) {
+export function QuickDrawHeader({
+  step,
+  glyphId,
+  namesLetter,
+  onClose,
+  onShowSections,
+}: QuickDrawHeaderProps) {
   const colors = useColors();
   const session = useProjectSession();
   const { canUndo } = useUndoState(`glyph:${glyphId}`);
@@ -51,7 +59,7 @@ export function QuickDrawHeader({ step, glyphId, onClose, onShowSections }: Quic
         >
           <View style={styles.title}>
             <Text variant="headline" {...barText}>
-              {title}
+              {namesLetter ? `${title} · ${getGlyphLabel(step.glyph)}` : title}
             </Text>
             <ChevronDown size={16} color={colors.textSecondary} />
           </View>

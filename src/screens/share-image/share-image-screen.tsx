@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { layoutTextImage, type TextAlignment } from '@/core/formats/text-image/layout-text-image';
 import { buildLayoutRules } from '@/core/shaping/layout-rules';
 import type { LayoutRules } from '@/core/shaping/types';
-import { canSetText, getSpecimenText } from '@/screens/export/specimen-text';
+
 import { goBackInProject } from '@/screens/shared/navigation';
 import { ProjectHeader } from '@/screens/shared/project-header';
 import { TaskProgress } from '@/screens/shared/task-progress';
@@ -18,9 +18,10 @@ import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/ui/tokens';
+import { CONTENT_COLUMN } from '@/ui/tokens';
 import { shareTextImage, type ImageFormat } from '@/workflows/export-image';
 
+import { canSetText, getSpecimenText } from '../shared/specimen-text';
 import { ImagePreview } from './image-preview';
 import { SwatchRow } from './swatch-row';
 import {
@@ -145,14 +146,7 @@ export function ShareImageScreen() {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 4,
-    paddingBottom: 8,
-  },
+  preview: { ...CONTENT_COLUMN, paddingTop: 4, paddingBottom: 8 },
   card: { padding: 12, paddingBottom: 4, gap: 6 },
   hint: { marginTop: -6, paddingHorizontal: 4 },
 });

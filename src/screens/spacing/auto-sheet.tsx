@@ -10,6 +10,7 @@ import { DEFAULT_KERNING_STRENGTHS } from '@/core/spacing/methods';
 import { previewAutoKern, previewAutoSpace } from '@/core/spacing/preview';
 import { TaskProgress } from '@/screens/shared/task-progress';
 import { useTaskRunner } from '@/screens/shared/use-task-runner';
+import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format';
@@ -78,6 +79,7 @@ function AutoForm({ operationName, onClose }: AutoFormProps) {
   const styles = useStyles();
   const session = useProjectSession();
   const font = useFont();
+  const { haptics } = useServices();
   const runner = useTaskRunner();
   const [settings, setSettings] = useState(font.settings.autoSpacing);
   const [width, setWidth] = useState(0);
@@ -103,6 +105,7 @@ function AutoForm({ operationName, onClose }: AutoFormProps) {
       'spacing',
     );
     onClose();
+    haptics.playFeedback('success');
     showMessage({ tone: 'success', ...operation.describeResult(result) });
   }
 

@@ -28,10 +28,11 @@ interface PairRowProps {
   readonly font: Font;
   readonly match: KerningMatch;
   readonly onEdit: (edit: FontEdit) => void;
+  readonly onFocus: () => void;
 }
 
 /** The first glyph of each side, set with the pair's value. */
-function PairPicture({ font, match }: Omit<PairRowProps, 'onEdit'>) {
+function PairPicture({ font, match }: Pick<PairRowProps, 'font' | 'match'>) {
   const colors = useColors();
   const [first, second] = [match.left, match.right].map((key) => {
     const glyphId = listKeyGlyphIds(font.kerning, key)[0];
@@ -54,12 +55,20 @@ function PairPicture({ font, match }: Omit<PairRowProps, 'onEdit'>) {
   );
 }
 
-export function PairRow({ font, match, onEdit }: PairRowProps) {
+export function PairRow({ font, match, onEdit, onFocus }: PairRowProps) {
   const styles = useStyles();
   const { left, right, pair } = match;
   const label = `${getKerningKeyLabel(font, left)} and ${getKerningKeyLabel(font, right)}`;
   const origin = pair.origin === 'manual' ? 'Manual' : 'Auto';
   const limit = getKerningLimit(font.metrics);
+
+  /** A value that was typed just before Delete must not bring the pair back. */
+  function saveValue(value: number) {
+    onEdit((current) =>
+      current.kerning.pairs[left]?.[right] ? setKerningValue(current, left, right, value) : current,
+    );
+  }
+
   return (
     <View role="listitem" style={styles.row}>
       <View style={styles.picture}>
@@ -85,7 +94,8 @@ export function PairRow({ font, match, onEdit }: PairRowProps) {
         value={pair.value}
         min={-limit}
         max={limit}
-        onChange={(value) => onEdit((current) => setKerningValue(current, left, right, value))}
+        onFocus={onFocus}
+        onChange={saveValue}
       />
       <IconButton
         icon={pair.isLocked ? Lock : LockOpen}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import List from 'lucide-react-native/icons/list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parseGlyphSequence } from '@/core/font/glyph-sequence';
@@ -45,6 +45,9 @@ function PairList({ onAutoKern }: { readonly onAutoKern: () => void }) {
   const font = useFont();
   const [query, setQuery] = useState('');
   const [filterName, setFilterName] = useState<FilterName>('All');
+  const listRef = useRef<FlashListRef<KerningMatch>>(null);
+  const focusedIndexRef = useRef<number | null>(null);
+
   const allPairs = listKerningPairs(font);
   const foundPairs = searchPairs(font, allPairs, query);
   const filterPairs = (name: FilterName) =>
@@ -63,6 +66,13 @@ function PairList({ onAutoKern }: { readonly onAutoKern: () => void }) {
         </EmptyState>
       </SheetBody>
     );
+  }
+
+  /** The list shrinks when the keyboard opens, which could hide the value that is being typed. */
+  function revealFocusedRow() {
+    const index = focusedIndexRef.current;
+    focusedIndexRef.current = null;
+    if (index !== null) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   function showAllPairs() {
@@ -93,16 +103,18 @@ function PairList({ onAutoKern }: { readonly onAutoKern: () => void }) {
           />
         ))}
       </ChipRow>
-      <View role="list" style={styles.list}>
+      <View role="list" onLayout={revealFocusedRow} style={styles.list}>
         <FlashList
+          ref={listRef}
           data={shownPairs}
           keyExtractor={({ left, right }) => `${left} ${right}`}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
+          renderItem={({ item, index }) => (
             <PairRow
               font={font}
               match={item}
+              onFocus={() => (focusedIndexRef.current = index)}
               onEdit={(edit) => session.applyEdit(edit, 'spacing')}
             />
           )}

@@ -16,6 +16,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
+import { useBackButton } from '@/ui/use-back-button';
 
 import { AutoSheet } from './auto-sheet';
 import { ClassesSheet } from './classes-sheet';
@@ -41,7 +42,7 @@ function EmptySpacing() {
         >
           <Button
             label="Draw letters"
-            onPress={() => router.push(getProjectPath(projectId, 'quick-draw'))}
+            onPress={() => router.navigate(getProjectPath(projectId, 'quick-draw'))}
           />
         </EmptyState>
       </ScreenBody>
@@ -56,6 +57,7 @@ function SpacingTools() {
   const [isEditingText, setIsEditingText] = useState(false);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
+  useBackButton(isEditingText, () => setIsEditingText(false));
 
   function renderSheetButton(sheet: SheetName, label: string, icon: typeof List) {
     const isAutomatic = icon === WandSparkles;

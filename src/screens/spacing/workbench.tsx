@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -137,7 +137,11 @@ export function Workbench({ font, width, isEditingText, pairOnlyMode }: Workbenc
           </>
         )}
       </Card>
-      {focusedItem && renderInspector(focusedItem)}
+      {focusedItem && (
+        <Fragment key={`${focusedItem.kind} ${focusedItem.textIndex}`}>
+          {renderInspector(focusedItem)}
+        </Fragment>
+      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import type { Outline } from '@/core/geometry/types';
 import { getStrokeStyle } from '@/core/tools/stroke-input';
 import { isStrokeTool } from '@/core/tools/tool-states';
 import type { Size } from '@/core/tools/viewport';
+import { useServices } from '@/services/services-context';
 import { useProjectSession } from '@/store/session-context';
 import { useColors } from '@/ui/theme';
 
@@ -49,6 +50,7 @@ export function DrawingSurface({
   onPinchEnd,
 }: DrawingSurfaceProps) {
   const colors = useColors();
+  const { haptics } = useServices();
   const session = useProjectSession();
   const { font, glyph, unitScale } = useEditedGlyph(editor);
   const content = useScene(editor, mode, backdrop);
@@ -56,8 +58,10 @@ export function DrawingSurface({
   const { handleToolEvent, finishedGestureId } = useToolEvents(editor, mode, liveStrokes);
 
   function handleMultiTouchTap(touchCount: number) {
-    if (touchCount === UNDO_TOUCH_COUNT) session.undo(editor.undoScope);
-    if (touchCount === REDO_TOUCH_COUNT) session.redo(editor.undoScope);
+    const isChanged =
+      (touchCount === UNDO_TOUCH_COUNT && session.undo(editor.undoScope)) ||
+      (touchCount === REDO_TOUCH_COUNT && session.redo(editor.undoScope));
+    if (isChanged) haptics.playFeedback('impact');
   }
 
   const gesture = useCanvasGesture({

@@ -9,14 +9,11 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { RADII } from '@/ui/tokens';
 
-import { canSetText, getSpecimenText } from './specimen-text';
+import { FamilyTitle } from './family-title';
+import { getSpecimenText } from './specimen-text';
 
-const TITLE_SIZE = 50;
 const SAMPLE_SIZE = 21;
 const MAX_SAMPLE_LINE_COUNT = 4;
-/** Longer names would shrink until they are smaller than the sample, so they wrap. */
-const MAX_ONE_LINE_NAME_LENGTH = 22;
-const WRAPPED_TITLE_SIZE = 30;
 
 interface SpecimenCardProps {
   readonly font: Font;
@@ -30,35 +27,18 @@ interface SpecimenCardProps {
 export function SpecimenCard({ font, caption, showsColor, captureRef }: SpecimenCardProps) {
   const colors = useColors();
   const styles = useStyles();
-  const rules = buildLayoutRules(font);
-  const name = font.familyName.trim() || 'Untitled font';
-  const sample = getSpecimenText(rules);
-  const isLongName = name.length > MAX_ONE_LINE_NAME_LENGTH;
-  const textProps = { font, showsColor, color: colors.onBrand };
+  const sample = getSpecimenText(buildLayoutRules(font));
   return (
     <View style={styles.clip}>
       <View ref={captureRef} collapsable={false} style={styles.card}>
-        {canSetText(rules, name) ? (
-          <FontText
-            {...textProps}
-            text={name}
-            fontSize={isLongName ? WRAPPED_TITLE_SIZE : TITLE_SIZE}
-            overflow={isLongName ? 'wrap' : 'shrink'}
-          />
-        ) : (
-          <Text
-            variant={isLongName ? 'title' : 'largeTitle'}
-            color="onBrand"
-            style={styles.plainTitle}
-          >
-            {name}
-          </Text>
-        )}
+        <FamilyTitle font={font} color="onBrand" showsColor={showsColor} />
         {sample === '' ? (
           <Text color="onBrand">Your letters appear here as you draw them.</Text>
         ) : (
           <FontText
-            {...textProps}
+            font={font}
+            color={colors.onBrand}
+            showsColor={showsColor}
             text={sample}
             fontSize={SAMPLE_SIZE}
             maxLineCount={MAX_SAMPLE_LINE_COUNT}
@@ -77,6 +57,6 @@ export function SpecimenCard({ font, caption, showsColor, captureRef }: Specimen
 const useStyles = createThemedStyles((colors) => ({
   clip: { borderRadius: RADII.card, overflow: 'hidden' },
   card: { backgroundColor: colors.brand, paddingHorizontal: 20, paddingVertical: 18 },
-  plainTitle: { marginVertical: 6 },
+
   caption: { marginTop: 10, opacity: 0.9 },
 }));
