@@ -16,9 +16,25 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-/** Formats `a`, `a and b`, or `a, b and c`. */
-export function formatList(items: readonly string[]): string {
-  return items.length < 2
-    ? items.join('')
-    : `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
+/** Formats `a`, `a and b`, or `a, b and c`. Past `maxCount` items, the last is such as `3 more`. */
+export function formatList(items: readonly string[], maxCount = Infinity): string {
+  if (items.length < 2) return items.join('');
+  const isShortened = items.length > maxCount;
+  const leadingItems = items.slice(0, isShortened ? maxCount - 1 : -1);
+  const lastItem = isShortened
+    ? `${items.length - leadingItems.length} more`
+    : items[items.length - 1];
+  return `${leadingItems.join(', ')} and ${lastItem}`;
+}
+
+/** Formats `a b c`, or `a b c and 3 more`. Commas would read as characters of the list. */
+export function formatCharacterList(characters: readonly string[], maxCount: number): string {
+  const omittedCount = characters.length - maxCount;
+  return (
+    characters.slice(0, maxCount).join(' ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '')
+  );
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

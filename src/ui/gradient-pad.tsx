@@ -3,6 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { clamp } from '@/core/runtime/clamp';
+
 import { MIN_TOUCH_SIZE, RADII } from './tokens';
 
 const THUMB_SIZE = 26;
@@ -36,7 +38,7 @@ interface GradientPadProps {
 }
 
 function clampFraction(value: number): number {
-  return Math.min(1, Math.max(0, value));
+  return clamp(value, 0, 1);
 }
 
 function GradientFill({ direction, colors, radius }: Gradient & { readonly radius: number }) {

@@ -5,6 +5,7 @@ import { translateGlyph } from '@/core/font/glyph-transform';
 import { createRectangle, createTestFont, drawCharacter, getGlyphId } from '../support/fonts';
 import { getSampleFont } from '../support/sample-font';
 import { expect, test } from './capture';
+import { slowDownTasks } from './slow-tasks';
 
 function createUnfinishedFont() {
   let font = getSampleFont();
@@ -25,13 +26,7 @@ test('export', async ({ app, page, capture }) => {
 test('export progress', async ({ app, page, capture }) => {
   await app.openProject(getSampleFont(), 'export');
   await expect(page.getByText(/\d+\sKB/)).toBeVisible();
-  // A clock that races ahead ends each time slice after one step, and slow timers space them out.
-  await page.evaluate(() => {
-    const [getTime, startTimer] = [Date.now, window.setTimeout];
-    let callCount = 0;
-    Date.now = () => getTime() + callCount++;
-    window.setTimeout = (callback, delay) => startTimer(callback, delay || 60);
-  });
+  await page.evaluate(slowDownTasks, 60);
   await app.tapButton('Share font');
   await capture('export-progress');
 });

@@ -3,6 +3,7 @@ import { createTestFont } from '../support/fonts';
 import { getSampleFont } from '../support/sample-font';
 import { formatOutlinedText, readSvgFixture } from '../support/svg';
 import { expect, test } from './capture';
+import { slowDownTasks } from './slow-tasks';
 
 test('paste of unnamed outlines', async ({ app, page, capture }) => {
   await app.openProject(createTestFont());
@@ -27,4 +28,17 @@ test('paste over drawings', async ({ app, page, capture }) => {
   await pasteText(app, page, readSvgFixture('illustrator_data_name.svg'));
   await expect(app.getButton('Replace')).toBeVisible();
   await capture('paste-conflicts');
+});
+
+test('paste progress', async ({ app, page, capture }) => {
+  await app.openProject(createTestFont());
+  await app.getButton('Paste').waitFor();
+  await page.evaluate(slowDownTasks, 400);
+  await pasteText(
+    app,
+    page,
+    formatOutlinedText(getSampleFont(), ['abcdefghijklm', 'ABCDEFGHIJKLM']),
+  );
+  await page.getByText('Reading your outlines…').waitFor();
+  await capture('paste-progress');
 });

@@ -5,6 +5,7 @@ import { deriveStyle } from '@/core/styling/derive-style';
 import { createTestFont, getGlyphId, TEST_TIMESTAMP } from '../support/fonts';
 import { getSampleFont } from '../support/sample-font';
 import { expect, test } from './capture';
+import { slowDownTasks } from './slow-tasks';
 
 const LONG_NAME = 'The Extraordinarily Long Handwriting of a Very Patient Letterer';
 
@@ -102,4 +103,12 @@ test('styles in the editor', async ({ app, page, capture }) => {
   await capture('family-styles');
   await app.tapButton('Close');
   await capture('family-background');
+});
+
+test('sample progress', async ({ app, page, capture }) => {
+  await app.open();
+  await app.getButton('Try a sample font').waitFor();
+  await page.evaluate(slowDownTasks, 100);
+  await app.tapButton('Try a sample font');
+  await capture('projects-sample-progress');
 });

@@ -5,6 +5,7 @@ import { createTestFont } from '../support/fonts';
 import { getSampleFont } from '../support/sample-font';
 import { getGlyphIds } from '../support/spacing-fonts';
 import { expect, test } from './capture';
+import { slowDownTasks } from './slow-tasks';
 
 const sampleFont = getSampleFont();
 const partialFont = getGlyphIds(sampleFont, 'klmnopqrstuvwxyz').reduce(clearGlyph, sampleFont);
@@ -57,4 +58,12 @@ for (const setId of ['latin', 'kana', 'thai']) {
 test('no letters', async ({ app, capture }) => {
   await app.openProject(createTestFont({ characterSets: [] }), 'quick-draw');
   await capture('quick-draw-empty');
+});
+
+test('progress', async ({ app, page, capture }) => {
+  await app.openProject(sampleFont, 'quick-draw');
+  await app.getButton('Finish').waitFor();
+  await page.evaluate(slowDownTasks, 100);
+  await app.tapButton('Finish');
+  await capture('quick-draw-finish-progress');
 });

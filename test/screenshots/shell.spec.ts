@@ -1,5 +1,13 @@
 import { getSampleFont } from '../support/sample-font';
 import { test } from './capture';
+import { slowDownTasks } from './slow-tasks';
+
+test('loading project', async ({ app, page, capture }) => {
+  await page.addInitScript(slowDownTasks, 2000);
+  await app.openProject(getSampleFont());
+  await page.getByText('Opening your font…').waitFor();
+  await capture('shell-loading');
+});
 
 test('missing project', async ({ app, capture }) => {
   await app.open({ path: '/project/deleted' });

@@ -4,6 +4,7 @@ import { createTestFont } from '../support/fonts';
 import { getSampleFont } from '../support/sample-font';
 import { createLetterFont, getGlyphIds } from '../support/spacing-fonts';
 import { test } from './capture';
+import { slowDownTasks } from './slow-tasks';
 
 const font = {
   ...getSampleFont(),
@@ -68,4 +69,16 @@ test('few letters', async ({ app, capture }) => {
 test('empty', async ({ app, capture }) => {
   await app.openProject(createTestFont(), 'spacing');
   await capture('spacing-empty');
+});
+
+test('progress', async ({ app, page, capture }) => {
+  await app.openProject(font, 'spacing');
+  await app.tapButton('Auto kern');
+  await page.evaluate(slowDownTasks, 100);
+  await app.tapButton('Apply');
+  await capture('spacing-auto-kern-progress');
+  await app.tapButton('Close');
+  await app.tapButton('Auto space');
+  await app.tapButton('Apply');
+  await capture('spacing-auto-space-progress');
 });

@@ -6,6 +6,7 @@ import { moveAnchor, resetAnchor } from '@/core/font/composition/edits';
 import { createAnchorPreviewText, createMarkPreview } from '@/core/font/composition/mark-previews';
 import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
 import type { GlyphId } from '@/core/font/types';
+import { useGlyphEdit } from '@/screens/shared/use-glyph-edit';
 import { useFont } from '@/store/session-context';
 import { Sheet, SheetBody } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -13,7 +14,6 @@ import { Text } from '@/ui/text';
 import { ChoiceChips } from './choice-chips';
 import { PositionFields } from './position-fields';
 import { PreviewCard } from './preview-card';
-import { useGlyphEdit } from './use-glyph-edit';
 
 const ANCHOR_LABELS: Readonly<Record<string, string>> = {
   top: 'Marks above',

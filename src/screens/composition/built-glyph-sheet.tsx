@@ -9,6 +9,8 @@ import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
 import { resolveGlyph } from '@/core/font/resolve-glyph';
 import type { ResolvedGlyph } from '@/core/font/resolved-types';
 import type { GlyphId } from '@/core/font/types';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
+import { useGlyphEdit } from '@/screens/shared/use-glyph-edit';
 import { useFont } from '@/store/session-context';
 import { RowList } from '@/ui/card';
 import { Row } from '@/ui/row';
@@ -18,7 +20,6 @@ import { ChoiceChips } from './choice-chips';
 import { getPartName } from './part-tiles';
 import { PositionFields } from './position-fields';
 import { PreviewCard } from './preview-card';
-import { useGlyphEdit } from './use-glyph-edit';
 
 interface BuiltGlyphSheetProps {
   readonly glyphId: GlyphId;
@@ -66,7 +67,7 @@ function MarkControls({ glyphId }: { readonly glyphId: GlyphId }) {
 
 /** Moves a mark in this glyph only, or gives the glyph outlines of its own. */
 export function BuiltGlyphSheet({ glyphId, isOpen, onClose, onDrawOver }: BuiltGlyphSheetProps) {
-  const label = getGlyphLabel(getGlyph(useFont(), glyphId));
+  const label = getGlyphLabelById(useFont(), glyphId);
   const applyEdit = useGlyphEdit(glyphId);
   return (
     <Sheet isOpen={isOpen} title={`Adjust ${label}`} onClose={onClose}>

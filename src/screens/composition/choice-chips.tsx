@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/ui/chip';
+import { capitalizeText } from '@/ui/format';
 
 interface ChoiceChipsProps {
   readonly accessibilityLabel: string;
@@ -24,7 +25,7 @@ export function ChoiceChips({
           key={index}
           role="radio"
           ground="fill"
-          label={label.charAt(0).toUpperCase() + label.slice(1)}
+          label={capitalizeText(label)}
           isSelected={index === selectedIndex}
           onPress={() => onSelect(index)}
         />

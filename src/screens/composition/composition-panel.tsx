@@ -8,6 +8,7 @@ import { clearGlyph } from '@/core/font/glyph-edits';
 import { getGlyph, hasDrawing } from '@/core/font/glyph-lookup';
 import { resolveGlyph } from '@/core/font/resolve-glyph';
 import type { GlyphId } from '@/core/font/types';
+import { useGlyphEdit } from '@/screens/shared/use-glyph-edit';
 import { useFont } from '@/store/session-context';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 
@@ -17,7 +18,6 @@ import { MissingPartsRow } from './missing-parts-row';
 import { PanelAction, PanelMessage, PanelRow } from './panel-row';
 import { PartTiles } from './part-tiles';
 import { StarterRow } from './starter-row';
-import { useGlyphEdit } from './use-glyph-edit';
 
 /** By the number of source glyphs; the dotted circle has none. */
 const BUILT_MESSAGES = ['Built for you', 'Built from this'];

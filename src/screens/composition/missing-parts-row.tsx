@@ -2,6 +2,7 @@ import { describeCharacter } from '@/core/characters/character-names';
 import { addCharacters } from '@/core/font/glyph-edits';
 import { findGlyphByCodePoint } from '@/core/font/glyph-lookup';
 import type { Font, GlyphId } from '@/core/font/types';
+import { ensureGlyph } from '@/screens/shared/ensure-glyph';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { formatList } from '@/ui/format';
 
@@ -26,8 +27,7 @@ export function MissingPartsRow({ codePoints, outcome, onOpenGlyph }: MissingPar
 
   function openPart(tileGlyphId: GlyphId) {
     const codePoint = fontWithParts.glyphs[tileGlyphId]!.codePoint!;
-    session.applyEdit((font) => addCharacters(font, [codePoint]));
-    onOpenGlyph(getGlyphId(session.getFont(), codePoint));
+    onOpenGlyph(ensureGlyph(session, codePoint));
   }
 
   return (

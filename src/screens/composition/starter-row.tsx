@@ -3,12 +3,12 @@ import { listStarterParts, startFromParts } from '@/core/font/composition/start-
 import { getGlyph, hasDrawing } from '@/core/font/glyph-lookup';
 import { resolveCharacter } from '@/core/font/resolve-glyph';
 import type { GlyphId } from '@/core/font/types';
+import { useGlyphEdit } from '@/screens/shared/use-glyph-edit';
 import { useFont } from '@/store/session-context';
 import { formatList } from '@/ui/format';
 
 import { MissingPartsRow } from './missing-parts-row';
 import { PanelAction, PanelMessage, PanelRow } from './panel-row';
-import { useGlyphEdit } from './use-glyph-edit';
 
 interface StarterRowProps {
   readonly glyphId: GlyphId;

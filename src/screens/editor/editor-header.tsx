@@ -2,15 +2,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Redo from 'lucide-react-native/icons/redo-2';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCodePoint } from '@/core/characters/production-names';
 import { getGlyphLabel, listSortedGlyphs } from '@/core/font/glyph-lookup';
 import type { GlyphId } from '@/core/font/types';
 import { goBackInProject } from '@/screens/shared/navigation';
-import { useProjectSession, useUndoState } from '@/store/session-context';
+import { UndoButtons } from '@/screens/shared/undo-buttons';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 
@@ -24,8 +22,6 @@ interface EditorHeaderProps extends EditorProps {
 }
 
 export function EditorHeader({ editor, onOpenGlyph, onOpenMenu }: EditorHeaderProps) {
-  const session = useProjectSession();
-  const { canUndo, canRedo } = useUndoState(editor.undoScope);
   const { font, glyph } = useEditedGlyph(editor);
   const glyphs = listSortedGlyphs(font);
   const index = glyphs.indexOf(glyph);
@@ -78,18 +74,7 @@ export function EditorHeader({ editor, onOpenGlyph, onOpenMenu }: EditorHeaderPr
           onPress={() => next && onOpenGlyph(next.id)}
         />
       </View>
-      <IconButton
-        icon={Undo}
-        accessibilityLabel="Undo"
-        isDisabled={!canUndo}
-        onPress={() => session.undo(editor.undoScope)}
-      />
-      <IconButton
-        icon={Redo}
-        accessibilityLabel="Redo"
-        isDisabled={!canRedo}
-        onPress={() => session.redo(editor.undoScope)}
-      />
+      <UndoButtons scope={editor.undoScope} />
     </View>
   );
 }

@@ -7,11 +7,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 
 import { clearGlyph } from '@/core/font/glyph-edits';
-import { getGlyph, getGlyphLabel, hasDrawing } from '@/core/font/glyph-lookup';
+import { getGlyphLabel, hasDrawing } from '@/core/font/glyph-lookup';
 import { resolveGlyph } from '@/core/font/resolve-glyph';
 import type { GlyphId } from '@/core/font/types';
 import { listAttachmentTargets } from '@/core/tools/attachments';
 import { addLetterVersion, findVersionBaseId } from '@/core/tools/letter-versions';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { useProjectSession } from '@/store/session-context';
 import { ActionSheet, type SheetAction } from '@/ui/action-sheet';
 import { showMessage } from '@/ui/message-bar';
@@ -43,7 +44,7 @@ export function EditorMenu(props: EditorMenuProps) {
     session.applyEdit(() => addition.font);
     props.onOpenGlyph(addition.glyphId);
     showMessage({
-      title: `Draw another “${getGlyphLabel(getGlyph(font, baseId))}”`,
+      title: `Draw another “${getGlyphLabelById(font, baseId)}”`,
       detail: 'Your font takes turns between its versions, like real handwriting.',
     });
   }

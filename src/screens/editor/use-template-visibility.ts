@@ -1,7 +1,7 @@
 import { hasDrawing } from '@/core/font/glyph-lookup';
+import { useSettings } from '@/screens/shared/use-settings';
 
 import type { GlyphEditor } from './glyph-editor';
-import { useSettings } from './options/use-settings';
 import { useEditedGlyph, useEditorState } from './use-glyph-editor';
 
 export function useTemplateVisibility(

@@ -8,6 +8,7 @@ import { FONT_FORMATS, type FontFormat } from '@/core/compiler/types';
 import type { Font } from '@/core/font/types';
 import { buildLayoutRules } from '@/core/shaping/layout-rules';
 import { ProjectHeader } from '@/screens/shared/project-header';
+import { SpecimenCard } from '@/screens/shared/specimen-card';
 import { useServices } from '@/services/services-context';
 import type { CapturedView } from '@/services/view-capture';
 import { useFont } from '@/store/session-context';
@@ -21,12 +22,10 @@ import { Text } from '@/ui/text';
 import { DEFAULT_EXPORT_SETTINGS } from '@/workflows/export-font';
 import { shareSpecimen } from '@/workflows/export-image';
 
-import { SpecimenCard } from '../shared/specimen-card';
 import { ExportActions } from './export-actions';
 import { listCheckItems } from './font-check-items';
 import { FontCheckRows } from './font-check-rows';
 import { MoreRows } from './more-rows';
-
 import { useFileSize } from './use-file-size';
 
 const FORMAT_OPTIONS = FONT_FORMATS.map((value) => ({ value, label: value.toUpperCase() }));

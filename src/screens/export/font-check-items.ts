@@ -2,9 +2,9 @@
 import { getDisplayCharacter } from '@/core/characters/properties';
 import type { FontCheck } from '@/core/compiler/font-check/check-font';
 import type { CoverageGap } from '@/core/compiler/font-check/language-coverage';
-import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
 import type { Font, GlyphId } from '@/core/font/types';
-import { formatCount, formatList } from '@/ui/format';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
+import { formatCharacterList, formatCount, formatList } from '@/ui/format';
 
 /** Up to this many names stand in a title. */
 const MAX_TITLE_NAME_COUNT = 3;
@@ -20,14 +20,6 @@ export interface CheckItem {
   readonly detail?: string;
   /** Absent for good news. */
   readonly action?: CheckAction;
-}
-
-function formatNames(names: readonly string[]): string {
-  const hiddenCount = names.length - MAX_DETAIL_NAME_COUNT;
-  return (
-    names.slice(0, MAX_DETAIL_NAME_COUNT).join(' ') +
-    (hiddenCount > 0 ? ` and ${hiddenCount} more` : '')
-  );
 }
 
 function describeReadyLanguages(names: readonly string[]): CheckItem[] {
@@ -47,7 +39,7 @@ function describeGap({ languageNames, codePoints }: CoverageGap): CheckItem {
     ? { title: `${needs} ${formatList(characters)}`, action }
     : {
         title: `${needs} ${formatCount(characters.length, 'character')}`,
-        detail: formatNames(characters),
+        detail: formatCharacterList(characters, MAX_DETAIL_NAME_COUNT),
         action,
       };
 }
@@ -65,7 +57,7 @@ function describeGlyphs(
   wording: GlyphProblemWording,
 ): CheckItem[] {
   if (glyphIds.length === 0) return [];
-  const labels = glyphIds.map((id) => getGlyphLabel(getGlyph(font, id)));
+  const labels = glyphIds.map((id) => getGlyphLabelById(font, id));
   const predicate = labels.length === 1 ? wording.singular : wording.plural;
   const action = { label: wording.actionLabel, type: 'openGlyph', glyphId: glyphIds[0]! } as const;
   return labels.length <= MAX_TITLE_NAME_COUNT
@@ -79,7 +71,7 @@ function describeGlyphs(
     : [
         {
           title: `${labels.length} glyphs ${predicate}`,
-          detail: `${wording.consequence}\n${formatNames(labels)}`,
+          detail: `${wording.consequence}\n${formatCharacterList(labels, MAX_DETAIL_NAME_COUNT)}`,
           action,
         },
       ];

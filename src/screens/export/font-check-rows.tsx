@@ -3,9 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
 import { listMissingParts } from '@/core/font/composition/missing-parts';
-import { addCharacters } from '@/core/font/glyph-edits';
-import { findGlyphByCodePoint } from '@/core/font/glyph-lookup';
 import type { GlyphId } from '@/core/font/types';
+import { ensureGlyph } from '@/screens/shared/ensure-glyph';
 import { useOpenGlyph } from '@/screens/shared/use-open-glyph';
 import { useProjectSession } from '@/store/session-context';
 import type { ProjectSession } from '@/store/types';
@@ -17,12 +16,6 @@ import { Text } from '@/ui/text';
 import type { CheckAction, CheckItem } from './font-check-items';
 
 const COLLAPSED_ITEM_COUNT = 3;
-
-/** Adds the character's glyph if the user has deleted it. */
-function ensureGlyph(session: ProjectSession, codePoint: number): GlyphId {
-  session.applyEdit((font) => addCharacters(font, [codePoint]));
-  return findGlyphByCodePoint(session.getFont(), codePoint)!.id;
-}
 
 /** For é, this is the accent: drawing it builds every other letter with that accent too. */
 function getGlyphToDraw(session: ProjectSession, codePoint: number): GlyphId {

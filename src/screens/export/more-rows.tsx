@@ -4,7 +4,7 @@ import GalleryVertical from 'lucide-react-native/icons/gallery-vertical';
 import ImageIcon from 'lucide-react-native/icons/image';
 
 import type { Font } from '@/core/font/types';
-import { ShareFamilyFontsButton } from '@/screens/family/share-family-fonts-button';
+import { ShareFamilyFontsRow } from '@/screens/family/share-family-fonts-row';
 import { useFamilyStyles } from '@/screens/family/use-family';
 import { ShareUfoRow } from '@/screens/open-file/share-ufo-row';
 import { getProjectPath } from '@/screens/shared/navigation';
@@ -50,7 +50,7 @@ export function MoreRows({ font, settings, onShareSpecimen }: MoreRowsProps) {
             hasChevron
             onPress={() => router.navigate(getProjectPath(font.id, 'weight'))}
           />
-          {hasOtherStyles && <ShareFamilyFontsButton {...settings} />}
+          {hasOtherStyles && <ShareFamilyFontsRow {...settings} />}
           <ShareUfoRow />
         </RowCard>
       </Section>

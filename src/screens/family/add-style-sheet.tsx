@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isNameUsed, validateLinkedStyleName } from '@/core/font/family';
 import type { ProjectId } from '@/core/font/types';
 import { getProjectPath } from '@/screens/shared/navigation';
+import { useSubmission } from '@/screens/shared/use-submission';
 import { useServices } from '@/services/services-context';
 import { useLibrary } from '@/store/library-context';
 import type { ProjectSummary } from '@/store/types';
@@ -18,7 +19,6 @@ import { TextField } from '@/ui/text-field';
 import { addStyle } from '@/workflows/families';
 
 import { useFamilyStyles } from './use-family';
-import { useSubmission } from './use-submission';
 
 const SUGGESTED_NAMES = ['Regular', 'Bold', 'Italic', 'Bold Italic', 'Light'];
 

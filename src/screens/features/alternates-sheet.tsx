@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { addAlternate, listAlternateIds, setAlternateIds } from '@/core/font/feature-edits';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { Button } from '@/ui/button';
 import { RowList } from '@/ui/card';
 import { Sheet, SheetBody, SheetFooter } from '@/ui/sheet';
 
 import { useAddRule } from './new-rule-sheets';
 import { OutputGlyphRow } from './output-glyph-row';
-import { getLabel } from './rule-row';
 import type { FeatureSheetProps } from './sheet-state';
 
 export function AlternatesSheet({ font, sheet, setSheet }: FeatureSheetProps) {
@@ -18,7 +18,7 @@ export function AlternatesSheet({ font, sheet, setSheet }: FeatureSheetProps) {
   return (
     <Sheet
       isOpen={baseId !== null}
-      title={baseId ? `Alternates of ${getLabel(font, baseId)}` : ''}
+      title={baseId ? `Alternates of ${getGlyphLabelById(font, baseId)}` : ''}
       onClose={() => setSheet(null)}
     >
       {baseId && (

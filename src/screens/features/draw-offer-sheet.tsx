@@ -6,11 +6,11 @@ import { getGlyphStatus } from '@/core/font/composition/missing-parts';
 import { listReplacedGlyphIds } from '@/core/font/feature-lookup';
 import { startFromReplacedGlyphs } from '@/core/font/start-from-replaced';
 import type { GlyphId } from '@/core/font/types';
+import { formatGlyphLabels, getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { useOpenGlyph } from '@/screens/shared/use-open-glyph';
 import { useProjectSession } from '@/store/session-context';
 import { ActionSheet, type SheetAction } from '@/ui/action-sheet';
 
-import { formatGlyphLabels, getLabel } from './rule-row';
 import type { FeatureSheetProps } from './sheet-state';
 
 /** Offers to draw the empty glyph of a rule. */
@@ -49,7 +49,7 @@ export function DrawOfferSheet({ font, sheet, setSheet }: FeatureSheetProps) {
   return (
     <ActionSheet
       isOpen={offeredId !== null}
-      title={offeredId ? `Draw ${getLabel(font, offeredId)} now?` : ''}
+      title={offeredId ? `Draw ${getGlyphLabelById(font, offeredId)} now?` : ''}
       actions={offeredId ? listActions(offeredId) : []}
       onClose={() => setSheet(null)}
     />

@@ -7,6 +7,7 @@ import {
   putStylisticSet,
   updateFeatures,
 } from '@/core/font/feature-edits';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { ProjectHeader } from '@/screens/shared/project-header';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { RowCard } from '@/ui/card';
@@ -22,7 +23,7 @@ import { FeatureSample } from './feature-sample';
 import { LigatureSheet } from './ligature-sheet';
 import { NewRuleSheets } from './new-rule-sheets';
 import { RemovalSheet } from './removal-sheet';
-import { getLabel, RuleRow } from './rule-row';
+import { RuleRow } from './rule-row';
 import { RuleSection } from './rule-section';
 import type { FeatureSheet } from './sheet-state';
 import { getDefaultSetLabel, StylisticSetSheet } from './stylistic-set-sheet';
@@ -65,8 +66,8 @@ export function FeaturesScreen() {
               font={font}
               inputIds={componentIds}
               outputIds={[glyphId]}
-              detail={getLabel(font, glyphId)}
-              accessibilityLabel={`Ligature ${getLabel(font, glyphId)}`}
+              detail={getGlyphLabelById(font, glyphId)}
+              accessibilityLabel={`Ligature ${getGlyphLabelById(font, glyphId)}`}
               onPress={() => setSheet({ type: 'ligature', ligatureIndex })}
             />
           )}
@@ -84,7 +85,7 @@ export function FeaturesScreen() {
               font={font}
               inputIds={[baseId]}
               outputIds={alternateIds}
-              accessibilityLabel={`Alternates of ${getLabel(font, baseId)}`}
+              accessibilityLabel={`Alternates of ${getGlyphLabelById(font, baseId)}`}
               onPress={() => setSheet({ type: 'alternates', baseId })}
             />
           )}

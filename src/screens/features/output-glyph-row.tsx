@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 
 import { getGlyph, hasDrawing } from '@/core/font/glyph-lookup';
@@ -47,7 +47,7 @@ export function OutputGlyphRow({
             onPress={drawGlyph}
           />
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             color="negative"
             accessibilityLabel={`Remove ${glyph.name}`}
             onPress={() =>

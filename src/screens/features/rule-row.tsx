@@ -3,22 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { getGlyphStatus } from '@/core/font/composition/missing-parts';
-import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
 import type { Font, GlyphId } from '@/core/font/types';
 import { GlyphTile } from '@/screens/shared/glyph-tile';
-import { formatList } from '@/ui/format';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-
-export function getLabel(font: Font, glyphId: GlyphId): string {
-  return getGlyphLabel(getGlyph(font, glyphId));
-}
-
-/** Formats `f and i`. */
-export function formatGlyphLabels(font: Font, glyphIds: readonly GlyphId[]): string {
-  return formatList(glyphIds.map((id) => getLabel(font, id)));
-}
 
 interface RuleRowProps {
   readonly font: Font;

@@ -10,6 +10,7 @@ import {
 } from '@/core/font/feature-edits';
 import type { StylisticSet } from '@/core/font/types';
 import { MAX_NAME_LENGTH } from '@/core/font/validation';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { RowList } from '@/ui/card';
@@ -17,7 +18,6 @@ import { Sheet, SheetBody, SheetFooter } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 
 import { OutputGlyphRow } from './output-glyph-row';
-import { getLabel } from './rule-row';
 import { usePagedRows } from './rule-section';
 import type { FeatureSheetProps } from './sheet-state';
 
@@ -53,7 +53,7 @@ function StylisticSetForm({
         font={font}
         setSheet={setSheet}
         glyphId={glyphId}
-        description={`Replaces ${getLabel(font, baseId)}`}
+        description={`Replaces ${getGlyphLabelById(font, baseId)}`}
         removeRule={(current) => setStylisticSubstitution(current, number, baseId, null)}
       />
     ),

@@ -1,18 +1,15 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { listCharacterSets } from '@/core/characters/character-sets';
-import type { CharacterSetId } from '@/core/characters/types';
+import { CHARACTER_SET_IDS, type CharacterSetId } from '@/core/characters/types';
 import { findGlyphByCodePoint } from '@/core/font/glyph-lookup';
 import type { Font } from '@/core/font/types';
+import { CharacterSetList } from '@/screens/shared/character-set-list';
 import { Button } from '@/ui/button';
-import { RowList, Section } from '@/ui/card';
+import { Section } from '@/ui/card';
 import { formatCount } from '@/ui/format';
-import { CheckedRow } from '@/ui/row';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Sheet, SheetBody, SheetFooter } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 
 import { parseNewCharacters, type CharacterInputMode } from './parse-new-characters';
@@ -65,7 +62,7 @@ function AddCharactersForm({ font, initialText, onAdd, onImportSvg }: AddCharact
   const input = parseNewCharacters(text, mode);
   const codePoints = input.error === undefined ? input.codePoints : [];
   const canAdd = input.error === undefined && codePoints.length + setIds.length > 0;
-  const missingSets = listCharacterSets().filter((set) => !font.characterSets.includes(set.id));
+  const missingSetIds = CHARACTER_SET_IDS.filter((id) => !font.characterSets.includes(id));
 
   function submitForm() {
     if (canAdd) onAdd(codePoints, setIds);
@@ -90,27 +87,9 @@ function AddCharactersForm({ font, initialText, onAdd, onImportSvg }: AddCharact
           error={input.error}
           hint={describeInput(font, codePoints, mode)}
         />
-        {missingSets.length > 0 && (
+        {missingSetIds.length > 0 && (
           <Section title="Or a whole character set">
-            <View style={{ paddingHorizontal: 4 }}>
-              <RowList>
-                {missingSets.map(({ id, label, description, sample }) => (
-                  <CheckedRow
-                    key={id}
-                    role="checkbox"
-                    title={label}
-                    subtitle={description}
-                    trailing={<Text color="textSecondary">{sample}</Text>}
-                    isChecked={setIds.includes(id)}
-                    onChange={(isChecked) =>
-                      setSetIds(
-                        isChecked ? [...setIds, id] : setIds.filter((other) => other !== id),
-                      )
-                    }
-                  />
-                ))}
-              </RowList>
-            </View>
+            <CharacterSetList setIds={missingSetIds} checkedIds={setIds} onChange={setSetIds} />
           </Section>
         )}
       </SheetBody>

@@ -1,14 +1,15 @@
 import Brush from 'lucide-react-native/icons/brush';
 import Eraser from 'lucide-react-native/icons/eraser';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { formatCodePoint } from '@/core/characters/production-names';
 import { deleteGlyph } from '@/core/font/delete-glyph';
 import { clearGlyph } from '@/core/font/glyph-edits';
-import { getGlyph, getGlyphLabel, hasDrawing } from '@/core/font/glyph-lookup';
+import { getGlyphLabel, hasDrawing } from '@/core/font/glyph-lookup';
 import type { Font, Glyph, GlyphId } from '@/core/font/types';
 import { DeleteGlyphSheet } from '@/screens/shared/delete-glyph-sheet';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { GlyphTile } from '@/screens/shared/glyph-tile';
 import { useUndoableEdit } from '@/screens/shared/use-undoable-edit';
 import { ActionSheet, type SheetAction } from '@/ui/action-sheet';
@@ -44,7 +45,7 @@ export function GlyphActions({ font, glyphId, onOpen, onClose }: GlyphActionsPro
       },
       {
         label: 'Delete…',
-        icon: Trash2,
+        icon: Trash,
         isDestructive: true,
         onPress: () => setDeletedGlyphId(target.id),
       },
@@ -73,7 +74,7 @@ export function GlyphActions({ font, glyphId, onOpen, onClose }: GlyphActionsPro
         onConfirm={(id) =>
           applyUndoableEdit(
             (current) => deleteGlyph(current, id),
-            `Deleted “${getGlyphLabel(getGlyph(font, id))}”`,
+            `Deleted “${getGlyphLabelById(font, id)}”`,
           )
         }
         onClose={() => setDeletedGlyphId(null)}

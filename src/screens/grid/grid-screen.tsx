@@ -9,11 +9,11 @@ import type { GlyphId } from '@/core/font/types';
 import { PasteSheets } from '@/screens/paste/paste-sheets';
 import { usePaste } from '@/screens/paste/use-paste';
 import { useOpenGlyph } from '@/screens/shared/use-open-glyph';
+import { useScreenBackButton } from '@/screens/shared/use-screen-back-button';
 import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Screen } from '@/ui/screen';
 
-import { useScreenBackButton } from '../shared/use-screen-back-button';
 import { AddCharactersSheet } from './add-characters-sheet';
 import { FilterChips } from './filter-chips';
 import { GlyphActions } from './glyph-actions';

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FamilyTitle } from '@/screens/shared/family-title';
+import { goBackInProject } from '@/screens/shared/navigation';
+import { TaskProgress } from '@/screens/shared/task-progress';
 import { useFont } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Header, Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
-import { FamilyTitle } from '../shared/family-title';
-import { goBackInProject } from '../shared/navigation';
-import { TaskProgress } from '../shared/task-progress';
 import { FileSteps, ProfileSteps } from './install-steps';
 import { StateNotice } from './state-notice';
 import { UsageTips } from './usage-tips';

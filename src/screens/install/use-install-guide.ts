@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { getFontNames } from '@/core/compiler/font-names';
 import type { Font } from '@/core/font/types';
+import { useTaskRunner } from '@/screens/shared/use-task-runner';
 import type { InstallResult } from '@/services/font-installer';
 import { useServices } from '@/services/services-context';
 import { hideMessage, showMessage } from '@/ui/message-bar';
 import { shareFont } from '@/workflows/export-font';
 import { buildInstallFile, INSTALL_SETTINGS } from '@/workflows/install-font';
 
-import { useTaskRunner } from '../shared/use-task-runner';
 import { getGuideState } from './guide-state';
 import { useInstallStatus } from './use-install-status';
 

@@ -1,7 +1,7 @@
 /** Words for what an import brings over, leaves out and changes. */
 import type { Font } from '@/core/font/types';
 import type { ImportNoteKind, ImportNotes } from '@/core/formats/sources/import-notes';
-import { formatCount, formatList } from '@/ui/format';
+import { capitalizeText, formatCount, formatList } from '@/ui/format';
 
 export interface SummaryItem {
   readonly title: string;
@@ -37,17 +37,13 @@ const FEATURE_NAMES: ReadonlyMap<string, string> = new Map([
   ['swsh', 'swashes'],
 ]);
 
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** The well-known features come first, in words. */
 function formatFeatures(tags: readonly string[]): string {
   const known = tags.filter((tag) => FEATURE_NAMES.has(tag));
   const others = tags.filter((tag) => !FEATURE_NAMES.has(tag));
   const names = known.map((tag) => `${FEATURE_NAMES.get(tag)} (${tag})`);
-  return formatSubjects(
-    [...names.map((name, index) => (index === 0 ? capitalize(name) : name)), ...others],
+  return formatList(
+    [...names.map((name, index) => (index === 0 ? capitalizeText(name) : name)), ...others],
     MAX_LISTED_FEATURE_COUNT,
   );
 }
@@ -103,10 +99,8 @@ const CHANGES = {
   adjustedValues: ['Values are rounded or brought into range', (names) => `Affects ${names}.`],
 } satisfies Record<Exclude<ImportNoteKind, keyof typeof OMISSIONS>, NoteWording>;
 
-function formatSubjects(subjects: readonly string[], maxCount = MAX_LISTED_SUBJECT_COUNT): string {
-  if (subjects.length <= maxCount) return formatList(subjects);
-  const listed = subjects.slice(0, maxCount - 1);
-  return formatList([...listed, `${subjects.length - listed.length} more`]);
+function formatSubjects(subjects: readonly string[]): string {
+  return formatList(subjects, MAX_LISTED_SUBJECT_COUNT);
 }
 
 function describeNotes(wordings: Record<string, NoteWording>, notes: ImportNotes): SummaryItem[] {
@@ -144,11 +138,14 @@ function describeContent(fonts: readonly Font[]): SummaryItem[] {
 
   const items = [
     glyphs && {
-      title: capitalize(glyphs) + perStyle,
+      title: capitalizeText(glyphs) + perStyle,
       detail: 'Outlines with their nodes, components, anchors and widths.',
     },
-    pairs && { title: capitalize(pairs) + perStyle, detail: 'With groups and exceptions.' },
-    features.length > 0 && { title: 'Features', detail: `${capitalize(formatList(features))}.` },
+    pairs && { title: capitalizeText(pairs) + perStyle, detail: 'With groups and exceptions.' },
+    features.length > 0 && {
+      title: 'Features',
+      detail: `${capitalizeText(formatList(features))}.`,
+    },
     { title: 'Names, metrics and credits', detail: 'Version, designer, copyright and licence.' },
   ];
   return items.flatMap((item) => item || []);

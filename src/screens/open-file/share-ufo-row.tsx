@@ -24,7 +24,7 @@ export function ShareUfoRow() {
     <Row
       icon={FolderOutput}
       title="Share as UFO"
-      subtitle={`${styleCount > 1 ? `All ${styleCount} styles, for` : 'For'} desktop font editors`}
+      subtitle={`${styleCount > 1 ? 'The whole family, for' : 'For'} desktop font editors`}
       hasChevron
       onPress={() =>
         void run(

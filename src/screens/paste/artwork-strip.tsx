@@ -6,6 +6,7 @@ import type { FontMetrics } from '@/core/font/types';
 import { getWidth } from '@/core/formats/svg/extents';
 import type { Placement } from '@/core/formats/svg/placement';
 import type { Artwork } from '@/core/formats/svg/types';
+import { clamp } from '@/core/runtime/clamp';
 import { Text } from '@/ui/text';
 import { createThemedStyles } from '@/ui/theme';
 import { MAX_BAR_FONT_SCALE, RADII } from '@/ui/tokens';
@@ -56,7 +57,7 @@ export function ArtworkStrip({
   const scale = placement.scale * getPreviewScale(metrics, PREVIEW_HEIGHT);
   const widths = items.map(({ artwork }) => {
     const width = Math.round(getWidth(artwork.bounds) * scale) + 2 * CELL_PADDING;
-    return Math.min(Math.max(width, MIN_CELL_WIDTH), MAX_CELL_WIDTH);
+    return clamp(width, MIN_CELL_WIDTH, MAX_CELL_WIDTH);
   });
   const getOffset = (position: number) =>
     widths.slice(0, position).reduce((sum, width) => sum + width, 0);

@@ -12,6 +12,7 @@ import type {
 } from '@/core/formats/svg/paste-artworks';
 import type { Placement } from '@/core/formats/svg/placement';
 import { getBoundsCenter } from '@/core/geometry/bounds';
+import { GlyphPaths } from '@/screens/shared/glyph-paths';
 import { useFont } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { CheckedRow } from '@/ui/row';
@@ -20,7 +21,6 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { RADII } from '@/ui/tokens';
 
-import { GlyphPaths } from '../shared/glyph-paths';
 import { ArtworkPreview, GuideFrame } from './artwork-preview';
 import { formatGlyphList } from './paste-summary';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { TaskProgress } from '@/screens/shared/task-progress';
 import { formatCount } from '@/ui/format';
 import { Sheet, SheetFooter } from '@/ui/sheet';
 
-import { TaskProgress } from '../shared/task-progress';
 import { AssignmentForm } from './assignment-form';
 import { ConflictForm } from './conflict-form';
 import type { Paste } from './use-paste';

@@ -11,6 +11,8 @@ import { estimatePlacement } from '@/core/formats/svg/placement';
 import { readSvg } from '@/core/formats/svg/read-svg';
 import { findTargetGlyph } from '@/core/formats/svg/targets';
 import type { SvgImport } from '@/core/formats/svg/types';
+import { useTaskRunner } from '@/screens/shared/use-task-runner';
+import { createUndoAction } from '@/screens/shared/use-undoable-edit';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
 import { useProjectSession } from '@/store/session-context';
@@ -18,8 +20,6 @@ import { hideMessage, showMessage } from '@/ui/message-bar';
 import { applyPaste, type PastePlan, readClipboardSvg, readPickedSvg } from '@/workflows/paste';
 import { runTask } from '@/workflows/run-task';
 
-import { useTaskRunner } from '../shared/use-task-runner';
-import { createUndoAction } from '../shared/use-undoable-edit';
 import { summarizePaste } from './paste-summary';
 
 const FAILURE_TITLE = 'Couldn’t paste the outlines';

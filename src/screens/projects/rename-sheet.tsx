@@ -1,5 +1,5 @@
 import { useFamilyStyles } from '@/screens/family/use-family';
-import { useSubmission } from '@/screens/family/use-submission';
+import { useSubmission } from '@/screens/shared/use-submission';
 import { useLibrary } from '@/store/library-context';
 import type { ProjectSummary } from '@/store/types';
 import { Button } from '@/ui/button';

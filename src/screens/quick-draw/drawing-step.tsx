@@ -13,6 +13,7 @@ import { listQuickDrawSections, listQuickDrawSteps } from '@/core/quick-draw/seq
 import { BrushCanvas } from '@/screens/editor/brush-canvas';
 import type { GuideLabelMap } from '@/screens/editor/canvas/guide-labels';
 import { useSpacingOnLeave } from '@/screens/editor/use-spacing-on-leave';
+import { useGlyphEdit } from '@/screens/shared/use-glyph-edit';
 import { useServices } from '@/services/services-context';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
@@ -57,6 +58,7 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
   const [openSheet, setOpenSheet] = useState<'options' | 'sections' | null>(null);
   const glyphId =
     version.baseId === baseId && font.glyphs[version.glyphId] ? version.glyphId : baseId;
+  const applyGlyphEdit = useGlyphEdit(glyphId);
   useDrawingCompletion(baseId, glyphId);
   useSpacingOnLeave(glyphId);
 
@@ -149,9 +151,7 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
             label="Clear"
             variant="secondary"
             isDisabled={!isDrawn}
-            onPress={() =>
-              session.applyEdit((current) => clearGlyph(current, glyphId), `glyph:${glyphId}`)
-            }
+            onPress={() => applyGlyphEdit((current) => clearGlyph(current, glyphId))}
           />
           {isLastStep ? (
             <Button

@@ -10,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Font } from '@/core/font/types';
 import { finishQuickDraw } from '@/core/quick-draw/edits';
-
 import { getProjectPath, type ProjectPage } from '@/screens/shared/navigation';
+import { SpecimenCard } from '@/screens/shared/specimen-card';
 import { TaskProgress } from '@/screens/shared/task-progress';
 import { useTaskRunner } from '@/screens/shared/use-task-runner';
 import { useServices } from '@/services/services-context';
@@ -24,8 +24,6 @@ import { ScreenBody, ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { DEFAULT_EXPORT_SETTINGS, shareFont } from '@/workflows/export-font';
 import { runTask } from '@/workflows/run-task';
-
-import { SpecimenCard } from '../shared/specimen-card';
 
 interface FinishStepProps {
   readonly onKeepDrawing: () => void;

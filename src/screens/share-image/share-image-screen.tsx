@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { layoutTextImage, type TextAlignment } from '@/core/formats/text-image/layout-text-image';
 import { buildLayoutRules } from '@/core/shaping/layout-rules';
 import type { LayoutRules } from '@/core/shaping/types';
-
 import { goBackInProject } from '@/screens/shared/navigation';
 import { ProjectHeader } from '@/screens/shared/project-header';
+import { canSetText, getSpecimenText } from '@/screens/shared/specimen-text';
 import { TaskProgress } from '@/screens/shared/task-progress';
 import { useTaskRunner } from '@/screens/shared/use-task-runner';
 import { useServices } from '@/services/services-context';
@@ -21,7 +21,6 @@ import { TextField } from '@/ui/text-field';
 import { CONTENT_COLUMN } from '@/ui/tokens';
 import { shareTextImage, type ImageFormat } from '@/workflows/export-image';
 
-import { canSetText, getSpecimenText } from '../shared/specimen-text';
 import { ImagePreview } from './image-preview';
 import { SwatchRow } from './swatch-row';
 import {

@@ -5,15 +5,9 @@ import type { Font, GlyphId } from '@/core/font/types';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { formatCount, formatList } from '@/ui/format';
 
-const MAX_NAMED_GLYPH_COUNT = 5;
+import { formatGlyphLabels } from './glyph-labels';
 
-function describeGlyphs(font: Font, glyphIds: readonly GlyphId[]): string {
-  const labels = glyphIds
-    .slice(0, MAX_NAMED_GLYPH_COUNT)
-    .map((id) => getGlyphLabel(getGlyph(font, id)));
-  const otherCount = glyphIds.length - labels.length;
-  return formatList(otherCount > 0 ? [...labels, `${otherCount} more`] : labels);
-}
+const MAX_NAMED_GLYPH_COUNT = 6;
 
 function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
   const {
@@ -28,7 +22,8 @@ function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
   const losses = [
     hasDrawing(getGlyph(font, glyphId)) && 'its drawing',
     kerningPairCount > 0 && formatCount(kerningPairCount, 'kerning pair'),
-    ligatureIds.length > 0 && `the ligature rule for ${describeGlyphs(font, ligatureIds)}`,
+    ligatureIds.length > 0 &&
+      `the ligature rule for ${formatGlyphLabels(font, ligatureIds, MAX_NAMED_GLYPH_COUNT)}`,
     isInAlternates && 'its alternates rule',
     stylisticSetNumbers.length > 0 &&
       `its rule in ${formatList(stylisticSetNumbers.map(getStylisticSetTag))}`,
@@ -38,9 +33,10 @@ function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
       ? `This deletes the glyph with ${formatList(losses)}.`
       : 'This removes the empty glyph from the font.',
     kerningClassNames.length > 0 && `It leaves the kerning class ${formatList(kerningClassNames)}.`,
-    builtGlyphIds.length > 0 && `It is needed to build ${describeGlyphs(font, builtGlyphIds)}.`,
+    builtGlyphIds.length > 0 &&
+      `It is needed to build ${formatGlyphLabels(font, builtGlyphIds, MAX_NAMED_GLYPH_COUNT)}.`,
     componentUserIds.length > 0 &&
-      `A copy of its outline stays in ${describeGlyphs(font, componentUserIds)}.`,
+      `A copy of its outline stays in ${formatGlyphLabels(font, componentUserIds, MAX_NAMED_GLYPH_COUNT)}.`,
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import type { Font } from '@/core/font/types';
 import { buildLayoutRules } from '@/core/shaping/layout-rules';
-import { FontText } from '@/screens/shared/font-text';
 import type { CapturedView } from '@/services/view-capture';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { RADII } from '@/ui/tokens';
 
 import { FamilyTitle } from './family-title';
+import { FontText } from './font-text';
 import { getSpecimenText } from './specimen-text';
 
 const SAMPLE_SIZE = 21;

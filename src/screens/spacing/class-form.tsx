@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getGlyph, getGlyphLabel, listSortedGlyphs } from '@/core/font/glyph-lookup';
+import { listSortedGlyphs } from '@/core/font/glyph-lookup';
 import { formatGlyphSequence, parseGlyphSequence } from '@/core/font/glyph-sequence';
 import {
   MAX_CLASS_NAME_LENGTH,
@@ -11,6 +11,7 @@ import {
 import { findKerningClass } from '@/core/font/kerning-lookup';
 import type { Font, GlyphId } from '@/core/font/types';
 import { findKerningKeyGlyphId } from '@/core/spacing/kerning-groups';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { GlyphSequenceField } from '@/screens/shared/glyph-sequence-field';
 import { useFont } from '@/store/session-context';
 import { Button } from '@/ui/button';
@@ -37,7 +38,7 @@ function listAccentedIds(font: Font, glyphIds: readonly GlyphId[]): GlyphId[] {
 function describeMoves(font: Font, { id, side, glyphIds }: KerningClassDraft): string | null {
   const labels = [...new Set(glyphIds)]
     .filter((glyphId) => (findKerningClass(font.kerning, glyphId, side)?.id ?? id) !== id)
-    .map((glyphId) => getGlyphLabel(getGlyph(font, glyphId)));
+    .map((glyphId) => getGlyphLabelById(font, glyphId));
   if (labels.length === 0) return null;
   return `A glyph can be in one ${side} class, so ${formatList(labels)} will move here.`;
 }

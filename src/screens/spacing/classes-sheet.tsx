@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
 import {
   deleteKerningClass,
   saveKerningClass,
@@ -11,13 +10,14 @@ import {
 } from '@/core/font/kerning-classes';
 import { listKerningPairs } from '@/core/font/kerning-list';
 import type { Font, KerningClass, KerningClassId, KerningSide } from '@/core/font/types';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { GlyphTile } from '@/screens/shared/glyph-tile';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { RowList } from '@/ui/card';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format';
+import { formatCharacterList, formatCount } from '@/ui/format';
 import { Row } from '@/ui/row';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Sheet, SheetBody, SheetFooter } from '@/ui/sheet';
@@ -38,11 +38,8 @@ const SIDE_DESCRIPTIONS = {
 };
 
 function describeMembers(font: Font, { glyphIds }: KerningClass): string {
-  const labels = glyphIds
-    .slice(0, MAX_LISTED_MEMBER_COUNT)
-    .map((glyphId) => getGlyphLabel(getGlyph(font, glyphId)));
-  const omittedCount = glyphIds.length - labels.length;
-  return labels.join(' ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+  const labels = glyphIds.map((glyphId) => getGlyphLabelById(font, glyphId));
+  return formatCharacterList(labels, MAX_LISTED_MEMBER_COUNT);
 }
 
 function describeDeletion(font: Font, classId: KerningClassId): string {

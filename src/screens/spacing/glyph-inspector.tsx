@@ -1,4 +1,4 @@
-import { findGlyphByCharacter, getGlyph, getGlyphLabel } from '@/core/font/glyph-lookup';
+import { findGlyphByCharacter, getGlyphLabel } from '@/core/font/glyph-lookup';
 import type { ResolvedGlyph } from '@/core/font/resolved-types';
 import {
   adjustSideBearings,
@@ -9,6 +9,7 @@ import {
 import type { Font, FontEdit, GlyphId } from '@/core/font/types';
 import type { ShapedGlyph } from '@/core/shaping/types';
 import { getSpacingGlyphId } from '@/core/spacing/preview';
+import { getGlyphLabelById } from '@/screens/shared/glyph-labels';
 import { useOpenGlyph } from '@/screens/shared/use-open-glyph';
 import { Button } from '@/ui/button';
 import { RowCard } from '@/ui/card';
@@ -61,7 +62,7 @@ function MissingGlyphCard({ font, shaped }: Pick<GlyphInspectorProps, 'font' | '
 }
 
 function describeOwner(font: Font, glyph: ResolvedGlyph, ownerId: GlyphId): string {
-  const ownerLabel = getGlyphLabel(getGlyph(font, ownerId));
+  const ownerLabel = getGlyphLabelById(font, ownerId);
   if (!glyph.bounds) return 'Changes the space between all words';
   return ownerId === glyph.id
     ? `Changes ${ownerLabel} next to every other glyph`

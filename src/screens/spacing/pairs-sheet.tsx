@@ -12,6 +12,7 @@ import {
 } from '@/core/font/kerning-list';
 import type { KerningMatch } from '@/core/font/kerning-lookup';
 import type { Font } from '@/core/font/types';
+import { UndoButtons } from '@/screens/shared/undo-buttons';
 import { useFont, useProjectSession } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chip';
@@ -20,7 +21,6 @@ import { Sheet, SheetBody } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 
 import { PairRow } from './pair-row';
-import { UndoButtons } from './undo-buttons';
 
 /** The list shrinks from this height to fit the sheet. */
 const LIST_HEIGHT = 460;
@@ -147,7 +147,7 @@ export function PairsSheet({ isOpen, onClose, onAutoKern }: PairsSheetProps) {
       onClose={onClose}
       headerActions={
         <>
-          <UndoButtons />
+          <UndoButtons scope="spacing" />
           <Button label="Done" variant="plain" size="medium" onPress={onClose} />
         </>
       }

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasDrawing } from '@/core/font/glyph-lookup';
 import { getProjectPath } from '@/screens/shared/navigation';
 import { ProjectHeader } from '@/screens/shared/project-header';
+import { UndoButtons } from '@/screens/shared/undo-buttons';
 import { useFont, useFontSelector } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -21,7 +22,6 @@ import { useBackButton } from '@/ui/use-back-button';
 import { AutoSheet } from './auto-sheet';
 import { ClassesSheet } from './classes-sheet';
 import { PairsSheet } from './pairs-sheet';
-import { UndoButtons } from './undo-buttons';
 import { usePairOnlyMode } from './use-pair-only-mode';
 import { Workbench } from './workbench';
 
@@ -76,7 +76,7 @@ function SpacingTools() {
   return (
     <>
       <ProjectHeader title={TITLE}>
-        <UndoButtons />
+        <UndoButtons scope="spacing" />
         <IconButton
           icon={isEditingText ? Check : Keyboard}
           color={isEditingText ? 'onAccent' : 'textPrimary'}

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { DashPathEffect, Group, Path, Points } from 'react-native-skia';
 
-import { formatSvgPath } from '@/core/geometry/svg-path';
 import type { Bounds, Outline, Point } from '@/core/geometry/types';
-import { memoizeByIdentity } from '@/core/runtime/memoize';
 import type { Viewport } from '@/core/tools/viewport';
+import { getPathData } from '@/screens/shared/glyph-paths';
 import type { Colors } from '@/ui/tokens';
 
 /** Skia has its own reconciler, which React contexts do not reach, so these come as props. */
@@ -20,9 +19,9 @@ type ViewportProp = Pick<SceneProps, 'viewport'>;
 /** Path data that draws nothing. */
 export const EMPTY_PATH = 'M0 0';
 
-export const formatOutlinePath = memoizeByIdentity(
-  (outline: Outline) => formatSvgPath(outline) || EMPTY_PATH,
-);
+export function formatOutlinePath(outline: Outline): string {
+  return getPathData(outline) || EMPTY_PATH;
+}
 
 export function formatBoundsPath({ xMin, yMin, xMax, yMax }: Bounds): string {
   return `M${xMin} ${yMin}H${xMax}V${yMax}H${xMin}Z`;

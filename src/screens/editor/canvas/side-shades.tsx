@@ -1,5 +1,6 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { clamp } from '@/core/runtime/clamp';
 import { createThemedStyles } from '@/ui/theme';
 
 import type { ViewportProps } from './use-viewport';
@@ -15,7 +16,7 @@ function Shade({ viewport, edges, canvasWidth, edge }: SideShadesProps & { reado
   const x = edges[edge];
   const position = useAnimatedStyle(() => {
     const { zoom, originX } = viewport.get();
-    const boundary = Math.min(canvasWidth, Math.max(0, originX + x * zoom));
+    const boundary = clamp(originX + x * zoom, 0, canvasWidth);
     return { transform: [{ translateX: edge === 'left' ? boundary - canvasWidth : boundary }] };
   });
   return <Animated.View style={[styles.shade, position]} />;

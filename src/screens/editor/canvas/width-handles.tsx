@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { clamp } from '@/core/runtime/clamp';
 import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '@/ui/tokens';
@@ -49,7 +50,7 @@ function WidthHandle({
     // An edge at the border of the screen keeps its whole handle in reach.
     const isOnScreen = center >= 0 && center <= canvasWidth;
     const left = center - MIN_TOUCH_SIZE / 2;
-    const clampedLeft = Math.min(canvasWidth - MIN_TOUCH_SIZE, Math.max(0, left));
+    const clampedLeft = clamp(left, 0, canvasWidth - MIN_TOUCH_SIZE);
     return { transform: [{ translateX: isOnScreen ? clampedLeft : left }] };
   });
   const measureMove = (translationX: number) => ({

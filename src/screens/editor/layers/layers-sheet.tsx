@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { addLayer, flattenGlyph, getNextLayerId } from '@/core/font/layer-edits';
+import { clamp } from '@/core/runtime/clamp';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Sheet } from '@/ui/sheet';
@@ -21,7 +22,7 @@ const BODY_HEIGHT_RATIO = 0.33;
 /** The height above the safe area. It is fixed, so that the glyph above stays in place. */
 export function useLayersSheetHeight(): number {
   const bodyHeight = Math.round(useWindowDimensions().height * BODY_HEIGHT_RATIO);
-  return HEADER_HEIGHT + Math.min(MAX_BODY_HEIGHT, Math.max(MIN_BODY_HEIGHT, bodyHeight));
+  return HEADER_HEIGHT + clamp(bodyHeight, MIN_BODY_HEIGHT, MAX_BODY_HEIGHT);
 }
 
 interface LayersSheetProps extends EditorProps {

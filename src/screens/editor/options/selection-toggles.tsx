@@ -1,10 +1,10 @@
 import Magnet from 'lucide-react-native/icons/magnet';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 
+import { useSettings } from '@/screens/shared/use-settings';
 import { IconButton } from '@/ui/icon-button';
 
 import { useEditorState, type EditorProps } from '../use-glyph-editor';
-import { useSettings } from './use-settings';
 
 export function SnappingToggle() {
   const [{ isSnappingEnabled }, setSettings] = useSettings();

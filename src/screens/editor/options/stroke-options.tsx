@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import type { StrokeStyle } from '@/core/geometry/types';
+import { useSettings } from '@/screens/shared/use-settings';
 import { Slider } from '@/ui/slider';
 
 import { OptionBar, OptionHint, OptionPill } from './option-bar';
-import { useSettings } from './use-settings';
 
 const MIN_SIZE = 1;
 const MAX_SIZE = 200;

@@ -12,7 +12,7 @@ import { shareFamilyFonts, type FamilyExport } from '@/workflows/share-family-fo
 import { useFamilyStyles } from './use-family';
 
 /** A row for a `RowCard`. Mount it when `useFamilyStyles` lists several styles. */
-export function ShareFamilyFontsButton({ format, includesColor }: Omit<FamilyExport, 'familyId'>) {
+export function ShareFamilyFontsRow({ format, includesColor }: Omit<FamilyExport, 'familyId'>) {
   const library = useLibrary();
   const services = useServices();
   const familyId = useFontSelector((font) => font.familyId);
