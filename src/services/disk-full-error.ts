@@ -5,8 +5,12 @@ export class DiskFullError extends Error {
   }
 }
 
-/** The messages of SQLITE_FULL, of ENOSPC, and of Cocoa's NSFileWriteOutOfSpaceError (640). */
-const DISK_FULL_PATTERN = /disk is full|ENOSPC|No space left|out of space|enough space|Code=640/i;
+/**
+ * The messages of SQLITE_FULL, of ENOSPC, and of Cocoa's NSFileWriteOutOfSpaceError (640). blob-util
+ * drops the cause when it cannot create a file, which in the cache directory is a lack of space.
+ */
+const DISK_FULL_PATTERN =
+  /disk is full|ENOSPC|No space left|out of space|enough space|Code=640|could not be created/i;
 
 /** Returns a `DiskFullError` when a native `error` reports a full disk, and `error` otherwise. */
 export function classifyWriteError(error: unknown): unknown {
