@@ -4,6 +4,11 @@ import {
   GLYPHS_2_SOURCE,
   importSource,
 } from '../../../../test/support/desktop-sources';
+import {
+  expectExportOrRefusal,
+  getFuzzCaseCount,
+  replaceRandomMatch,
+} from '../../../../test/support/fuzz';
 import { createRandom, pickInteger, pickItem } from '../../../../test/support/random';
 import { completeTask } from '../../runtime/task';
 import { readProjectFile } from '../project/read-project-file';
@@ -11,7 +16,8 @@ import { writeProjectFile } from '../project/write-project-file';
 import { CANNOT_OPEN_MESSAGE } from '../read-file';
 import { writeUfoArchive } from '../ufo/write-ufo-archive';
 
-const CASE_COUNT = Number(process.env.FUZZ_CASE_COUNT ?? 60);
+const CASE_COUNT = getFuzzCaseCount(60);
+const WORD_PATTERN = /[\w.-]+/g;
 const WORDS = [
   '',
   '0',
@@ -43,12 +49,10 @@ const WORDS = [
 
 /** Mostly replaces a word, which keeps the syntax valid and so reaches the code behind the parser. */
 function mutateText(random, text) {
-  const words = [...text.matchAll(/[\w.-]+/g)];
-  const { index, 0: word } = pickItem(random, words);
   const choice = random();
   if (choice < 0.8) {
-    const replacement = choice < 0.55 ? pickItem(random, WORDS) : pickItem(random, words)[0];
-    return text.slice(0, index) + replacement + text.slice(index + word.length);
+    const replacements = choice < 0.55 ? WORDS : text.match(WORD_PATTERN);
+    return replaceRandomMatch(random, text, WORD_PATTERN, () => pickItem(random, replacements));
   }
   const lines = text.split('\n');
   const copies = choice < 0.9 ? [] : [pickItem(random, lines)];
@@ -83,6 +87,7 @@ it.each([
       const fonts = importOrRefuse(mutate(random, mutate(random, source)));
       if (!fonts) continue;
       importCount += 1;
+      expectExportOrRefusal(fonts[0], seed);
       expect(completeTask(readProjectFile(completeTask(writeProjectFile(fonts))))).toEqual(fonts);
       expect(importSource(completeTask(writeUfoArchive(fonts)).bytes).fonts).toHaveLength(
         fonts.length,

@@ -2,6 +2,11 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { TEST_TIMESTAMP } from '../../../../test/support/fonts';
+import {
+  expectExportOrRefusal,
+  getFuzzCaseCount,
+  replaceRandomMatch,
+} from '../../../../test/support/fuzz';
 import { createRandom, pickInteger, pickItem } from '../../../../test/support/random';
 import { readSvgFixture } from '../../../../test/support/svg';
 import { listReferenceProblems } from '../../font/check-references';
@@ -10,7 +15,7 @@ import { completeTask } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
 import { createFontFromSvg } from './create-font-from-svg';
 
-const CASE_COUNT = Number(process.env.FUZZ_CASE_COUNT ?? 100);
+const CASE_COUNT = getFuzzCaseCount(100);
 const OPTIONS = {
   id: 'fuzz',
   familyName: 'Fuzz',
@@ -38,13 +43,6 @@ const ATTRIBUTES = [
   'style="fill:url(#a);opacity:x"',
 ];
 const ELEMENTS = ['<use href="#a" x="3"/>', '<svg viewBox="0 0 1e-9 1">', '<path d="M5 5z"/>'];
-
-function replaceRandomMatch(random, text, pattern, getReplacement) {
-  const matches = [...text.matchAll(pattern)];
-  if (matches.length === 0) return text;
-  const { index, 0: match } = pickItem(random, matches);
-  return text.slice(0, index) + getReplacement(match) + text.slice(index + match.length);
-}
 
 const MUTATIONS = [
   (random, text) => replaceRandomMatch(random, text, /[\d.]+/g, () => pickItem(random, NUMBERS)),
@@ -99,6 +97,7 @@ it('gives a valid font or a refusal for mutated documents', () => {
     if (!font) continue;
     fontCount += 1;
     expect({ seed, problems: listProblems(font) }).toEqual({ seed, problems: [] });
+    expectExportOrRefusal(font, seed);
   }
   expect(fontCount).toBeGreaterThan(CASE_COUNT / 3);
 });
