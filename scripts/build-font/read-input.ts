@@ -2,13 +2,14 @@ import { strFromU8 } from 'fflate';
 import path from 'node:path';
 
 import type { Font } from '@/core/font/types';
-import { identifyFile, readFontFile, type InputFile } from '@/core/formats/read-file';
+import { identifyFile } from '@/core/formats/identify-file';
+import { readFontFile, type InputFile } from '@/core/formats/read-file';
 import { parseRecording } from '@/core/formats/recording/recording-schema';
 import { replayRecording } from '@/core/formats/recording/replay-recording';
 import type { ImportContext } from '@/core/formats/sources/open-source';
 import { completeTask } from '@/core/runtime/task';
 
-/** Reads an input recording, an SVG file, or any file that Open file accepts. */
+/** Reads an input recording, or any file that Open file accepts. */
 export function readInput(file: InputFile, context: ImportContext): Font[] {
   const { createId, timestamp } = context;
   const fileType = identifyFile(file.bytes);

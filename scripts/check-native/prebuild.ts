@@ -7,10 +7,7 @@ const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugins'];
 
 /** Runs a command of an installed package and returns its standard output. */
-export function runPackageCommand(
-  projectDirectory: string,
-  commandLine: readonly string[],
-): string {
+function runPackageCommand(projectDirectory: string, commandLine: readonly string[]): string {
   return execFileSync('npx', ['--no-install', ...commandLine], {
     cwd: projectDirectory,
     encoding: 'utf8',

@@ -3,7 +3,7 @@ import { DiskFullError } from '@/services/disk-full-error';
 import type { SaveStatus } from './types';
 
 /** Measured from the first unsaved edit, so that continuous editing cannot postpone the save. */
-export const AUTOSAVE_DELAY_MS = 250;
+const AUTOSAVE_DELAY_MS = 250;
 export const RETRY_DELAY_MS = 2000;
 
 export interface AutosaveOptions {

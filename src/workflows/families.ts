@@ -27,6 +27,11 @@ export function listFamilyStyleIds(library: ProjectLibrary, familyId: string): P
   return listFamilyStyles(library.getState().summaries, familyId).map(({ id }) => id);
 }
 
+/** Includes unsaved edits. */
+export function readFamilyFonts(library: ProjectLibrary, familyId: string): Promise<Font[]> {
+  return Promise.all(listFamilyStyleIds(library, familyId).map(library.readFont));
+}
+
 /** Renames every style of the family; the change is saved in one transaction. */
 export function renameFamily(
   library: ProjectLibrary,

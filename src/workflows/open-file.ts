@@ -1,4 +1,5 @@
 /** The steps of Open file that need services. Nothing is stored until `addProjects` succeeds. */
+import { MAX_FILE_BYTE_COUNT } from '@/core/formats/limits';
 import {
   CANNOT_OPEN_MESSAGE,
   FILE_TOO_LARGE_CAUSE,
@@ -6,7 +7,6 @@ import {
   readSourceMasters,
   type OpenedFile,
 } from '@/core/formats/read-file';
-import { MAX_FILE_BYTE_COUNT } from '@/core/formats/sources/limits';
 import type { DesktopSource, SourceImport } from '@/core/formats/sources/open-source';
 import type { SourceMaster } from '@/core/formats/sources/types';
 import { UserError } from '@/core/runtime/user-error';

@@ -1,5 +1,5 @@
 import { compileFont } from '@/core/compiler/compile-font';
-import type { CompiledFont, FontFormat } from '@/core/compiler/types';
+import type { CompiledFont, CompileOptions, FontFormat } from '@/core/compiler/types';
 import type { Font } from '@/core/font/types';
 import { writeZip } from '@/core/formats/zip';
 import { scaleProgress, type Task } from '@/core/runtime/task';
@@ -7,7 +7,7 @@ import { UserError } from '@/core/runtime/user-error';
 import type { Services } from '@/services/services';
 import type { ProjectLibrary } from '@/store/types';
 
-import { listFamilyStyleIds } from './families';
+import { readFamilyFonts } from './families';
 import { runTask, type RunTaskOptions } from './run-task';
 import { createFileName, shareBytes } from './share-bytes';
 
@@ -19,8 +19,6 @@ export interface FamilyExport {
   readonly format: FontFormat;
   readonly includesColor: boolean;
 }
-
-type CompileOptions = Parameters<typeof compileFont>[1];
 
 /** Names the style in a refusal, because it may not be the one on screen. */
 function* compileStyle(font: Font, options: CompileOptions): Task<CompiledFont> {
@@ -61,7 +59,7 @@ export async function shareFamilyFonts(
   { familyId, format, includesColor }: FamilyExport,
   taskOptions: RunTaskOptions,
 ): Promise<void> {
-  const fonts = await Promise.all(listFamilyStyleIds(library, familyId).map(library.readFont));
+  const fonts = await readFamilyFonts(library, familyId);
   const options = { format, includesColor, timestamp: services.clock.getTimestamp() };
   const bytes = await runTask(buildFamilyArchive(fonts, options), taskOptions);
   const fileName = createFileName(`${fonts[0]?.familyName} ${format.toUpperCase()}`, 'zip');

@@ -1,9 +1,8 @@
-import type { Font } from '@/core/font/types';
 import { writeUfoArchive } from '@/core/formats/ufo/write-ufo-archive';
 import type { Services } from '@/services/services';
 import type { ProjectLibrary } from '@/store/types';
 
-import { listFamilyStyleIds } from './families';
+import { readFamilyFonts } from './families';
 import { runTask, type RunTaskOptions } from './run-task';
 import { shareBytes } from './share-bytes';
 
@@ -14,8 +13,7 @@ export async function shareFamilyAsUfo(
   familyId: string,
   options: RunTaskOptions,
 ): Promise<void> {
-  const fonts: Font[] = [];
-  for (const id of listFamilyStyleIds(library, familyId)) fonts.push(await library.readFont(id));
+  const fonts = await readFamilyFonts(library, familyId);
   const archive = await runTask(writeUfoArchive(fonts), options);
   await shareBytes(services, { ...archive, mimeType: 'application/zip' });
 }

@@ -15,7 +15,7 @@ export function createGlyphMetrics(glyph: ExportGlyph, bounds: Bounds | null): G
   if (!(Math.max(magnitude, advanceWidth) <= MAX_INT16)) {
     throw new UserError(
       `The glyph “${name}” is too large for a font file`,
-      'Make it smaller, or remove the parts that lie far outside its guides.',
+      'Make it smaller, remove the parts that lie far outside its guides, or choose fewer units per em.',
     );
   }
   return { advanceWidth, bounds };

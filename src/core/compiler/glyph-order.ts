@@ -1,11 +1,9 @@
 import { makeUniqueGlyphName, MAX_GLYPH_NAME_LENGTH } from '../font/glyph-names';
 import type { ResolvedGlyph } from '../font/resolved-types';
 import type { Color } from '../font/types';
+import { MAX_FONT_GLYPH_COUNT } from '../formats/limits';
 import { UserError } from '../runtime/user-error';
 import type { ExportGlyph } from './types';
-
-/** Glyph indices and CFF string IDs have 16 bits, and the latter must stay below 65,000. */
-const MAX_GLYPH_COUNT = 64_000;
 
 export interface ColorGlyph {
   readonly glyphIndex: number;
@@ -45,7 +43,7 @@ export function createGlyphOrder(
     });
     colorGlyphs.push({ glyphIndex, layers });
   });
-  if (glyphs.length > MAX_GLYPH_COUNT) {
+  if (glyphs.length > MAX_FONT_GLYPH_COUNT) {
     throw new UserError(
       'This font has too many glyphs for a font file',
       'A font holds 64,000 glyphs, and each colour layer counts as one. Delete some of them.',

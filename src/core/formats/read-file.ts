@@ -4,11 +4,13 @@ import { strFromU8 } from 'fflate';
 import { DEFAULT_STYLE_NAME } from '../font/create-font';
 import { assignNewIds } from '../font/family';
 import type { Font } from '../font/types';
+import { clamp } from '../runtime/clamp';
 import { scaleProgress, type Task } from '../runtime/task';
 import { UserError } from '../runtime/user-error';
 import { identifyFile, type FileType } from './identify-file';
+import { MAX_FILE_BYTE_COUNT } from './limits';
+import { CANNOT_OPEN_MESSAGE } from './project/project-errors';
 import { isProjectArchive, readProjectFile } from './project/read-project-file';
-import { MAX_FILE_BYTE_COUNT } from './sources/limits';
 import { formatFamilyName } from './sources/master-names';
 import {
   importMasters,
@@ -23,9 +25,7 @@ import type { SourceMaster } from './sources/types';
 import { createFontFromSvg } from './svg/create-font-from-svg';
 import { openZip, ZipError, type ZipArchive } from './zip';
 
-export { identifyFile };
-
-export const CANNOT_OPEN_MESSAGE = "Can't open this project";
+export { CANNOT_OPEN_MESSAGE };
 
 export interface InputFile {
   /** Only for messages and as a fallback name; the content decides how the file is read. */
@@ -74,7 +74,7 @@ function* runReader<Result>(task: Task<Result>): Task<Result> {
     let progress = 0;
     let step = task.next();
     while (!step.done) {
-      progress = Math.min(Math.max(progress, step.value), 1);
+      progress = clamp(step.value, progress, 1);
       yield progress;
       step = task.next();
     }
@@ -127,8 +127,8 @@ function* openContent({ name, bytes }: InputFile, context: ImportContext): Task<
 }
 
 /**
- * Reads a project file or an SVG drawing whole, or lists the masters of a desktop source. Every refusal is a
- * `UserError` with `CANNOT_OPEN_MESSAGE`, whose advice names the cause.
+ * Reads a project file or an SVG drawing whole, or lists the masters of a desktop source. Every
+ * refusal is a `UserError` with `CANNOT_OPEN_MESSAGE`, whose advice names the cause.
  */
 export function openFontFile(file: InputFile, context: ImportContext): Task<OpenedFile> {
   return runReader(openContent(file, context));

@@ -7,7 +7,7 @@ import { UserError } from '../runtime/user-error';
 export const MAX_XML_LENGTH = 20_000_000;
 export const MAX_XML_DEPTH = 100;
 /** Characters that the entities of an internal DOCTYPE may add to a document. */
-export const MAX_ENTITY_EXPANSION_LENGTH = 2_000_000;
+const MAX_ENTITY_EXPANSION_LENGTH = 2_000_000;
 
 /** Characters per step of `readXmlInSteps`. */
 const CHUNK_LENGTH = 8192;

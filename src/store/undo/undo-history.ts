@@ -7,7 +7,7 @@ import type { UndoState } from '../types';
 import { recordChange, type FontChange } from './font-change';
 import { canRevertChange, revertChange } from './revert-change';
 
-export const MAX_UNDO_STEP_COUNT = 100;
+const MAX_UNDO_STEP_COUNT = 100;
 
 export interface UndoHistoryOptions {
   /** Whether Undo goes on to an earlier step when other scopes have superseded the latest one. */

@@ -3,7 +3,7 @@ import type { Bounds, Contour, Outline, Point } from '../../geometry/types';
 import { MIN_CONTOUR_POINT_COUNT } from './round-outline';
 
 /** The largest distance between a cubic and its spline before rounding, in units per 1000 em. */
-export const QUADRATIC_TOLERANCE = 0.3;
+const QUADRATIC_TOLERANCE = 0.3;
 
 /**
  * One glyph's points. The arrays are reused for the next glyph, because growing an array costs

@@ -1,6 +1,7 @@
 /** Line spacing and horizontal extremes. OpenType: "hhea — Horizontal Header Table". */
 import type { Font } from '../../font/types';
 import type { Bounds } from '../../geometry/types';
+import { clamp } from '../../runtime/clamp';
 import type { LineMetrics } from '../../shaping/types';
 import { encodeWords, MAX_INT16, splitFixed } from '../binary/words';
 import type { GlyphMetrics } from '../types';
@@ -22,7 +23,7 @@ export function writeHheaTable(
     maxAdvanceWidth = Math.max(maxAdvanceWidth, advanceWidth);
     if (bounds) minRightSideBearing = Math.min(minRightSideBearing, advanceWidth - bounds.xMax);
   }
-  const caretAngle = Math.min(Math.max(-font.italicAngle, -MAX_CARET_ANGLE), MAX_CARET_ANGLE);
+  const caretAngle = clamp(-font.italicAngle, -MAX_CARET_ANGLE, MAX_CARET_ANGLE);
   const caretRun = Math.round(CARET_RISE * Math.tan((caretAngle * Math.PI) / 180));
   return encodeWords([
     ...splitFixed(1),

@@ -45,7 +45,7 @@ export function writeNameTable(
   if (2 * storage.length > MAX_UINT16) {
     throw new UserError(
       'The licence and credits are too long for a font file',
-      'Shorten them to 30,000 characters in Font info, and link to the full licence.',
+      'Shorten the licence in Font info, and link to its full text.',
     );
   }
   const header = [0, records.length, 6 + 12 * records.length];

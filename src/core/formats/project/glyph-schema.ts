@@ -52,10 +52,7 @@ const transformSchema = v.strictTuple([
 
 export const glyphSchema: v.GenericSchema<unknown, Glyph> = v.object({
   id: glyphIdSchema,
-  name: v.pipe(
-    v.string(),
-    v.check((name) => isValidGlyphName(name) || name === '.notdef'),
-  ),
+  name: v.pipe(v.string(), v.check(isValidGlyphName)),
   codePoint: v.nullable(
     v.pipe(
       codePointSchema,

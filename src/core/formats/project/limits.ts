@@ -1,7 +1,6 @@
 /** Limits of a project file, each far above what a real family needs. */
 import type { ZipLimits } from '../zip';
 
-export const MAX_PROJECT_FILE_BYTE_COUNT = 64 * 2 ** 20;
 export const MAX_STYLE_COUNT = 256;
 /** OpenType glyph IDs have 16 bits. */
 export const MAX_GLYPH_COUNT = 65_535;

@@ -2,14 +2,11 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { createFeaturedFamily, createFeaturedFont } from '../../../../test/support/featured-font';
 import { createRectangle, createTestFont, drawCharacter } from '../../../../test/support/fonts';
+import { updateGlyph } from '../../font/glyph-edits';
 import { changeUnitsPerEm } from '../../font/scale-font';
 import { completeTask } from '../../runtime/task';
-import {
-  MAX_COORDINATE,
-  MAX_PROJECT_FILE_BYTE_COUNT,
-  MAX_STYLE_COUNT,
-  PROJECT_ZIP_LIMITS,
-} from './limits';
+import { MAX_FILE_BYTE_COUNT } from '../limits';
+import { MAX_COORDINATE, MAX_STYLE_COUNT, PROJECT_ZIP_LIMITS } from './limits';
 import { readProjectFile } from './read-project-file';
 import { writeProjectFile } from './write-project-file';
 
@@ -54,6 +51,12 @@ describe('round trip', () => {
     const metrics = { ...drawnFont.metrics, unitsPerEm: 16, ascender: 32767 };
     const font = completeTask(changeUnitsPerEm({ ...drawnFont, metrics }, 16384));
     expect(readFile(writeFile([font]))).toEqual([font]);
+  });
+
+  it('keeps the names of the anchors that were added to an imported glyph', () => {
+    const source = { name: 'A', addedAnchorNames: ['top'] };
+    const font = updateGlyph(createTestFont(), 'g2', (glyph) => ({ ...glyph, source }));
+    expect(readFile(writeFile([font]))[0].glyphs.g2.source).toEqual(source);
   });
 
   it('reads a file that another zip tool repacked', () => {
@@ -113,7 +116,7 @@ describe('refusals', () => {
 
 describe('limits', () => {
   it('refuses a file above the size limit', () => {
-    expect(readRefusal(new Uint8Array(MAX_PROJECT_FILE_BYTE_COUNT + 1)).advice).toMatch(/larger/);
+    expect(readRefusal(new Uint8Array(MAX_FILE_BYTE_COUNT + 1)).advice).toMatch(/larger/);
   });
 
   it('refuses 100,000 nested arrays', () => {

@@ -3,11 +3,12 @@ import * as v from 'valibot';
 import { listReferenceProblems } from '../../font/check-references';
 import type { Font, Glyph, GlyphId, KerningKey, KerningPair } from '../../font/types';
 import { scaleProgress, type Task } from '../../runtime/task';
+import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { openZip, ZipError, type ZipArchive, type ZipEntry } from '../zip';
 import { glyphSchema } from './glyph-schema';
 import { parseJsonEntry, validateJsonEntry } from './json-entry';
 import { FORMAT_VERSION, getPartName, MANIFEST_ENTRY_NAME, type PartKind } from './layout';
-import { MAX_GLYPH_COUNT, MAX_PROJECT_FILE_BYTE_COUNT, PROJECT_ZIP_LIMITS } from './limits';
+import { MAX_GLYPH_COUNT, PROJECT_ZIP_LIMITS } from './limits';
 import { kerningPairSchema, manifestSchema, versionSchema, type Manifest } from './manifest-schema';
 import { ProjectFileError } from './project-errors';
 
@@ -98,7 +99,7 @@ function* readStyle(
  * through `assignNewIds`. Throws `ProjectFileError`.
  */
 export function* readProjectFile(bytes: Uint8Array): Task<Font[]> {
-  if (bytes.length > MAX_PROJECT_FILE_BYTE_COUNT) {
+  if (bytes.length > MAX_FILE_BYTE_COUNT) {
     throw new ProjectFileError('tooLarge', `The file holds ${bytes.length} bytes`);
   }
   try {

@@ -13,6 +13,7 @@ export const glyphSourceSchema: v.GenericSchema<unknown, GlyphSource> = v.object
   name: v.string(),
   contours: v.optional(v.array(v.union([createIntegerSchema(0, 2), v.array(sourcePointSchema)]))),
   extraCodePoints: v.optional(v.array(codePointSchema)),
+  addedAnchorNames: v.optional(v.array(v.string())),
   skippedExport: v.optional(v.object({ codePoints: v.array(codePointSchema) })),
 });
 

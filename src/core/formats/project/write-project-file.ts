@@ -5,10 +5,11 @@ import type { Font, Glyph, KerningKey, KerningRow } from '../../font/types';
 import { splitIntoBatches } from '../../runtime/batches';
 import type { Task } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
+import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { writeZip, type ZipFile } from '../zip';
 import { glyphSchema } from './glyph-schema';
 import { FORMAT_VERSION, getPartName, MANIFEST_ENTRY_NAME } from './layout';
-import { MAX_PROJECT_FILE_BYTE_COUNT, MAX_STYLE_COUNT, PROJECT_ZIP_LIMITS } from './limits';
+import { MAX_STYLE_COUNT, PROJECT_ZIP_LIMITS } from './limits';
 import { packContour } from './packed-contour';
 
 /** Each entry is serialized and parsed in one step, so these bound the length of a step. */
@@ -98,6 +99,6 @@ export function* writeProjectFile(fonts: readonly Font[]): Task<Uint8Array> {
   }
 
   const bytes = yield* writeZip(generateFiles(), entryCount);
-  if (bytes.length > MAX_PROJECT_FILE_BYTE_COUNT) refuseTooLarge(fonts.length);
+  if (bytes.length > MAX_FILE_BYTE_COUNT) refuseTooLarge(fonts.length);
   return bytes;
 }

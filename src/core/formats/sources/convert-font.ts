@@ -4,13 +4,15 @@ import { createFont, DEFAULT_METRICS } from '../../font/create-font';
 import { inferWeightClass, REGULAR_WEIGHT_CLASS } from '../../font/style-names';
 import type { Features, Font, FontMetrics, Glyph, GlyphId, GlyphKind } from '../../font/types';
 import { MAX_UNITS_PER_EM, MIN_UNITS_PER_EM } from '../../font/validation';
+import { clamp } from '../../runtime/clamp';
 import { scaleProgress, type Task } from '../../runtime/task';
 import { UserError } from '../../runtime/user-error';
+import { MAX_FONT_GLYPH_COUNT } from '../limits';
 import { convertFeatures } from './convert-features';
 import { convertGlyphs } from './convert-glyphs';
 import { convertKerning } from './convert-kerning';
 import { addNote, type ImportNotes } from './import-notes';
-import { MAX_COORDINATE, MAX_GLYPH_COUNT, RESERVED_KEYS } from './limits';
+import { MAX_COORDINATE, RESERVED_KEYS } from './limits';
 import type { SourceFont, SourceMaster } from './types';
 
 export type ProjectIdentity = Pick<Font, 'id' | 'familyId' | 'createdAt'>;
@@ -27,7 +29,7 @@ function convertMetrics(metrics: SourceFont['metrics'], notes: ImportNotes): Fon
   }
   const convert = (key: keyof FontMetrics, label: string, min: number, max: number) => {
     const value = metrics[key] ?? (DEFAULT_METRICS[key] * unitsPerEm) / DEFAULT_METRICS.unitsPerEm;
-    const result = Math.min(Math.max(Math.round(value), min), max) + 0;
+    const result = clamp(Math.round(value), min, max) + 0;
     if (metrics[key] !== undefined && result !== value) addNote(notes, 'adjustedValues', label);
     return result;
   };
@@ -72,7 +74,7 @@ function indexGlyphKinds(features: Features): Map<GlyphId, GlyphKind> {
 }
 
 function checkMaster({ fileName, glyphCount, source }: SourceMaster): void {
-  if (glyphCount > MAX_GLYPH_COUNT) {
+  if (glyphCount > MAX_FONT_GLYPH_COUNT) {
     throw new UserError(`${fileName} has more glyphs than a font can hold`);
   }
   const reservedAxis = source?.designspace.axes.find(({ name }) => RESERVED_KEYS.includes(name));
@@ -104,7 +106,7 @@ export function* importMaster(
     const kind = glyph.codePoint === null ? kinds.get(glyph.id) : undefined;
     glyphs[glyph.id] = kind ? { ...glyph, kind } : glyph;
   }
-  const italicAngle = Math.min(Math.max(source.italicAngle, -MAX_ITALIC_ANGLE), MAX_ITALIC_ANGLE);
+  const italicAngle = clamp(source.italicAngle, -MAX_ITALIC_ANGLE, MAX_ITALIC_ANGLE);
   if (italicAngle !== source.italicAngle) addNote(notes, 'adjustedValues', 'italic angle');
 
   const { familyName, styleName } = master;

@@ -3,6 +3,7 @@ import { createLayer } from '../../font/create-glyph';
 import type { GlyphSource } from '../../font/source-types';
 import type { Glyph, GlyphId } from '../../font/types';
 import type { Point } from '../../geometry/types';
+import { clamp } from '../../runtime/clamp';
 import type { Task } from '../../runtime/task';
 import { addNote, type ImportNotes } from './import-notes';
 import { MAX_COORDINATE, RESERVED_KEYS } from './limits';
@@ -74,7 +75,7 @@ export function* convertGlyphs(
     const name = createName(glyph);
     if (name !== glyph.name) addNote(notes, 'renamedGlyphs', glyph.name);
     if (!glyph.isExported) addNote(notes, 'skippedGlyphs', glyph.name);
-    const advanceWidth = Math.min(Math.max(glyph.advanceWidth, 0), MAX_COORDINATE);
+    const advanceWidth = clamp(glyph.advanceWidth, 0, MAX_COORDINATE);
     if (advanceWidth !== glyph.advanceWidth) {
       addNote(notes, 'adjustedValues', `width of ${glyph.name}`);
     }

@@ -1,4 +1,5 @@
 import type { Glyph, Kerning, KerningClass, KerningKey, KerningPair } from '../../font/types';
+import { clamp } from '../../runtime/clamp';
 import type { Task } from '../../runtime/task';
 import { addNote, type ImportNotes } from './import-notes';
 import { MAX_COORDINATE } from './limits';
@@ -55,7 +56,7 @@ export function* convertKerning(
     const leftKey = findKey(pair[0], 'left');
     const rightKey = findKey(pair[1], 'right');
     if (!leftKey || !rightKey) continue;
-    const value = Math.min(Math.max(Math.round(pair[2]), -MAX_COORDINATE), MAX_COORDINATE) + 0;
+    const value = clamp(Math.round(pair[2]), -MAX_COORDINATE, MAX_COORDINATE) + 0;
     if (value !== pair[2]) addNote(notes, 'adjustedValues', 'kerning');
     (pairs[leftKey] ??= {})[rightKey] = { value, origin: 'manual', isLocked: false };
   }

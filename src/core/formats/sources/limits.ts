@@ -1,9 +1,6 @@
 /** Bounds on a desktop source, each far above real families. Beyond one, the import is refused. */
 
-export const MAX_FILE_BYTE_COUNT = 64 * 2 ** 20;
 export const MAX_MASTER_COUNT = 256;
-/** The most that an OpenType font can hold, less the glyphs that an export adds. */
-export const MAX_GLYPH_COUNT = 65_000;
 /** Coordinates are 16-bit integers in a font. */
 export const MAX_COORDINATE = 32_767;
 /** Per glyph, with its components expanded. */

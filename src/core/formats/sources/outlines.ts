@@ -4,6 +4,7 @@ import { getPointBounds } from '../../geometry/bounds';
 import { getDeterminant, transformOutline, transformPoint } from '../../geometry/transform';
 import type { Bounds, Contour, Transform } from '../../geometry/types';
 import { UserError } from '../../runtime/user-error';
+import { containsBounds } from '../svg/extents';
 import { importContour, type ImportedContour } from './contours';
 import { addNote, type ImportNotes } from './import-notes';
 import {
@@ -44,15 +45,6 @@ function transformExtent({ bounds, area }: ContourExtent, transform: Transform):
   ].map((corner) => transformPoint(corner, transform));
   const areaScale = Math.abs(getDeterminant(transform));
   return { bounds: getPointBounds(corners)!, area: area * areaScale };
-}
-
-function containsBounds(outer: Bounds, inner: Bounds): boolean {
-  return (
-    outer.xMin <= inner.xMin &&
-    outer.yMin <= inner.yMin &&
-    outer.xMax >= inner.xMax &&
-    outer.yMax >= inner.yMax
-  );
 }
 
 const COORDINATE_BOUNDS: Bounds = {

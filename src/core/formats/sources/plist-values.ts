@@ -11,7 +11,7 @@ export function createDictionary(): Record<string, unknown> {
 const EMPTY_DICTIONARY: Dictionary = createDictionary();
 const EMPTY_ARRAY: readonly unknown[] = [];
 
-export function isDictionary(value: unknown): value is Dictionary {
+function isDictionary(value: unknown): value is Dictionary {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 

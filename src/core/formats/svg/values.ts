@@ -3,6 +3,7 @@ import svgPath from 'svgpath';
 
 import { IDENTITY_TRANSFORM } from '../../geometry/transform';
 import type { Bounds, Transform } from '../../geometry/types';
+import { clamp } from '../../runtime/clamp';
 import type { XmlElement } from '../xml';
 import { getHeight, getWidth } from './extents';
 
@@ -45,7 +46,7 @@ export function parseLength(text: string | undefined, fullLength: number): numbe
 }
 
 export function parseOpacity(text: string | undefined): number {
-  return Math.min(Math.max(parseLength(text, 1) ?? 1, 0), 1);
+  return clamp(parseLength(text, 1) ?? 1, 0, 1);
 }
 
 /** Accepts the attribute and the CSS syntax. */
