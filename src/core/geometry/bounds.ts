@@ -1,4 +1,4 @@
-import { evaluateSegment, listSegments, type CubicSegment } from './segments';
+import { createCubic, evaluateSegment, type CubicSegment } from './segments';
 import type { Bounds, Outline, Point } from './types';
 
 /** Returns `null` for no points. */
@@ -43,32 +43,35 @@ export function isOutsideBounds({ x, y }: Point, bounds: Bounds): boolean {
   return x < bounds.xMin || x > bounds.xMax || y < bounds.yMin || y > bounds.yMax;
 }
 
+function listNodes(outline: Outline): Point[] {
+  const nodes: Point[] = [];
+  let nodeCount = 0;
+  for (const { points } of outline) {
+    for (const point of points) if (point.type === 'on') nodes[nodeCount++] = point;
+  }
+  return nodes;
+}
+
 /** The exact bounds of the curves, open contours included. Returns `null` for no points. */
 export function getOutlineBounds(outline: Outline): Bounds | null {
-  const extremePoints: Point[] = [];
-  for (const { points } of outline) {
-    for (let index = 0; index < points.length; index++) {
-      if (points[index]!.type === 'on') extremePoints.push(points[index]!);
-    }
-  }
-  const nodeBounds = getPointBounds(extremePoints);
+  const nodeBounds = getPointBounds(listNodes(outline));
   if (!nodeBounds) return null;
-  const nodeCount = extremePoints.length;
-  for (const contour of outline) {
-    if (!contour.points.some((point) => isOutsideBounds(point, nodeBounds))) continue;
-    for (const segment of listSegments(contour)) {
-      if (segment.kind === 'line') continue;
-      if (
-        isOutsideBounds(segment.control1, nodeBounds) ||
-        isOutsideBounds(segment.control2, nodeBounds)
-      ) {
-        for (const t of findExtremumParameters(segment)) {
-          extremePoints.push(evaluateSegment(segment, t));
-        }
+  // Only a cubic with a handle outside the bounds of the nodes can extend them.
+  const extrema: Point[] = [];
+  for (const { points } of outline) {
+    for (let index = 1; index < points.length; index++) {
+      const control1 = points[index]!;
+      if (control1.type === 'on') continue;
+      const control2 = points[index + 1]!;
+      if (isOutsideBounds(control1, nodeBounds) || isOutsideBounds(control2, nodeBounds)) {
+        const end = points[index + 2] ?? points[0]!;
+        const cubic = createCubic(points[index - 1]!, control1, control2, end);
+        for (const t of findExtremumParameters(cubic)) extrema.push(evaluateSegment(cubic, t));
       }
+      index += 2;
     }
   }
-  return extremePoints.length === nodeCount ? nodeBounds : getPointBounds(extremePoints);
+  return uniteBounds(nodeBounds, getPointBounds(extrema));
 }
 
 export function uniteBounds(first: Bounds | null, second: Bounds | null): Bounds | null {

@@ -24,7 +24,7 @@ export interface CubicFit {
   /** The largest distance from a polyline vertex to the cubic. */
   readonly error: number;
   /** By vertex: the parameter of its nearest point on the cubic. */
-  readonly parameters: readonly number[];
+  readonly parameters: Float64Array;
 }
 
 interface Correction {
@@ -39,7 +39,7 @@ interface Correction {
  */
 function computeCorrection(
   points: readonly Point[],
-  parameters: number[],
+  parameters: Float64Array,
   { start, control1, control2, end }: CubicSegment,
   { x: startTangentX, y: startTangentY }: Point,
   { x: endTangentX, y: endTangentY }: Point,
@@ -99,6 +99,19 @@ function computeCorrection(
   };
 }
 
+/** The polyline's length, and by vertex the fraction of that length before it. */
+function parameterizeByArcLength(points: readonly Point[]) {
+  const count = points.length;
+  const parameters = new Float64Array(count);
+  let length = 0;
+  for (let index = 1; index < count; index++) {
+    length += getDistance(points[index - 1]!, points[index]!);
+    parameters[index] = length;
+  }
+  for (let index = 1; index < count; index++) parameters[index]! /= length || 1;
+  return { length, parameters };
+}
+
 /**
  * The tangents are unit vectors in the direction of travel. With a `tolerance`, the search ends
  * early once the fit is within it or clearly cannot get there; without one it finds the best fit.
@@ -111,12 +124,7 @@ export function fitCubic(
 ): CubicFit {
   const start = points[0]!;
   const end = points[points.length - 1]!;
-  let length = 0;
-  const arcLengths = points.map((point, index) => {
-    if (index > 0) length += getDistance(points[index - 1]!, point);
-    return length;
-  });
-  const parameters = arcLengths.map((arcLength) => arcLength / (length || 1));
+  const { length, parameters } = parameterizeByArcLength(points);
   const clampHandle = (handleLength: number) =>
     Math.min(Math.max(handleLength, MIN_HANDLE_RATIO * length), MAX_HANDLE_RATIO * length);
   // Close to the best handle length for a circular arc of up to a half turn.
@@ -157,7 +165,8 @@ export function isFitWithin(fit: CubicFit, points: readonly Point[], tolerance: 
   for (let index = 1; index < points.length; index++) {
     const startT = parameters[index - 1]!;
     const range = parameters[index]! - startT;
-    const stepCount = Math.max(Math.ceil(Math.abs(range) / VERIFICATION_STEP), 2);
+    const isShort = range <= 2 * VERIFICATION_STEP && range >= -2 * VERIFICATION_STEP;
+    const stepCount = isShort ? 2 : Math.ceil(Math.abs(range) / VERIFICATION_STEP);
     for (let step = 1; step < stepCount; step++) {
       const point = evaluateSegment(cubic, startT + (range * step) / stepCount);
       if (getDistanceToLine(point, points[index - 1]!, points[index]!) > tolerance) return false;

@@ -47,5 +47,8 @@ export function projectOntoLine(point: Point, start: Point, end: Point): number 
 }
 
 export function getDistanceToLine(point: Point, start: Point, end: Point): number {
-  return getDistance(point, interpolatePoints(start, end, projectOntoLine(point, start, end)));
+  const t = projectOntoLine(point, start, end);
+  const deltaX = start.x + (end.x - start.x) * t - point.x;
+  const deltaY = start.y + (end.y - start.y) * t - point.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
