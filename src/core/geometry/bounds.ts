@@ -43,18 +43,26 @@ export function isOutsideBounds({ x, y }: Point, bounds: Bounds): boolean {
   return x < bounds.xMin || x > bounds.xMax || y < bounds.yMin || y > bounds.yMax;
 }
 
-function listNodes(outline: Outline): Point[] {
-  const nodes: Point[] = [];
-  let nodeCount = 0;
+function getNodeBounds(outline: Outline): Bounds | null {
+  let xMin = Infinity;
+  let yMin = Infinity;
+  let xMax = -Infinity;
+  let yMax = -Infinity;
   for (const { points } of outline) {
-    for (const point of points) if (point.type === 'on') nodes[nodeCount++] = point;
+    for (const point of points) {
+      if (point.type !== 'on') continue;
+      if (point.x < xMin) xMin = point.x;
+      if (point.x > xMax) xMax = point.x;
+      if (point.y < yMin) yMin = point.y;
+      if (point.y > yMax) yMax = point.y;
+    }
   }
-  return nodes;
+  return xMin === Infinity ? null : { xMin, yMin, xMax, yMax };
 }
 
 /** The exact bounds of the curves, open contours included. Returns `null` for no points. */
 export function getOutlineBounds(outline: Outline): Bounds | null {
-  const nodeBounds = getPointBounds(listNodes(outline));
+  const nodeBounds = getNodeBounds(outline);
   if (!nodeBounds) return null;
   // Only a cubic with a handle outside the bounds of the nodes can extend them.
   const extrema: Point[] = [];

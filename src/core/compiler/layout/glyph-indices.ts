@@ -18,8 +18,10 @@ export function getGlyphIndex(glyphIndices: GlyphIndices, glyphId: GlyphId): num
 
 /** Most lists follow the glyph order already, and Hermes does not sort those any faster. */
 export function sortIntegers(values: number[]): number[] {
-  const isSorted = values.every((value, index) => index === 0 || values[index - 1]! < value);
-  return isSorted ? values : values.sort((first, second) => first - second);
+  for (let index = 1; index < values.length; index++) {
+    if (values[index - 1]! > values[index]!) return values.sort((first, second) => first - second);
+  }
+  return values;
 }
 
 export function listSortedIndices(glyphIndices: GlyphIndices, glyphIds: Iterable<GlyphId>) {

@@ -8,7 +8,9 @@ function roundPoint({ x, y, type }: ContourPoint): ContourPoint {
 }
 
 function roundContour({ points }: Contour): Contour {
-  const rounded: ContourPoint[] = [];
+  // Hermes fills an array of known length several times faster than it pushes onto one.
+  const rounded = new Array<ContourPoint>(points.length);
+  let count = 0;
   const first = roundPoint(points[0]!);
   let start = first;
   for (let index = 0; index < points.length;) {
@@ -23,13 +25,18 @@ function roundContour({ points }: Contour): Contour {
       const isLoop =
         !hasLength &&
         (control1.x - end.x) * (control2.y - end.y) !== (control1.y - end.y) * (control2.x - end.x);
-      if (hasLength || isLoop) rounded.push(start, control1, control2);
+      if (hasLength || isLoop) {
+        rounded[count++] = start;
+        rounded[count++] = control1;
+        rounded[count++] = control2;
+      }
     } else if (hasLength) {
-      rounded.push(start);
+      rounded[count++] = start;
     }
     start = end;
     index = endIndex;
   }
+  rounded.length = count;
   return { closed: true, points: rounded };
 }
 

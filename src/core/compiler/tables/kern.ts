@@ -18,6 +18,7 @@ const TIER_COUNT = 3;
 /** Larger magnitudes count as equally useful. */
 const MAX_RANKED_MAGNITUDE = 1023;
 const RANKS_PER_TIER = MAX_RANKED_MAGNITUDE + 1;
+const RANK_COUNT = TIER_COUNT * RANKS_PER_TIER;
 
 /** A lower `rank` is more useful. */
 type VisitPair = (rank: number, rightIndex: number, value: number) => void;
@@ -65,11 +66,11 @@ function createRowVisitor(kerning: IndexedKerning, glyphs: readonly ResolvedGlyp
 /** Limits the count of each rank, most useful first, to the table's capacity. Returns the total. */
 function limitPairCounts(countsByRank: Uint32Array): number {
   let pairCount = 0;
-  countsByRank.forEach((count, rank) => {
-    if (pairCount + count > MAX_LEGACY_PAIR_COUNT)
-      countsByRank[rank] = MAX_LEGACY_PAIR_COUNT - pairCount;
+  for (let rank = 0; rank < RANK_COUNT; rank++) {
+    const remainingCount = MAX_LEGACY_PAIR_COUNT - pairCount;
+    if (countsByRank[rank]! > remainingCount) countsByRank[rank] = remainingCount;
     pairCount += countsByRank[rank]!;
-  });
+  }
   return pairCount;
 }
 
@@ -79,7 +80,7 @@ export function* writeKernTable(
   glyphs: readonly ResolvedGlyph[],
 ): Task<Uint8Array | null> {
   const { leftIndices, visitRow } = createRowVisitor(kerning, glyphs);
-  const countsByRank = new Uint32Array(TIER_COUNT * RANKS_PER_TIER);
+  const countsByRank = new Uint32Array(RANK_COUNT);
   const countPairs = mapInBatches(leftIndices, (leftIndex) =>
     visitRow(leftIndex, (rank) => countsByRank[rank]!++),
   );
@@ -88,7 +89,9 @@ export function* writeKernTable(
   if (pairCount === 0) return null;
 
   const valuesByRightIndex = new Int16Array(glyphs.length);
-  const encodeRows = mapInBatches(leftIndices, (leftIndex) => {
+  const pairWords = new Int32Array(3 * pairCount);
+  let wordCount = 0;
+  const writeRows = mapInBatches(leftIndices, (leftIndex) => {
     const rightIndices: number[] = [];
     visitRow(leftIndex, (rank, rightIndex, value) => {
       if (countsByRank[rank] === 0) return;
@@ -96,17 +99,17 @@ export function* writeKernTable(
       rightIndices.push(rightIndex);
       valuesByRightIndex[rightIndex] = value;
     });
-    const words = new Int32Array(3 * rightIndices.length).fill(leftIndex);
-    sortIntegers(rightIndices).forEach((rightIndex, pairIndex) => {
-      words[3 * pairIndex + 1] = rightIndex;
-      words[3 * pairIndex + 2] = valuesByRightIndex[rightIndex]!;
-    });
-    return encodeWords(words);
+    for (const rightIndex of sortIntegers(rightIndices)) {
+      pairWords[wordCount++] = leftIndex;
+      pairWords[wordCount++] = rightIndex;
+      pairWords[wordCount++] = valuesByRightIndex[rightIndex]!;
+    }
   });
+  yield* scaleProgress(writeRows, 0.4, 1);
   const header = encodeWords([
     ...[0, 1], // version and subtable count
     ...[0, SUBTABLE_HEADER_BYTE_COUNT + PAIR_BYTE_COUNT * pairCount, HORIZONTAL_COVERAGE],
     ...[pairCount, ...getSearchFields(pairCount, PAIR_BYTE_COUNT)],
   ]);
-  return concatenateBytes([header, ...(yield* scaleProgress(encodeRows, 0.4, 1))]);
+  return concatenateBytes([header, encodeWords(pairWords)]);
 }
