@@ -1,7 +1,8 @@
+import { removeOverlaps } from './booleans';
 import { computeCenterLine, type Disc } from './center-line';
 import { convertToGrid, unitePolygons, type GridPolygon } from './clipping';
 import { createEnvelope } from './envelope';
-import { fitGridPolygons, FITTING_TOLERANCE } from './fit-curves';
+import { fitContour, fitGridPolygons, FITTING_TOLERANCE } from './fit-curves';
 import type { Contour, StrokePoint, StrokeStyle } from './types';
 
 /** Per 1000 em: the largest distance between an arc and its chords. */
@@ -11,8 +12,11 @@ const MAX_INNER_JOIN_COUNT = 48;
 /** A hairline is fitted within this fraction of its size, so that its width stays even. */
 const MAX_TOLERANCE_TO_SIZE_RATIO = 1 / 10;
 
-function sweepDiscs(discs: readonly Disc[], unitScale: number): GridPolygon[] {
-  const { polygon, innerJoinCount } = createEnvelope(discs, ARC_TOLERANCE * unitScale);
+function sweepDiscs(
+  discs: readonly Disc[],
+  unitScale: number,
+  { polygon, innerJoinCount } = createEnvelope(discs, ARC_TOLERANCE * unitScale),
+): GridPolygon[] {
   if (innerJoinCount <= MAX_INNER_JOIN_COUNT) {
     return unitePolygons([convertToGrid(polygon, unitScale)]);
   }
@@ -34,5 +38,10 @@ export function outlineStroke(
   const discs = computeCenterLine(points, style, unitScale, minPointDistance);
   if (discs.length === 0) return [];
   const tolerance = Math.min(FITTING_TOLERANCE, MAX_TOLERANCE_TO_SIZE_RATIO * style.size);
-  return fitGridPolygons(sweepDiscs(discs, unitScale), unitScale, tolerance);
+  const envelope = createEnvelope(discs, ARC_TOLERANCE * unitScale);
+  if (envelope.innerJoinCount > 0) {
+    return fitGridPolygons(sweepDiscs(discs, unitScale, envelope), unitScale, tolerance);
+  }
+  // A smooth envelope can be fitted first. Its few cubics are far cheaper to unite than its edges.
+  return removeOverlaps([fitContour(envelope.polygon, tolerance * unitScale)], unitScale);
 }
