@@ -31,25 +31,33 @@ export function convertFromGrid(polygon: GridPolygon, unitScale: number): Point[
   return polygon.map(({ x, y }) => ({ x: x * scale, y: y * scale }));
 }
 
+/** `positive` also drops the clockwise loops that offsetting leaves. */
+type PolygonFillRule = FillRule | 'positive';
+
+const FILL_RULES: Readonly<Record<PolygonFillRule, ClipperFillRule>> = {
+  nonzero: ClipperFillRule.NonZero,
+  evenodd: ClipperFillRule.EvenOdd,
+  positive: ClipperFillRule.Positive,
+};
+
 /** Returns counter-clockwise outer polygons and clockwise holes. Collinear vertices are kept. */
 export function clipPolygons(
   subjects: GridPolygon[],
   clips: GridPolygon[],
   operation: BooleanOperation,
-  fillRule: FillRule = 'nonzero',
+  fillRule: PolygonFillRule = 'nonzero',
 ): GridPolygon[] {
   const clipper = new Clipper64();
   clipper.preserveCollinear = true;
   clipper.addSubject(subjects);
   clipper.addClip(clips);
   const solution: GridPolygon[] = [];
-  const rule = fillRule === 'nonzero' ? ClipperFillRule.NonZero : ClipperFillRule.EvenOdd;
-  if (!clipper.execute(CLIP_TYPES[operation], rule, solution)) {
+  if (!clipper.execute(CLIP_TYPES[operation], FILL_RULES[fillRule], solution)) {
     throw new Error(`Clipper failed to ${operation} ${subjects.length + clips.length} polygons`);
   }
   return solution;
 }
 
-export function unitePolygons(polygons: GridPolygon[], fillRule?: FillRule): GridPolygon[] {
+export function unitePolygons(polygons: GridPolygon[], fillRule?: PolygonFillRule): GridPolygon[] {
   return clipPolygons(polygons, [], 'unite', fillRule);
 }

@@ -1,22 +1,21 @@
-import { ClipperOffset, EndType, JoinType } from 'clipper2-ts';
-
-import { convertToGrid, GRID_RESOLUTION, type GridPolygon } from './clipping';
+import { convertToGrid, GRID_RESOLUTION, unitePolygons, type GridPolygon } from './clipping';
 import { fitGridPolygons } from './fit-curves';
 import { flattenContour } from './flatten';
+import { offsetEdges } from './offset-edges';
 import type { Contour, Outline } from './types';
 
 /** Per 1000 em. */
 export const OFFSET_FLATNESS = 0.1;
-/** A corner stays sharp until its tip would move this many times the offset distance. */
-const MITER_LIMIT = 2;
 
-/** Moves the edges of polygons without overlaps outward by `distance` grid units. */
+/**
+ * Moves the edges of polygons without overlaps outward by `distance` grid units. Outer polygons
+ * must run counter-clockwise and holes clockwise.
+ */
 export function offsetPolygons(polygons: GridPolygon[], distance: number): GridPolygon[] {
-  const offsetter = new ClipperOffset(MITER_LIMIT);
-  offsetter.addPaths(polygons, JoinType.Miter, EndType.Polygon);
-  const solution: GridPolygon[] = [];
-  offsetter.execute(distance, solution);
-  return solution;
+  return unitePolygons(
+    polygons.map((polygon) => offsetEdges(polygon, distance)),
+    'positive',
+  );
 }
 
 export function flattenToGrid(outline: Outline, unitScale: number): GridPolygon[] {

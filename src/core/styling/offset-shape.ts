@@ -9,6 +9,7 @@ import { flattenContour } from '../geometry/flatten';
 import { OFFSET_FLATNESS, offsetPolygons } from '../geometry/offset';
 import { getMeanWidth } from '../geometry/polygon';
 import type { Contour, Outline, Point } from '../geometry/types';
+import type { Task } from '../runtime/task';
 
 /** The walls of a counter move by at most this fraction of its mean width, so it never closes. */
 const MAX_COUNTER_OFFSET_RATIO = 0.36;
@@ -35,20 +36,32 @@ function shrinkCounter(counter: GridPolygon, distance: number): GridPolygon[] {
   return offsetPolygons([reversePolygon(counter)], -limitedDistance).map(reversePolygon);
 }
 
-function offsetShape({ contours, warpPoint, distance }: ShapeOffset, unitScale: number) {
+function* offsetShape(
+  { contours, warpPoint, distance }: ShapeOffset,
+  unitScale: number,
+): Task<GridPolygon[]> {
   const polygons = contours.map((contour) =>
     convertToGrid(flattenContour(contour, OFFSET_FLATNESS * unitScale).map(warpPoint), unitScale),
   );
   const gridDistance = (distance * GRID_RESOLUTION) / unitScale;
+  yield 0;
   if (distance <= 0) return offsetPolygons(polygons, gridDistance);
-  return [
-    ...offsetPolygons(polygons.slice(0, 1), gridDistance),
-    ...polygons.slice(1).flatMap((counter) => shrinkCounter(counter, gridDistance)),
-  ];
+  const grownPolygons = offsetPolygons(polygons.slice(0, 1), gridDistance);
+  for (const counter of polygons.slice(1)) {
+    yield 0;
+    grownPolygons.push(...shrinkCounter(counter, gridDistance));
+  }
+  return grownPolygons;
 }
 
 /** Like `offsetOutline`, with a distance per shape and with counters that stay open. */
-export function offsetShapes(shapes: readonly ShapeOffset[], unitScale: number): Contour[] {
-  const polygons = shapes.flatMap((shape) => offsetShape(shape, unitScale));
-  return fitGridPolygons(shapes.length > 1 ? unitePolygons(polygons) : polygons, unitScale);
+export function* offsetShapes(shapes: readonly ShapeOffset[], unitScale: number): Task<Contour[]> {
+  const polygons: GridPolygon[] = [];
+  for (const shape of shapes) polygons.push(...(yield* offsetShape(shape, unitScale)));
+  const contours: Contour[] = [];
+  for (const polygon of shapes.length > 1 ? unitePolygons(polygons) : polygons) {
+    yield 0;
+    contours.push(...fitGridPolygons([polygon], unitScale));
+  }
+  return contours;
 }

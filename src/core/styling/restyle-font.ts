@@ -19,7 +19,7 @@ const KEEP_MANUAL_VALUES = { keepsManualValues: true };
 export const MIN_WEIGHT_RATIO = 0.5;
 const MAX_WEIGHT_RATIO = 2;
 
-export type GlyphRestyling = (glyph: Glyph) => Glyph;
+export type GlyphRestyling = (glyph: Glyph) => Task<Glyph>;
 
 export function assertDrawn(font: Font): void {
   if (measureStemWidth(font) === null) throw new UserError('Draw at least one glyph');
@@ -59,8 +59,10 @@ export function* restyleGlyphs(
   const sourceGlyphs = glyphs.filter(isRestyled);
   const restyledGlyphs: Glyph[] = [];
   for (const glyph of sourceGlyphs) {
-    restyledGlyphs.push(restyle(glyph));
-    yield restyledGlyphs.length / sourceGlyphs.length;
+    const start = restyledGlyphs.length / sourceGlyphs.length;
+    const end = (restyledGlyphs.length + 1) / sourceGlyphs.length;
+    restyledGlyphs.push(yield* scaleProgress(restyle(glyph), start, end));
+    yield end;
   }
   return putGlyphs(font, restyledGlyphs);
 }

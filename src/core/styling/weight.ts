@@ -13,6 +13,7 @@ import { getOutlineBounds } from '../geometry/bounds';
 import { measureStrokeWidth } from '../geometry/stroke-width';
 import { createScaling, transformContour, transformPoint } from '../geometry/transform';
 import type { Contour, Outline, Point, Transform } from '../geometry/types';
+import type { Task } from '../runtime/task';
 import { offsetShapes, type ShapeOffset } from './offset-shape';
 import { applyCuttingLayers, transformAttachments } from './reshape';
 
@@ -128,13 +129,19 @@ function widenAdvance(font: Font, glyph: Glyph, distance: number): number {
  * and its counters open. A mark grows away from its base. The strokes of each layer merge.
  * `toleranceScale` above 1 trades precision for speed, for a preview.
  */
-export function offsetGlyph(font: Font, glyph: Glyph, distance: number, toleranceScale = 1): Glyph {
+export function* offsetGlyph(
+  font: Font,
+  glyph: Glyph,
+  distance: number,
+  toleranceScale = 1,
+): Task<Glyph> {
   const unitScale = getUnitScale(font.metrics);
   const horizontal = getHorizontalTransform(font, glyph, distance);
   const markSide = glyph.isMark ? findMarkSide(font, glyph) : 0;
   const selectShift = glyph.isMark ? () => () => markSide : createBodyShift(font, glyph);
   const shapeDistance = glyph.isMark ? MARK_DISTANCE_RATIO * distance : distance;
-  const layers = applyCuttingLayers(glyph, unitScale).layers.map((layer): Layer => {
+
+  function* offsetLayer(layer: Layer): Task<Layer> {
     if (layer.shapes.length === 0) return layer;
     const shapeOffsets = splitIntoShapes(uniteShapes(layer.shapes, unitScale)).map((shape) =>
       planShapeOffset(shape, horizontal, selectShift(shape), shapeDistance, unitScale),
@@ -142,9 +149,13 @@ export function offsetGlyph(font: Font, glyph: Glyph, distance: number, toleranc
     const openShapes = listOpenContours(layer).map((contour) => ({
       contours: [transformContour(contour, horizontal)],
     }));
-    const outline = offsetShapes(shapeOffsets, unitScale * toleranceScale);
+    const outline = yield* offsetShapes(shapeOffsets, unitScale * toleranceScale);
     return { ...layer, shapes: [...createShapes(outline), ...openShapes] };
-  });
+  }
+
+  const layers: Layer[] = [];
+  for (const layer of applyCuttingLayers(glyph, unitScale).layers)
+    layers.push(yield* offsetLayer(layer));
   const movedGlyph = transformAttachments(font, glyph, (part) =>
     getHorizontalTransform(font, part, distance),
   );
