@@ -269,11 +269,14 @@ describe('GSUB', () => {
     expect(readGlyphNames(cycled, 'll')).toEqual(['l', 'l.alt1']);
   });
 
-  it('splits 9,000 ligatures into subtables that all apply', () => {
+  it.each([
+    ['100 first glyphs', ''],
+    ['one first glyph', 'B'],
+  ])('splits 9,000 ligatures with %s into subtables that all apply', (_, prefix) => {
     const characters = listIdeographs(100);
-    const largeFont = createLargeFont(['A', ...characters]);
+    const largeFont = createLargeFont(['A', 'B', ...characters]);
     const sequences = characters.flatMap((first) =>
-      characters.slice(0, 90).map((second) => first + second),
+      characters.slice(0, 90).map((second) => prefix + first + second),
     );
     const ligatures = sequences.map((text) => ({
       componentIds: [...text].map((character) => getGlyphId(largeFont, character)),

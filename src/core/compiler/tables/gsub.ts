@@ -52,8 +52,16 @@ function packLigatureSubtables({ rules }: LigatureLookup, indices: GlyphIndices)
     ligatures.push([getGlyphIndex(indices, glyphId), componentIds.length, ...followingIndices]);
     ligaturesByFirstGlyph.set(componentIds[0]!, ligatures);
   }
-  return packCoveredFields(1, ligaturesByFirstGlyph, indices, (ligatures) =>
-    packTable([ligatures.length, ...ligatures]),
+  // One glyph's ligatures may exceed a subtable. A shaper that finds no match tries the next one.
+  const ligatureSetsByPart: Map<GlyphId, Words>[] = [];
+  ligaturesByFirstGlyph.forEach((ligatures, firstGlyphId) => {
+    splitIntoSubtables(ligatures, ({ length }) => 1 + length).forEach((part, partIndex) => {
+      ligatureSetsByPart[partIndex] ??= new Map();
+      ligatureSetsByPart[partIndex].set(firstGlyphId, packTable([part.length, ...part]));
+    });
+  });
+  return ligatureSetsByPart.flatMap((ligatureSets) =>
+    packCoveredFields(1, ligatureSets, indices, (ligatureSet) => ligatureSet),
   );
 }
 
