@@ -1,5 +1,6 @@
 import { listCodePoints } from '@/core/characters/code-points';
 import { getDrawingProgress, type DrawingProgress } from '@/core/font/drawing-progress';
+import { listPaintedLayers } from '@/core/font/layer-resolution';
 import type { Color, Font, Glyph, GlyphId } from '@/core/font/types';
 import { getUnitScale } from '@/core/font/units';
 import { getOutlineBounds } from '@/core/geometry/bounds';
@@ -51,9 +52,7 @@ function* buildPreviewLine(font: Font, text: string): Task<PreviewLine | null> {
   const scale = 1 / getUnitScale(font.metrics);
   const layers = shapeText(rules, text).flatMap(({ glyph, x, y }) => {
     if (!glyph) return [];
-    const glyphLayers =
-      glyph.colorLayers.length > 0 ? glyph.colorLayers : [{ color: null, outline: glyph.outline }];
-    return glyphLayers.map(({ color, outline }) => ({
+    return listPaintedLayers(glyph).map(({ color, outline }) => ({
       color,
       outline: transformOutline(outline, [scale, 0, 0, scale, x * scale, y * scale]),
     }));

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 import { Skia } from 'react-native-skia';
 
+import { listPaintedLayers } from '@/core/font/layer-resolution';
 import type { Font } from '@/core/font/types';
 import { getUnitScale } from '@/core/font/units';
 import type { PlacedGlyph, TextImage } from '@/core/formats/text-image/layout-text-image';
@@ -56,10 +57,6 @@ function* renderTextPng(
   return bytes;
 }
 
-function listPaintedLayers({ colorLayers, outline }: PlacedGlyph['glyph']) {
-  return colorLayers.length > 0 ? colorLayers : [{ color: null, outline }];
-}
-
 /** Progress is 1 while the share sheet is open. */
 export async function shareTextImage(
   services: SharingServices,
@@ -69,11 +66,12 @@ export async function shareTextImage(
   format: ImageFormat,
   options: RunTaskOptions = {},
 ): Promise<void> {
-  if (!frame)
+  if (!frame) {
     throw new UserError(
       'There is nothing to show',
       'Type a message with letters that you have drawn.',
     );
+  }
   const bytes =
     format === 'png'
       ? await runTask(renderTextPng(glyphs, frame, colors), options)

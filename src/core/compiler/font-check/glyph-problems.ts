@@ -1,7 +1,9 @@
 import { getCategory, getScript } from '../../characters/properties';
+import { listFeatureGlyphIds } from '../../font/feature-lookup';
 import { getGlyph, isSpaceGlyph } from '../../font/glyph-lookup';
 import { resolveGlyph } from '../../font/resolve-glyph';
 import type { ResolvedGlyph } from '../../font/resolved-types';
+import { listOpenContours } from '../../font/shapes';
 import type { Font, FontMetrics, Glyph, GlyphId } from '../../font/types';
 import { getUnitScale } from '../../font/units';
 
@@ -14,20 +16,13 @@ const DESCENDING_CHARACTERS = 'fgjpqyzGJQYZ34579';
 
 export function hasOpenContour(glyph: Glyph): boolean {
   return glyph.layers.some(
-    ({ isVisible, shapes }) =>
-      isVisible && shapes.some(({ contours }) => contours.some(({ closed }) => !closed)),
+    ({ isVisible, shapes }) => isVisible && listOpenContours(shapes).length > 0,
   );
 }
 
 /** The empty glyphs that keep a ligature, an alternate or a stylistic set out of the font. */
 export function listEmptyRuleGlyphIds(font: Font): GlyphId[] {
-  const { ligatures, alternates, stylisticSets } = font.features;
-  const glyphIds = [
-    ...ligatures.flatMap(({ glyphId, componentIds }) => [glyphId, ...componentIds]),
-    ...alternates.flatMap(({ baseId, alternateIds }) => [...alternateIds, baseId]),
-    ...stylisticSets.flatMap(({ substitutions }) => Object.entries(substitutions).flat()),
-  ];
-  return [...new Set(glyphIds)].filter(
+  return [...new Set(listFeatureGlyphIds(font.features))].filter(
     (id) => resolveGlyph(font, id).status === 'empty' && !isSpaceGlyph(getGlyph(font, id)),
   );
 }

@@ -1,4 +1,5 @@
 /** Chooses the glyphs of a UFO export, with their names and outlines. */
+import { listFeatureGlyphIds } from '../../font/feature-lookup';
 import { hasDrawing, isSpaceGlyph } from '../../font/glyph-lookup';
 import { makeUniqueGlyphName } from '../../font/glyph-names';
 import { flattenLayers } from '../../font/layer-resolution';
@@ -39,17 +40,9 @@ function exportLayers(glyph: Glyph, unitScale: number): SourceContour[] {
     .filter((points) => glyph.source !== undefined || points[0]?.type !== 'move');
 }
 
-function listFeatureGlyphIds({ features }: Font): GlyphId[] {
-  return [
-    ...features.ligatures.flatMap((ligature) => [ligature.glyphId, ...ligature.componentIds]),
-    ...features.alternates.flatMap((list) => [list.baseId, ...list.alternateIds]),
-    ...features.stylisticSets.flatMap((set) => Object.entries(set.substitutions).flat()),
-  ];
-}
-
 /** Imported glyphs choose first, so that they keep their source names. */
 function assignNames(font: Font, glyphs: readonly Glyph[]): Map<GlyphId, string> {
-  const featureGlyphIds = new Set(listFeatureGlyphIds(font));
+  const featureGlyphIds = new Set(listFeatureGlyphIds(font.features));
   const names = new Map<GlyphId, string>();
   const usedNames = new Set<string>();
   const importedFirst = [
@@ -67,7 +60,9 @@ function assignNames(font: Font, glyphs: readonly Glyph[]): Map<GlyphId, string>
 
 /** An undrawn slot is left out, because other compilers would map its character to a blank. */
 function* selectGlyphs(font: Font): Task<Glyph[]> {
-  const glyphs = Object.values(font.glyphs).sort((a, b) => getGlyphNumber(a) - getGlyphNumber(b));
+  const glyphs = Object.values(font.glyphs).sort(
+    (first, second) => getGlyphNumber(first) - getGlyphNumber(second),
+  );
   const componentIds = new Set(
     glyphs.flatMap((one) => one.components.map(({ glyphId }) => glyphId)),
   );
