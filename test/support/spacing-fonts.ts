@@ -1,6 +1,6 @@
 import { saveKerningClass } from '@/core/font/kerning-classes';
 import { getKerningValue } from '@/core/font/kerning-lookup';
-import { getSideBearings } from '@/core/font/side-bearings';
+import { adjustSideBearings, getSideBearings } from '@/core/font/side-bearings';
 import { createRectangle, createTestFont, drawCharacter, getGlyphId } from './fonts';
 
 /** A counter-clockwise polygon from alternating x and y coordinates. */
@@ -58,4 +58,10 @@ export function addClassPair(font, leftCharacters, rightCharacters) {
       glyphIds: getGlyphIds(baseFont, characters),
     });
   return addClass(addClass(font, 'left', leftCharacters), 'right', rightCharacters);
+}
+
+export function setSideBearing(font, glyphId, side, value) {
+  return adjustSideBearings(font, glyphId, {
+    [side]: value - getSideBearings(font, glyphId)[side],
+  });
 }

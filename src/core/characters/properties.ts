@@ -36,3 +36,8 @@ export function getDisplayCharacter(codePoint: number): string {
 export function isLetter(codePoint: number): boolean {
   return ['lowercase', 'uppercase', 'caselessLetter'].includes(getCategory(codePoint));
 }
+
+/** Soft hyphens, joiners, variation selectors and the like, which take no room. */
+export const isInvisible = memoizeByCodePoint((codePoint) =>
+  /\p{Default_Ignorable_Code_Point}/u.test(String.fromCodePoint(codePoint)),
+);

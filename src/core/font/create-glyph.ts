@@ -1,5 +1,5 @@
 import { getProductionName } from '../characters/production-names';
-import { getCategory, getScript } from '../characters/properties';
+import { getCategory, getScript, isInvisible } from '../characters/properties';
 import type { CharacterCategory } from '../characters/types';
 import type { FontMetrics, Glyph, GlyphId, GlyphKind, Layer } from './types';
 import { getUnitScale } from './units';
@@ -30,6 +30,7 @@ export function createLayer(id: number): Layer {
 }
 
 export function getDefaultAdvanceWidth(codePoint: number | null, metrics: FontMetrics): number {
+  if (codePoint !== null && isInvisible(codePoint)) return 0;
   if (codePoint !== null && getScript(codePoint) === 'kana') return metrics.unitsPerEm;
   const category = codePoint === null ? 'lowercase' : getCategory(codePoint);
   return Math.round(DEFAULT_ADVANCE_WIDTHS[category] * getUnitScale(metrics));

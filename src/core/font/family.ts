@@ -1,4 +1,5 @@
-import { createGlyph } from './create-glyph';
+import { mapValues } from '../runtime/records';
+import { createClearedGlyph } from './glyph-edits';
 import { findGlyphByCodePoint, findGlyphByName } from './glyph-lookup';
 import { updateSettings } from './settings-edits';
 import { inferWeightClass, isItalicStyleName } from './style-names';
@@ -96,13 +97,9 @@ export function nameStyle(font: Font, styleName: string): Font {
 
 /** Empties every glyph and drops the kerning. Glyph IDs, features and classes stay. */
 export function clearDrawings(font: Font): Font {
-  const glyphs = Object.values(font.glyphs).map((glyph) => ({
-    ...createGlyph(glyph.id, glyph, font.metrics),
-    isMark: glyph.isMark,
-  }));
   return {
     ...font,
-    glyphs: Object.fromEntries(glyphs.map((glyph) => [glyph.id, glyph])),
+    glyphs: mapValues(font.glyphs, (glyph) => createClearedGlyph(font, glyph)),
     kerning: {
       classes: font.kerning.classes.filter(({ origin }) => origin === 'manual'),
       pairs: {},

@@ -1,6 +1,12 @@
 import { CHARACTER_SETS } from '../characters/character-sets';
 import { CHARACTER_SET_IDS, type CharacterSetId } from '../characters/types';
-import { createGlyph, defineCharacterGlyph, type GlyphDefinition } from './create-glyph';
+import { listDepictedCodePoints } from './composition/base-character';
+import {
+  createGlyph,
+  defineCharacterGlyph,
+  getDefaultAdvanceWidth,
+  type GlyphDefinition,
+} from './create-glyph';
 import { findGlyphByCodePoint, getGlyph } from './glyph-lookup';
 import { makeUniqueGlyphName } from './glyph-names';
 import type { Font, Glyph, GlyphId } from './types';
@@ -49,11 +55,22 @@ export function addCharacterSets(font: Font, setIds: readonly CharacterSetId[]):
   return { ...addCharacters(font, codePoints), characterSets };
 }
 
+/** The glyph in its empty state. An alternate or a ligature is as wide as what it depicts. */
+export function createClearedGlyph(font: Font, glyph: Glyph): Glyph {
+  const emptyGlyph = createGlyph(glyph.id, glyph, font.metrics);
+  const depictedWidth = listDepictedCodePoints(font, glyph).reduce(
+    (sum, codePoint) => sum + getDefaultAdvanceWidth(codePoint, font.metrics),
+    0,
+  );
+  return {
+    ...emptyGlyph,
+    isMark: glyph.isMark,
+    advanceWidth: depictedWidth || emptyGlyph.advanceWidth,
+    ...(glyph.source && { source: glyph.source }),
+  };
+}
+
 /** Returns the glyph to its empty state, keeping its identity, kerning and features. */
 export function clearGlyph(font: Font, glyphId: GlyphId): Font {
-  return updateGlyph(font, glyphId, (glyph) => ({
-    ...createGlyph(glyph.id, glyph, font.metrics),
-    isMark: glyph.isMark,
-    ...(glyph.source && { source: glyph.source }),
-  }));
+  return updateGlyph(font, glyphId, (glyph) => createClearedGlyph(font, glyph));
 }

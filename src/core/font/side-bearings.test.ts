@@ -1,8 +1,12 @@
 import { createRectangle, drawCharacter, getGlyphId } from '../../../test/support/fonts';
-import { createLetterFont, getCharacterSideBearings } from '../../../test/support/spacing-fonts';
+import {
+  createLetterFont,
+  getCharacterSideBearings,
+  setSideBearing,
+} from '../../../test/support/spacing-fonts';
 import { updateGlyph } from './glyph-edits';
 import { resolveGlyph } from './resolve-glyph';
-import { adjustSideBearings, setSideBearing } from './side-bearings';
+import { adjustSideBearings } from './side-bearings';
 
 const font = createLetterFont();
 const A = getGlyphId(font, 'A');

@@ -6,7 +6,7 @@ import { getGlyph } from './glyph-lookup';
 import { translateGlyph } from './glyph-transform';
 import { findBaseGlyphId, resolveGlyph } from './resolve-glyph';
 import type { ResolvedGlyph } from './resolved-types';
-import type { Component, Font, Glyph, GlyphId, KerningSide } from './types';
+import type { Component, Font, Glyph, GlyphId } from './types';
 
 export interface SideBearings {
   readonly left: number;
@@ -163,15 +163,4 @@ export function adjustSideBearings(
     leftSideBearingMode: limitedChange.left === 0 ? glyph.leftSideBearingMode : 'manual',
     rightSideBearingMode: limitedChange.right === 0 ? glyph.rightSideBearingMode : 'manual',
   }));
-}
-
-export function setSideBearing(
-  font: Font,
-  glyphId: GlyphId,
-  side: KerningSide,
-  value: number,
-): Font {
-  const sideBearings = getSideBearings(font, glyphId);
-  if (!sideBearings) return font;
-  return adjustSideBearings(font, glyphId, { [side]: value - sideBearings[side] });
 }

@@ -21,6 +21,8 @@ export interface GlyphSource {
   readonly name: string;
   /** By contour index. Absent when every entry would be 0. */
   readonly contours?: readonly ContourSource[];
+  /** The stored anchors that the user added, which the source did not have. */
+  readonly addedAnchorNames?: readonly string[];
   /** Further characters that map to this glyph, as `a` does to `A` in a capitals-only font. */
   readonly extraCodePoints?: readonly number[];
   /** The source does not export this glyph; its code points are kept here and are not mapped. */

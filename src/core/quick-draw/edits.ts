@@ -5,12 +5,11 @@ import type { Font, GlyphId } from '../font/types';
 import { scaleProgress, type Task } from '../runtime/task';
 import { autoKernFont } from '../spacing/auto-kern';
 import { autoSpaceFont, setAutomaticSideBearings, spaceNewGlyph } from '../spacing/auto-space';
+import { KEEP_MANUAL_VALUES } from '../spacing/kept-kerning';
 import { evenOutGlyphSize } from '../styling/even-out-size';
 import { listQuickDrawSections, listQuickDrawSteps } from './sequence';
 
 export const MAX_VERSION_COUNT = 3;
-
-const KEEP_MANUAL_VALUES = { keepsManualValues: true };
 
 /** The letter itself, then its alternates. */
 export function listVersionIds(font: Font, baseId: GlyphId): GlyphId[] {

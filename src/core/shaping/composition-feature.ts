@@ -1,5 +1,14 @@
 /** `ccmp`: the substitutions that make room for marks. */
-import { ASCENDER_CONSONANTS, NIKHAHIT, SARA_AA, SARA_AM, TONE_MARKS } from '../characters/thai';
+import {
+  ASCENDER_CONSONANTS,
+  LOWER_MARKS,
+  NIKHAHIT,
+  SARA_AA,
+  SARA_AM,
+  TONE_MARKS,
+  UPPER_MARKS,
+  UPPER_VOWELS,
+} from '../characters/thai';
 import type { GlyphId } from '../font/types';
 import type { ContextualFormKind, GlyphInventory } from './glyph-inventory';
 import { addFeature, addLookup, type LookupList } from './lookup-list';
@@ -19,16 +28,39 @@ function mapCharacters(
   return new Set(codePoints.flatMap((codePoint) => characterMap.get(codePoint) ?? []));
 }
 
-/** Replaces each glyph with its form of `kind` in any of the `contexts`. */
-function createFormRules(
-  list: LookupList,
+function mapGeneratedForms(
   { forms }: GlyphInventory,
   kind: ContextualFormKind,
-  contexts: readonly Context[],
-): ContextRule[] {
-  const substitutions = new Map(
+): Map<GlyphId, GlyphId> {
+  return new Map(
     forms.filter((form) => form.kind === kind).map((form) => [form.sourceId, form.glyphId]),
   );
+}
+
+/** The font's own forms of `markIds`, which Thai fonts name `uni0E49.narrow` and `uni0E49.small`. */
+function mapDrawnForms(
+  { glyphs }: GlyphInventory,
+  markIds: ReadonlySet<GlyphId>,
+  suffix: 'narrow' | 'small',
+): Map<GlyphId, GlyphId> {
+  const marks = glyphs.filter(
+    ({ isMark, bounds, generatedFromId }) => isMark && bounds && !generatedFromId,
+  );
+  const idsByName = new Map(marks.map(({ name, id }) => [name, id]));
+  const forms = new Map<GlyphId, GlyphId>();
+  for (const { id, name } of marks) {
+    const formId = idsByName.get(`${name}.${suffix}`);
+    if (formId && markIds.has(id)) forms.set(id, formId);
+  }
+  return forms;
+}
+
+/** Applies `substitutions` in any of the `contexts`. */
+function createFormRules(
+  list: LookupList,
+  substitutions: ReadonlyMap<GlyphId, GlyphId>,
+  contexts: readonly Context[],
+): ContextRule[] {
   const possibleContexts = contexts
     .map(({ backtrack = [], lookahead = [] }) => ({ backtrack, lookahead }))
     .filter(({ backtrack, lookahead }) =>
@@ -74,6 +106,31 @@ function createSaraAmRules(
   ];
 }
 
+/** Narrow marks beside an ascender, and small tones on an upper vowel. */
+function createThaiMarkRules(
+  list: LookupList,
+  inventory: GlyphInventory,
+  characterMap: ReadonlyMap<number, GlyphId>,
+): ContextRule[] {
+  const narrowForms = new Map([
+    ...mapGeneratedForms(inventory, 'narrow'),
+    ...mapDrawnForms(inventory, mapCharacters(UPPER_MARKS, characterMap), 'narrow'),
+  ]);
+  const smallForms = mapDrawnForms(inventory, mapCharacters(TONE_MARKS, characterMap), 'small');
+  const ascenders = mapCharacters(ASCENDER_CONSONANTS, characterMap);
+  const lowerVowels = mapCharacters(LOWER_MARKS, characterMap);
+  const upperVowels = new Set(
+    [...mapCharacters(UPPER_VOWELS, characterMap)].flatMap((id) => [id, narrowForms.get(id) ?? id]),
+  );
+  return [
+    ...createFormRules(list, narrowForms, [
+      { backtrack: [ascenders] },
+      { backtrack: [lowerVowels, ascenders] },
+    ]),
+    ...createFormRules(list, smallForms, [{ backtrack: [upperVowels] }]),
+  ];
+}
+
 export function addCompositionFeature(
   list: LookupList,
   inventory: GlyphInventory,
@@ -83,17 +140,15 @@ export function addCompositionFeature(
   const lowerMarks = listMarkIds(inventory, '_bottom');
   const rules = [
     ...createSaraAmRules(list, characterMap),
-    ...createFormRules(list, inventory, 'dotless', [
+    ...createFormRules(list, mapGeneratedForms(inventory, 'dotless'), [
       { lookahead: [upperMarks] },
       { lookahead: [lowerMarks, upperMarks] },
     ]),
-    ...createFormRules(list, inventory, 'tailless', [
+    ...createFormRules(list, mapGeneratedForms(inventory, 'tailless'), [
       { lookahead: [lowerMarks] },
       { lookahead: [upperMarks, lowerMarks] },
     ]),
-    ...createFormRules(list, inventory, 'narrow', [
-      { backtrack: [mapCharacters(ASCENDER_CONSONANTS, characterMap)] },
-    ]),
+    ...createThaiMarkRules(list, inventory, characterMap),
   ];
   addFeature(list, { tag: 'ccmp' }, [{ type: 'context', rules, ignoresMarks: false }]);
 }

@@ -7,7 +7,7 @@ import { KO_KAI, TONE_MARKS, UPPER_VOWELS } from '../characters/thai';
 import { findAttachment } from '../font/composition/attachment';
 import { findBaseCodePoint } from '../font/composition/base-character';
 import { createResolvedGlyph, translateGeometry } from '../font/composition/glyph-geometry';
-import { DOTTED_CIRCLE } from '../font/composition/missing-parts';
+import { DOTTED_CIRCLE, hasFilledDrawing } from '../font/composition/missing-parts';
 import { resolveCharacter } from '../font/resolve-glyph';
 import type { ResolvedGlyph } from '../font/resolved-types';
 import type { Font } from '../font/types';
@@ -44,10 +44,11 @@ function findDefaultOffset(
   return { x: offset.x - base.advanceWidth, y: offset.y + vowelRise };
 }
 
-/** An imported mark keeps the position that its designer gave it. */
+/** An imported mark keeps the position that its designer gave it, until it is cleared. */
 export function positionMark(font: Font, mark: ResolvedGlyph): ResolvedGlyph {
   const stored = font.glyphs[mark.generatedFromId ?? mark.id];
-  if (!mark.bounds || (stored?.source && mark.status === 'drawn')) return mark;
+  const isImported = stored?.source !== undefined && stored.leftSideBearingMode === 'manual';
+  if (!mark.bounds || (isImported && hasFilledDrawing(stored))) return mark;
   const offset = findDefaultOffset(
     font,
     mark,

@@ -1,4 +1,4 @@
-import { memoizeByCodePoint } from '../characters/memoize-by-code-point';
+import { isInvisible } from '../characters/properties';
 import { getKerningValue } from '../font/kerning-lookup';
 import { attachMarks, type GlyphRun } from './attach-marks';
 import { normalizeText } from './normalize-text';
@@ -10,11 +10,6 @@ const DEFAULT_FEATURE_TAGS = ['ccmp', 'liga', 'calt', 'kern', 'mark', 'mkmk'];
 const ZERO_WIDTH_NON_JOINER = 0x200c;
 /** The ID in a run of a character that the font does not map. No rule refers to it. */
 const UNMAPPED_ID = '';
-
-/** Soft hyphens, joiners, variation selectors and the like, which take no room. */
-const isInvisible = memoizeByCodePoint((codePoint) =>
-  /\p{Default_Ignorable_Code_Point}/u.test(String.fromCodePoint(codePoint)),
-);
 
 function isFeatureOn(tag: string, switches: FeatureSwitches): boolean {
   return switches[tag] ?? DEFAULT_FEATURE_TAGS.includes(tag);

@@ -1,12 +1,15 @@
 import {
   createRectangleFont,
   doOutlinesOverlap,
+  drawRectangles,
   listShapedBounds,
   listShapedNames,
   listShapedOutlines,
   THAI_RECTANGLES,
 } from '../../../test/support/composition';
 
+import { addGlyphs, clearGlyph, putGlyphs, updateGlyph } from '../font/glyph-edits';
+import { findGlyphByCharacter } from '../font/glyph-lookup';
 import { buildLayoutRules } from './layout-rules';
 
 const font = createRectangleFont(THAI_RECTANGLES, ['thai']);
@@ -64,6 +67,41 @@ describe('marks', () => {
       hasOverlap(listShapedOutlines(font, 'กีุ่', { ccmp: false, mark: false, mkmk: false })),
     ).toBe(false);
   });
+});
+
+describe('mark forms that the font has', () => {
+  function addMarkForm(baseFont, name) {
+    const { font: extendedFont, glyphs } = addGlyphs(baseFont, [
+      { name, codePoint: null, kind: 'alternate' },
+    ]);
+    const { layers } = findGlyphByCharacter(font, '\u0E48');
+    return putGlyphs(extendedFont, [{ ...glyphs[0], isMark: true, layers }]);
+  }
+  const formFont = ['uni0E35.narrow', 'uni0E49.narrow', 'uni0E49.small'].reduce(addMarkForm, font);
+
+  it.each([
+    ['ป้', ['uni0E49.narrow']],
+    ['ปุ้', ['uni0E38', 'uni0E49.narrow']],
+    ['ปี้', ['uni0E35.narrow', 'uni0E49.small']],
+    ['กี้', ['uni0E35', 'uni0E49.small']],
+    ['ก้', ['uni0E49']],
+  ])('give %s the marks %j', (cluster, expectedNames) => {
+    expect(listShapedNames(formFont, cluster).slice(1)).toEqual(expectedNames);
+  });
+});
+
+it('positions an imported mark that was cleared and redrawn like a new one', () => {
+  const toneId = findGlyphByCharacter(font, '\u0E48').id;
+  const importedFont = updateGlyph(font, toneId, (glyph) => ({
+    ...glyph,
+    leftSideBearingMode: 'manual',
+    source: { name: glyph.name },
+  }));
+  const redrawnFont = drawRectangles(clearGlyph(importedFont, toneId), THAI_RECTANGLES);
+  const withoutGpos = { mark: false, mkmk: false };
+  expect(listShapedBounds(redrawnFont, 'ก่', withoutGpos)).toEqual(
+    listShapedBounds(font, 'ก่', withoutGpos),
+  );
 });
 
 describe('sara am', () => {

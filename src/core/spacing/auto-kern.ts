@@ -15,7 +15,7 @@ import type { KerningProfile, SpacedGlyph } from './types';
 /** Units per 1000 em. */
 const MAX_AUTOMATIC_MAGNITUDE = 300;
 
-interface MeasuredGlyph {
+export interface MeasuredGlyph {
   readonly glyph: SpacedGlyph;
   readonly profile: KerningProfile;
 }
@@ -41,7 +41,7 @@ function createValueFunction(font: Font, settings: AutoSpacingSettings) {
 }
 
 /** The kerning of two glyphs from their outlines alone; `null` when Auto kern skips the pair. */
-export function measureKerningValue(
+function measureKerningValue(
   font: Font,
   leftGlyphId: GlyphId,
   rightGlyphId: GlyphId,
@@ -65,7 +65,8 @@ export function computeAutoKerningValue(
   return value ?? getKeptValue(font, leftGlyphId, rightGlyphId);
 }
 
-function* measureGlyphs(font: Font, settings: AutoSpacingSettings): Task<MeasuredGlyph[]> {
+/** The glyphs that Auto kern applies to, in grid order. */
+export function* measureGlyphs(font: Font, settings: AutoSpacingSettings): Task<MeasuredGlyph[]> {
   const glyphs = listSortedGlyphs(font);
   const measuredGlyphs: MeasuredGlyph[] = [];
   for (const [index, { id }] of glyphs.entries()) {
@@ -80,6 +81,42 @@ function hasPairs(kerning: Kerning, leftGlyphId: GlyphId): boolean {
   return listGlyphKeys(kerning, leftGlyphId, 'left').some((key) => key in kerning.pairs);
 }
 
+/** Adds to the pairs of `kerning` those of each of `leftGlyphs` with each of `rightGlyphs`. */
+export function* addMeasuredPairs(
+  font: Font,
+  kerning: Kerning,
+  [leftGlyphs, rightGlyphs]: readonly [readonly MeasuredGlyph[], readonly MeasuredGlyph[]],
+  settings: AutoSpacingSettings,
+  options: AutoKernOptions,
+): Task<Kerning> {
+  const computeValue = createValueFunction(font, settings);
+
+  function computeRow({ glyph: first, profile }: MeasuredGlyph): KerningValues {
+    const hasKeptPairs = hasPairs(kerning, first.id);
+    return rightGlyphs.map((second) => {
+      const isKept = hasKeptPairs && isUnderLock(kerning, first.id, second.glyph.id, options);
+      if (!isKept && isKernedPair(first, second.glyph))
+        return computeValue(profile, second.profile);
+      return hasKeptPairs ? getKerningValue(kerning, first.id, second.glyph.id) : 0;
+    });
+  }
+
+  const leftIds = leftGlyphs.map(({ glyph }) => glyph.id);
+  const rightIds = rightGlyphs.map(({ glyph }) => glyph.id);
+  const rightGroups = listKerningGroups(kerning, rightIds, 'right');
+  const writer = createKerningWriter(kerning.pairs, leftIds, rightIds, rightGroups);
+  let rowCount = 0;
+  for (const leftGroup of listKerningGroups(kerning, leftIds, 'left')) {
+    const rows: KerningValues[] = [];
+    for (const glyphIndex of leftGroup.glyphIndices) {
+      rows.push(computeRow(leftGlyphs[glyphIndex]!));
+      yield rowCount++ / leftGlyphs.length;
+    }
+    writer.writeGroup(leftGroup, rows);
+  }
+  return { classes: kerning.classes, pairs: writer.getPairs() };
+}
+
 /** Replaces the kerning of every pair of drawn or built glyphs, except where a lock covers it. */
 export function* autoKernFont(
   font: Font,
@@ -90,28 +127,6 @@ export function* autoKernFont(
   const glyphIds = glyphs.map(({ glyph }) => glyph.id);
   const keptKerning = yield* scaleProgress(selectKeptKerning(font, options), 0.3, 0.35);
   const kerning = addAutomaticClasses(font, keptKerning, glyphIds);
-  const computeValue = createValueFunction(font, settings);
-
-  function computeRow({ glyph: first, profile }: MeasuredGlyph): KerningValues {
-    const hasKeptPairs = hasPairs(kerning, first.id);
-    return glyphs.map((second) => {
-      const isKept = hasKeptPairs && isUnderLock(kerning, first.id, second.glyph.id, options);
-      if (!isKept && isKernedPair(first, second.glyph))
-        return computeValue(profile, second.profile);
-      return hasKeptPairs ? getKerningValue(kerning, first.id, second.glyph.id) : 0;
-    });
-  }
-
-  const rightGroups = listKerningGroups(kerning, glyphIds, 'right');
-  const writer = createKerningWriter(kerning.pairs, glyphIds, rightGroups);
-  let rowCount = 0;
-  for (const leftGroup of listKerningGroups(kerning, glyphIds, 'left')) {
-    const rows: KerningValues[] = [];
-    for (const glyphIndex of leftGroup.glyphIndices) {
-      rows.push(computeRow(glyphs[glyphIndex]!));
-      yield 0.35 + (0.65 * rowCount++) / glyphs.length;
-    }
-    writer.writeGroup(leftGroup, rows);
-  }
-  return { ...font, kerning: { classes: kerning.classes, pairs: writer.getPairs() } };
+  const task = addMeasuredPairs(font, kerning, [glyphs, glyphs], settings, options);
+  return { ...font, kerning: yield* scaleProgress(task, 0.35, 1) };
 }

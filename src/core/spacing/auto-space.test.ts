@@ -10,11 +10,12 @@ import {
   createPolygon,
   getCharacterSideBearings,
   getGlyphIds,
+  setSideBearing,
 } from '../../../test/support/spacing-fonts';
 import { addAlternate, addLigature } from '../font/feature-edits';
 import { updateGlyph } from '../font/glyph-edits';
 import { resolveGlyph } from '../font/resolve-glyph';
-import { getSideBearings, setSideBearing } from '../font/side-bearings';
+import { getSideBearings } from '../font/side-bearings';
 import { completeTask } from '../runtime/task';
 import { autoSpaceFont, spaceNewGlyph } from './auto-space';
 

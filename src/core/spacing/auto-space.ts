@@ -8,8 +8,10 @@ import {
 import { putGlyphs } from '../font/glyph-edits';
 import type { AutoSpacingSettings, Font, Glyph, GlyphId } from '../font/types';
 import { completeTask, scaleProgress, type Task } from '../runtime/task';
+import { hasAutomaticKerning, KEEP_MANUAL_VALUES } from './kept-kerning';
 import { getSpacingMethod } from './methods';
-import { refreshAutomaticPairs } from './refresh-kerning';
+import { refreshAutomaticKerning } from './refresh-kerning';
+import { isSlantDecidedBy } from './slant';
 import { findSpacedGlyph } from './spaced-glyphs';
 
 export interface AutoSpaceOptions {
@@ -72,11 +74,15 @@ export function* autoSpaceFont(
 /** Sets the side bearings of one glyph, except those that the user set. */
 export function setAutomaticSideBearings(font: Font, glyphId: GlyphId): Font {
   const settings = font.settings.autoSpacing;
-  const change = computeOwnChange(font, glyphId, settings, { keepsManualValues: true });
+  const change = computeOwnChange(font, glyphId, settings, KEEP_MANUAL_VALUES);
   return change ? completeTask(moveSideBearings(font, new Map([[glyphId, change]]))) : font;
 }
 
 /** Updates the automatic side bearings and kerning of one glyph after its drawing changed. */
 export function spaceNewGlyph(font: Font, glyphId: GlyphId): Font {
-  return refreshAutomaticPairs(setAutomaticSideBearings(font, glyphId), glyphId);
+  // Earlier glyphs were spaced without the slant. Moving them would invalidate automatic kerning.
+  if (isSlantDecidedBy(font, glyphId) && !hasAutomaticKerning(font)) {
+    return completeTask(autoSpaceFont(font, font.settings.autoSpacing, KEEP_MANUAL_VALUES));
+  }
+  return refreshAutomaticKerning(setAutomaticSideBearings(font, glyphId), glyphId);
 }

@@ -11,6 +11,15 @@ export interface AutoKernOptions {
   readonly keepsManualValues?: boolean;
 }
 
+/** For Auto space and Auto kern as part of another edit, which the user did not ask to respace. */
+export const KEEP_MANUAL_VALUES = { keepsManualValues: true };
+
+export function hasAutomaticKerning({ kerning }: Font): boolean {
+  return Object.values(kerning.pairs).some((row) =>
+    Object.values(row).some((pair) => pair.origin === 'automatic'),
+  );
+}
+
 function isFixed(pair: KerningPair | undefined, { keepsManualValues }: AutoKernOptions): boolean {
   return pair !== undefined && (pair.isLocked || (!!keepsManualValues && pair.origin === 'manual'));
 }

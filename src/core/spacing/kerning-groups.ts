@@ -53,6 +53,23 @@ export function addAutomaticClasses(
   return { ...kerning, classes };
 }
 
+/** Adds each accented glyph without a class to the automatic class of its letter. */
+export function extendAutomaticClasses(font: Font, glyphIds: readonly GlyphId[]): Kerning {
+  const { kerning } = font;
+  const classes = kerning.classes.map((kerningClass) => {
+    if (kerningClass.origin === 'manual') return kerningClass;
+    const addedIds = glyphIds.filter(
+      (id) =>
+        !findKerningClass(kerning, id, kerningClass.side) &&
+        findKerningClass(kerning, findKerningKeyGlyphId(font, id), kerningClass.side) ===
+          kerningClass,
+    );
+    if (addedIds.length === 0) return kerningClass;
+    return { ...kerningClass, glyphIds: [...kerningClass.glyphIds, ...addedIds] };
+  });
+  return { ...kerning, classes };
+}
+
 export function listKerningGroups(
   kerning: Kerning,
   glyphIds: readonly GlyphId[],

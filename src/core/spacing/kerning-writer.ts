@@ -3,7 +3,7 @@ import { isClassKey } from '../font/kerning-lookup';
 import type { GlyphId, Kerning, KerningKey, KerningPair } from '../font/types';
 import type { KerningGroup } from './kerning-groups';
 
-/** The kerning of one left glyph with every kerned glyph, by index. */
+/** The kerning of one left glyph with every right glyph, by index. */
 export type KerningValues = readonly number[];
 
 export interface KerningWriter {
@@ -15,7 +15,8 @@ export interface KerningWriter {
 /** The writer adds to `keptPairs` and never replaces one of them. */
 export function createKerningWriter(
   keptPairs: Kerning['pairs'],
-  glyphIds: readonly GlyphId[],
+  leftGlyphIds: readonly GlyphId[],
+  rightGlyphIds: readonly GlyphId[],
   rightGroups: readonly KerningGroup[],
 ): KerningWriter {
   const pairs: Record<KerningKey, Record<KerningKey, KerningPair>> = {};
@@ -37,7 +38,7 @@ export function createKerningWriter(
     for (const { key, glyphIndices } of rightGroups) {
       const groupValue = writePair(left, key, values[glyphIndices[0]!]!, 0);
       for (const index of glyphIndices) {
-        appliedValues[index] = writePair(left, glyphIds[index]!, values[index]!, groupValue);
+        appliedValues[index] = writePair(left, rightGlyphIds[index]!, values[index]!, groupValue);
       }
     }
     return appliedValues;
@@ -60,7 +61,12 @@ export function createKerningWriter(
       const groupValue =
         existingPair || isGroupPairShorter ? writePair(glyphId, key, firstValue, null) : null;
       for (const index of glyphIndices) {
-        writePair(glyphId, glyphIds[index]!, values[index]!, groupValue ?? classValues[index]!);
+        writePair(
+          glyphId,
+          rightGlyphIds[index]!,
+          values[index]!,
+          groupValue ?? classValues[index]!,
+        );
       }
     }
   }
@@ -72,7 +78,12 @@ export function createKerningWriter(
       // A glyph-class pair takes precedence over a kept class-glyph pair and would hide it.
       const canOverrideClasses = !keptPairs[key];
       for (const [rowIndex, glyphIndex] of glyphIndices.entries()) {
-        writeExceptions(glyphIds[glyphIndex]!, rows[rowIndex]!, classValues, canOverrideClasses);
+        writeExceptions(
+          leftGlyphIds[glyphIndex]!,
+          rows[rowIndex]!,
+          classValues,
+          canOverrideClasses,
+        );
       }
     },
     getPairs: () => pairs,

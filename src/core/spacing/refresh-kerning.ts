@@ -1,43 +1,73 @@
-import { listKeyGlyphIds } from '../font/kerning-target';
+/** Keeps the result of Auto kern current when one glyph is drawn or redrawn afterwards. */
+import { listSourceGlyphIds } from '../font/composition/editor-parts';
+import { listSortedGlyphs } from '../font/glyph-lookup';
+import { filterKerningPairs } from '../font/kerning-edits';
+import { findKerningClass } from '../font/kerning-lookup';
 import { findSpacingSourceId } from '../font/side-bearings';
-import type { Font, GlyphId, KerningKey, KerningPair, KerningRow } from '../font/types';
-import { measureKerningValue } from './auto-kern';
-import { isUnderLock } from './kept-kerning';
+import type { Font, GlyphId, Kerning, KerningKey, KerningSide } from '../font/types';
+import { completeTask } from '../runtime/task';
+import { addMeasuredPairs, measureGlyphs, type MeasuredGlyph } from './auto-kern';
+import { hasAutomaticKerning, isUnderLock, KEEP_MANUAL_VALUES } from './kept-kerning';
+import { addAutomaticClasses, extendAutomaticClasses } from './kerning-groups';
+import { findKernedGlyph } from './spaced-glyphs';
+
+/** The kerned glyphs whose outline or side bearings depend on `glyphId`, itself included. */
+function listAffectedGlyphIds(font: Font, glyphId: GlyphId): GlyphId[] {
+  const isAffected = (id: GlyphId) =>
+    id === glyphId ||
+    findSpacingSourceId(font, id) === glyphId ||
+    listSourceGlyphIds(font, id).includes(glyphId);
+  return listSortedGlyphs(font)
+    .map(({ id }) => id)
+    .filter((id) => isAffected(id) && findKernedGlyph(font, id));
+}
+
+/** The glyphs, their classes, and the other members, whose exceptions depend on the class values. */
+function collectStaleKeys(
+  kerning: Kerning,
+  glyphIds: readonly GlyphId[],
+  side: KerningSide,
+): Set<KerningKey> {
+  const classes = new Set(glyphIds.flatMap((id) => findKerningClass(kerning, id, side) ?? []));
+  return new Set([
+    ...glyphIds,
+    ...[...classes].flatMap(({ id, glyphIds: memberIds }) => [id, ...memberIds]),
+  ]);
+}
+
+function mergePairs(first: Kerning['pairs'], second: Kerning['pairs']): Kerning['pairs'] {
+  const pairs = { ...first };
+  for (const [left, row] of Object.entries(second)) pairs[left] = { ...first[left], ...row };
+  return pairs;
+}
 
 /**
- * Recomputes the automatic pairs of a redrawn glyph and of the glyphs built on it, whose values
- * were measured on its old outline. It adds no pair; that takes a full Auto kern.
+ * Kerns `glyphId` and the glyphs built on it with every other glyph, keeping manual and locked
+ * pairs. A font without automatic kerning stays as it is.
  */
-export function refreshAutomaticPairs(font: Font, glyphId: GlyphId): Font {
-  const { kerning, settings } = font;
-  const keyGlyphs = new Map<KerningKey, { id: GlyphId; isRedrawn: boolean }>();
+export function refreshAutomaticKerning(font: Font, glyphId: GlyphId): Font {
+  const affectedIds = hasAutomaticKerning(font) ? listAffectedGlyphIds(font, glyphId) : [];
+  if (affectedIds.length === 0) return font;
 
-  /** The first glyph of a class gives it its values. */
-  function getKeyGlyph(key: KerningKey) {
-    let keyGlyph = keyGlyphs.get(key);
-    if (!keyGlyph) {
-      const id = listKeyGlyphIds(kerning, key)[0] ?? key;
-      keyGlyph = { id, isRedrawn: id === glyphId || findSpacingSourceId(font, id) === glyphId };
-      keyGlyphs.set(key, keyGlyph);
-    }
-    return keyGlyph;
-  }
+  const kerning = addAutomaticClasses(font, extendAutomaticClasses(font, affectedIds), affectedIds);
+  const leftKeys = collectStaleKeys(kerning, affectedIds, 'left');
+  const rightKeys = collectStaleKeys(kerning, affectedIds, 'right');
+  const isStale = (left: KerningKey, right: KerningKey) =>
+    leftKeys.has(left) || rightKeys.has(right);
+  const currentPairs = filterKerningPairs(kerning.pairs, (left, right) => !isStale(left, right));
+  const keptPairs = filterKerningPairs(
+    kerning.pairs,
+    (left, right) => isStale(left, right) && isUnderLock(kerning, left, right, KEEP_MANUAL_VALUES),
+  );
 
-  const changedRows: Record<KerningKey, KerningRow> = {};
-  for (const [left, row] of Object.entries(kerning.pairs)) {
-    const changedPairs: Record<KerningKey, KerningPair> = {};
-    for (const right of Object.keys(row)) {
-      const pair = row[right]!;
-      if (pair.origin === 'manual') continue;
-      const first = getKeyGlyph(left);
-      const second = getKeyGlyph(right);
-      if (!first.isRedrawn && !second.isRedrawn) continue;
-      if (isUnderLock(kerning, left, right)) continue;
-      const value = measureKerningValue(font, first.id, second.id, settings.autoSpacing) ?? 0;
-      if (value !== pair.value) changedPairs[right] = { ...pair, value };
-    }
-    if (Object.keys(changedPairs).length > 0) changedRows[left] = { ...row, ...changedPairs };
-  }
-  if (Object.keys(changedRows).length === 0) return font;
-  return { ...font, kerning: { ...kerning, pairs: { ...kerning.pairs, ...changedRows } } };
+  const settings = font.settings.autoSpacing;
+  const glyphs = completeTask(measureGlyphs(font, settings));
+  const staleLeft = glyphs.filter(({ glyph }) => leftKeys.has(glyph.id));
+  const otherLeft = glyphs.filter(({ glyph }) => !leftKeys.has(glyph.id));
+  const staleRight = glyphs.filter(({ glyph }) => rightKeys.has(glyph.id));
+  const addPairs = (base: Kerning, left: MeasuredGlyph[], right: MeasuredGlyph[]) =>
+    completeTask(addMeasuredPairs(font, base, [left, right], settings, KEEP_MANUAL_VALUES));
+  const withRows = addPairs({ ...kerning, pairs: keptPairs }, staleLeft, glyphs);
+  const { pairs } = addPairs(withRows, otherLeft, staleRight);
+  return { ...font, kerning: { ...kerning, pairs: mergePairs(currentPairs, pairs) } };
 }

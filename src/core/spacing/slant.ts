@@ -1,12 +1,14 @@
-import { findGlyphByCharacter } from '../font/glyph-lookup';
-import { resolveGlyph } from '../font/resolve-glyph';
-import type { Font } from '../font/types';
+import { listCodePoints } from '../characters/code-points';
+import { resolveCharacter } from '../font/resolve-glyph';
+import type { ResolvedGlyph } from '../font/resolved-types';
+import type { Font, GlyphId } from '../font/types';
 import { getUnitScale } from '../font/units';
+import { clamp } from '../runtime/clamp';
 import { memoizeByIdentity } from '../runtime/memoize';
 import { getPolygons, type Polygon, type Slant } from './bands';
 
 /** Letters that are narrowest when their stems are upright. */
-const STEM_LETTERS = [...'HIMNUbdhilmnpu'];
+const STEM_LETTERS = listCodePoints('HIMNUbdhilmnpu');
 const MIN_STEM_LETTER_COUNT = 3;
 
 /** Shear is searched in steps of about 1 degree, from -20 to 30 degrees. */
@@ -41,15 +43,31 @@ function findNarrowestShear(letters: readonly (readonly Polygon[])[]): number {
   return low * SHEAR_STEP;
 }
 
-/** Measures the slant of the drawn stems. It is 0 until three stem letters are drawn. */
+/** Rounding to a search step hides the difference between engines in `Math.tan`. */
+function getNominalShear({ italicAngle }: Font): number {
+  const stepIndex = Math.round(Math.tan((-italicAngle * Math.PI) / 180) / SHEAR_STEP) || 0;
+  return clamp(stepIndex, MIN_STEP_INDEX, MAX_STEP_INDEX) * SHEAR_STEP;
+}
+
+function listStemLetters(font: Font): ResolvedGlyph[] {
+  return STEM_LETTERS.map((codePoint) => resolveCharacter(font, codePoint)).filter(
+    ({ bounds }) => bounds,
+  );
+}
+
+/** Measures the slant of the drawn stems. With fewer than three, it is the italic angle. */
 export const measureSlant = memoizeByIdentity((font: Font): Slant => {
-  const letters = STEM_LETTERS.flatMap((character) => {
-    const glyph = findGlyphByCharacter(font, character);
-    const outline = glyph ? resolveGlyph(font, glyph.id).outline : [];
-    return outline.length > 0 ? [getPolygons(outline, getUnitScale(font.metrics))] : [];
-  });
+  const unitScale = getUnitScale(font.metrics);
+  const letters = listStemLetters(font).map(({ outline }) => getPolygons(outline, unitScale));
   return {
-    shear: letters.length < MIN_STEM_LETTER_COUNT ? 0 : findNarrowestShear(letters),
+    shear:
+      letters.length < MIN_STEM_LETTER_COUNT ? getNominalShear(font) : findNarrowestShear(letters),
     pivotY: font.metrics.xHeight / 2,
   };
 });
+
+/** Whether the slant can be measured with `glyphId`, and cannot without it. */
+export function isSlantDecidedBy(font: Font, glyphId: GlyphId): boolean {
+  const letters = listStemLetters(font);
+  return letters.length === MIN_STEM_LETTER_COUNT && letters.some(({ id }) => id === glyphId);
+}

@@ -11,7 +11,8 @@ function findTraits(codePoint: number | undefined): CharacterTraits | null {
   // Shapers replace sara am with two other glyphs, and its ring overhangs the previous letter.
   if (codePoint === undefined || codePoint === SARA_AM) return null;
   const traits = { category: getCategory(codePoint), script: getScript(codePoint) };
-  return traits.category === 'space' || traits.script === 'kana' ? null : traits;
+  const isSkipped = ['space', 'mark'].includes(traits.category) || traits.script === 'kana';
+  return isSkipped ? null : traits;
 }
 
 function createSpacedGlyph(font: Font, glyphId: GlyphId): SpacedGlyph | null {

@@ -1,11 +1,12 @@
 import { brushCharacter, resolveLetter } from '../../../test/support/brush-fonts';
 import { createRectangle, createTestFont, getGlyphId } from '../../../test/support/fonts';
 import { getSampleFont } from '../../../test/support/sample-font';
+import { setSideBearing } from '../../../test/support/spacing-fonts';
 import { createLayer } from '../font/create-glyph';
 import { updateGlyph } from '../font/glyph-edits';
 import { setKerningValue } from '../font/kerning-edits';
 import { getKerningValue } from '../font/kerning-lookup';
-import { getSideBearings, setSideBearing } from '../font/side-bearings';
+import { getSideBearings } from '../font/side-bearings';
 import { getOutlineArea, getSignedArea } from '../geometry/area';
 import { getOutlineBounds } from '../geometry/bounds';
 import { completeTask } from '../runtime/task';

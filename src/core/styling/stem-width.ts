@@ -1,5 +1,6 @@
 import { isLetter } from '../characters/properties';
-import { hasDrawing, listSortedGlyphs } from '../font/glyph-lookup';
+import { hasFilledDrawing } from '../font/composition/missing-parts';
+import { listSortedGlyphs } from '../font/glyph-lookup';
 import { flattenLayers } from '../font/layer-resolution';
 import type { Font } from '../font/types';
 import { getUnitScale } from '../font/units';
@@ -12,7 +13,7 @@ const MAX_MEASURED_GLYPH_COUNT = 15;
 /** The font's typical stroke width in font units, or `null` when nothing is drawn. */
 export const measureStemWidth = memoizeByIdentity((font: Font): number | null => {
   const unitScale = getUnitScale(font.metrics);
-  const drawnGlyphs = listSortedGlyphs(font).filter(hasDrawing);
+  const drawnGlyphs = listSortedGlyphs(font).filter(hasFilledDrawing);
   const letters = drawnGlyphs.filter(({ codePoint }) => codePoint !== null && isLetter(codePoint));
   const widths: number[] = [];
   for (const { layers } of letters.length > 0 ? letters : drawnGlyphs) {

@@ -94,6 +94,12 @@ describe('imported anchors', () => {
     expect(listPartBounds(imported, 'é')[1]).toMatchObject({ xMin: 250, yMin: 570 });
   });
 
+  it('are replaced by an anchor that the user adds to an imported glyph', () => {
+    const imported = importAnchors(font, 'e', {});
+    const edited = moveAnchor(imported, getGlyphId(imported, 'e'), 'top', { x: 400, y: 600 });
+    expect(listPartBounds(edited, 'é')[1].yMin).toBe(670);
+  });
+
   it('give way to the default anchors for a mark that has none', () => {
     expect(listPartBounds(font, 'é')[1]).toMatchObject({ xMin: 200, yMin: 570 });
   });

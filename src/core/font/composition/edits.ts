@@ -5,11 +5,12 @@ import { addCharacters, updateGlyph } from '../glyph-edits';
 import { findGlyphByCodePoint } from '../glyph-lookup';
 import type { Font, GlyphId } from '../types';
 import { findImplicitCodePoint } from './implicit-glyphs';
+import { markAnchorAsAdded } from './imported-anchors';
 
 /** Moves the anchor, and with it the marks of every glyph that is built on this one. */
 export function moveAnchor(font: Font, glyphId: GlyphId, name: string, point: Point): Font {
   return updateGlyph(font, glyphId, (glyph) => ({
-    ...glyph,
+    ...markAnchorAsAdded(glyph, name),
     anchors: { ...glyph.anchors, [name]: roundPoint(point) },
   }));
 }

@@ -15,8 +15,19 @@ function getImportedAnchorName(name: string): string {
 export function resolveStoredAnchors({ anchors, source }: Glyph): Anchors {
   if (!source) return anchors;
   return Object.fromEntries(
-    Object.entries(anchors).map(([name, point]) => [getImportedAnchorName(name), point]),
+    Object.entries(anchors).map(([name, point]) => [
+      source.addedAnchorNames?.includes(name) ? name : getImportedAnchorName(name),
+      point,
+    ]),
   );
+}
+
+/** Records that the anchor `name` is the user's, unless the glyph already stores it. */
+export function markAnchorAsAdded(glyph: Glyph, name: string): Glyph {
+  const { anchors, source } = glyph;
+  if (!source || anchors[name] || source.addedAnchorNames?.includes(name)) return glyph;
+  const addedAnchorNames = [...(source.addedAnchorNames ?? []), name];
+  return { ...glyph, source: { ...source, addedAnchorNames } };
 }
 
 /** Sets each of `replacements`, and removes the imported anchors that would override them. */
