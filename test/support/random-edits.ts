@@ -105,7 +105,9 @@ export const RANDOM_EDITS = {
   changeUnitsPerEm: [
     undefined,
     (random, font) =>
-      random() < 0.2 ? completeTask(changeUnitsPerEm(font, pickItem(random, [1000, 2048]))) : font,
+      random() < 0.2
+        ? completeTask(changeUnitsPerEm(font, pickItem(random, [16, 1000, 2048, 16384])))
+        : font,
   ],
   space: [
     'spacing',
