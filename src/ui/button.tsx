@@ -1,9 +1,15 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { IconComponent } from './icon';
 import { Text } from './text';
 import { useColors } from './theme';
-import { MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
@@ -42,6 +48,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
+  // Large text needs the icon's width to stay on one line.
+  const showsIcon = useWindowDimensions().fontScale <= MAX_BAR_FONT_SCALE && !isBusy;
   const { ground, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -57,7 +65,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
-      {!isBusy && Icon && <Icon size={size === 'large' ? 20 : 18} color={colors[content]} />}
+      {showsIcon && Icon && <Icon size={size === 'large' ? 20 : 18} color={colors[content]} />}
       <Text
         variant={size === 'large' ? 'headline' : 'label'}
         color={content}

@@ -39,14 +39,22 @@ interface SectionProps {
   readonly title: string;
   /** Shown at the end of the title line, such as an Add button. */
   readonly action?: ReactNode;
+  /** Aligns the title with rows that are not in a card, as in a sheet. */
+  readonly isFlush?: boolean;
   readonly children: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps) {
+export function Section({ title, action, isFlush = false, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View>
-      <View style={[styles.sectionHeader, action ? styles.sectionHeaderWithAction : null]}>
+      <View
+        style={[
+          styles.sectionHeader,
+          action ? styles.sectionHeaderWithAction : null,
+          isFlush && styles.flushHeader,
+        ]}
+      >
         <Text
           role="heading"
           variant="captionStrong"
@@ -73,5 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   separator: { height: 1, backgroundColor: colors.fill },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', minHeight: 32, paddingLeft: 4 },
   sectionHeaderWithAction: { minHeight: MIN_TOUCH_SIZE },
+  flushHeader: { paddingLeft: 0 },
   sectionTitle: { flex: 1 },
 }));

@@ -128,6 +128,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 12,
     paddingHorizontal: 16,
     borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: DARK_COLORS.placeholder,
     backgroundColor: colors.toolbar,
     boxShadow: FLOATING_SHADOW,
   },

@@ -127,7 +127,7 @@ export function ScreenFooter({ children }: ChildrenProps) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 8 },
-  titles: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  titles: { flex: 1, paddingRight: 4, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1 },
   scroll: { flex: 1 },

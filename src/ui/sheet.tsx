@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { Portal, PortalProvider } from '@gorhom/portal';
+import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, ScrollView, useTapGesture } from 'react-native-gesture-handler';
@@ -9,9 +9,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollFade } from './scroll-fade';
 import { SheetHeader, SheetHeaderContext } from './sheet-header';
+import { useModalAccessibility } from './sheet-host';
 import { createThemedStyles } from './theme';
 import { MAX_CONTENT_WIDTH, RADII } from './tokens';
 import { useBackButton } from './use-back-button';
+
+export { SheetHost } from './sheet-host';
 
 const SLIDE_ANIMATION = { duration: 240 };
 const TOP_GAP = 12;
@@ -38,11 +41,6 @@ export interface SheetProps {
    * move the caret.
    */
   readonly children: ReactNode;
-}
-
-/** Renders the sheets of its descendants above them. Sheets see the contexts around their host. */
-export function SheetHost({ children }: { readonly children: ReactNode }) {
-  return <PortalProvider>{children}</PortalProvider>;
 }
 
 /** A bottom sheet as tall as its content, which stays above the keyboard. */
@@ -120,6 +118,7 @@ function SheetOverlay({
     onActivate: handleBackdropTap,
   });
 
+  useModalAccessibility(isOpen);
   useBackButton(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
@@ -227,9 +226,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
-    boxShadow: '0 -4px 24px rgba(12, 12, 17, 0.14)',
+    // The outline separates a sheet from a dark canvas, on which the shadow does not show.
+    boxShadow: `0 -1px 0 ${colors.fill}, 0 -4px 24px rgba(12, 12, 17, 0.14)`,
   },
   scroll: { flexGrow: 0, flexShrink: 1 },
   body: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 12, gap: 12 },
-  footer: { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12, gap: 8 },
+  footer: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 12, gap: 8 },
 }));

@@ -8,6 +8,8 @@ export const LIGHT_COLORS = {
   textSecondary: '#666674',
   /** Templates and empty states of glyphs; too faint for text that must be read. */
   placeholder: '#C9C9D4',
+  /** The letter to trace on the canvas. */
+  template: '#E6E6ED',
   accent: '#3A3AF4',
   onAccent: '#FFFFFF',
   accentSubtle: '#ECECFF',
@@ -33,6 +35,7 @@ export const DARK_COLORS: Colors = {
   textPrimary: '#F3F3F8',
   textSecondary: '#9C9CAC',
   placeholder: '#42424F',
+  template: '#363644',
   accent: '#8F92FF',
   onAccent: '#0C0C11',
   accentSubtle: '#23234A',

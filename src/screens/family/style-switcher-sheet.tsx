@@ -158,7 +158,7 @@ function BackgroundChoice({ otherStyles }: { readonly otherStyles: readonly Proj
   const storedId = useFontSelector((font) => font.settings.backgroundStyleId);
   const selectedId = otherStyles.some(({ id }) => id === storedId) ? storedId : null;
   return (
-    <Section title="Show faintly behind the drawing">
+    <Section title="Show faintly behind the drawing" isFlush>
       <View style={styles.chips}>
         {[{ id: null, styleName: 'None' }, ...otherStyles].map(({ id, styleName }) => (
           <Chip

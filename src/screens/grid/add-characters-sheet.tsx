@@ -88,7 +88,7 @@ function AddCharactersForm({ font, initialText, onAdd, onImportSvg }: AddCharact
           hint={describeInput(font, codePoints, mode)}
         />
         {missingSetIds.length > 0 && (
-          <Section title="Or a whole character set">
+          <Section title="Or a whole character set" isFlush>
             <CharacterSetList setIds={missingSetIds} checkedIds={setIds} onChange={setSetIds} />
           </Section>
         )}

@@ -9,6 +9,7 @@ import { StyleSwitcherSheet } from '@/screens/family/style-switcher-sheet';
 import { returnToProjects } from '@/screens/shared/navigation';
 import { IconButton } from '@/ui/icon-button';
 import { Header } from '@/ui/screen';
+import { useIsNarrow } from '@/ui/use-is-narrow';
 
 interface GridHeaderProps {
   readonly font: Font;
@@ -20,11 +21,14 @@ interface GridHeaderProps {
 export function GridHeader({ font, onSearch, onPaste, onAdd }: GridHeaderProps) {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const { drawnGlyphCount, glyphCount } = getDrawingProgress(font);
+  const progress = useIsNarrow()
+    ? `${drawnGlyphCount}/${glyphCount}`
+    : `${drawnGlyphCount} of ${glyphCount} drawn`;
   return (
     <>
       <Header
         title={font.familyName}
-        subtitle={`${font.styleName} · ${drawnGlyphCount} of ${glyphCount} drawn`}
+        subtitle={`${font.styleName} · ${progress}`}
         titleAction={{ accessibilityLabel: 'Styles', onPress: () => setIsSwitcherOpen(true) }}
         onBack={returnToProjects}
       >

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { View } from 'react-native';
 
-import { hasDrawing } from '@/core/font/glyph-lookup';
+import { hasAnyDrawing } from '@/core/font/glyph-lookup';
 import type { Font } from '@/core/font/types';
 import { getProjectPath } from '@/screens/shared/navigation';
 import { Button } from '@/ui/button';
@@ -13,7 +13,7 @@ import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADII, SCREEN_MARGIN } from '@/ui/
 /** A floating button, or for a font without any drawing a card that explains it. */
 export function QuickDrawOffer({ font }: { readonly font: Font }) {
   const styles = useStyles();
-  const isNewFont = !Object.values(font.glyphs).some(hasDrawing);
+  const isNewFont = !hasAnyDrawing(font);
   const button = (
     <Button
       label="Quick draw"

@@ -1,4 +1,5 @@
 /** Words for what an import brings over, leaves out and changes. */
+import { countKerningPairs } from '@/core/font/kerning-lookup';
 import type { Font } from '@/core/font/types';
 import type { ImportNoteKind, ImportNotes } from '@/core/formats/sources/import-notes';
 import { capitalizeText, formatCount, formatList } from '@/ui/format';
@@ -112,10 +113,6 @@ function describeNotes(wordings: Record<string, NoteWording>, notes: ImportNotes
   });
 }
 
-function countPairs({ kerning }: Font): number {
-  return Object.values(kerning.pairs).reduce((sum, row) => sum + Object.keys(row).length, 0);
-}
-
 function describeContent(fonts: readonly Font[]): SummaryItem[] {
   /** `null` when no style has any. */
   function formatLargest(count: (font: Font) => number, singular: string): string | null {
@@ -126,7 +123,7 @@ function describeContent(fonts: readonly Font[]): SummaryItem[] {
   }
   const perStyle = fonts.length > 1 ? ' per style' : '';
   const glyphs = formatLargest((font) => Object.keys(font.glyphs).length, 'glyph');
-  const pairs = formatLargest(countPairs, 'kerning pair');
+  const pairs = formatLargest(countKerningPairs, 'kerning pair');
   const features = [
     formatLargest((font) => font.features.ligatures.length, 'ligature'),
     formatLargest(

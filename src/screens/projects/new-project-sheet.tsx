@@ -50,7 +50,7 @@ function NewProjectForm({ onCreated }: Pick<NewProjectSheetProps, 'onCreated'>) 
     <>
       <SheetBody>
         <NameFields form={form} />
-        <Section title="Character sets">
+        <Section title="Character sets" isFlush>
           <CharacterSetList
             setIds={CHARACTER_SET_IDS}
             checkedIds={characterSets}

@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { createThemedStyles, useColors } from '@/ui/theme';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useIsNarrow } from '@/ui/use-is-narrow';
 
 import { formatEditDate } from './format-edit-date';
 
@@ -62,6 +63,7 @@ function ProjectRow({
   onShowActions,
 }: ProjectRowProps) {
   const styles = useStyles();
+  const showsRing = !useIsNarrow();
   const { preview } = project;
   const label = getProjectLabel(project);
   const counts =
@@ -103,12 +105,14 @@ function ProjectRow({
               </Text>
             </View>
           </View>
-          <View aria-hidden style={styles.ring}>
-            <ProgressRing
-              progress={preview ? preview.drawnGlyphCount / Math.max(1, preview.glyphCount) : 0}
-              accessibilityLabel="Glyphs drawn"
-            />
-          </View>
+          {showsRing && (
+            <View aria-hidden style={styles.ring}>
+              <ProgressRing
+                progress={preview ? preview.drawnGlyphCount / Math.max(1, preview.glyphCount) : 0}
+                accessibilityLabel="Glyphs drawn"
+              />
+            </View>
+          )}
         </View>
       </Touchable>
       <IconButton

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { describeCharacter } from '@/core/characters/character-names';
+import { getGuides } from '@/core/font/composition/guides';
 import { addAlternate } from '@/core/font/feature-edits';
 import { clearGlyph } from '@/core/font/glyph-edits';
-import { getGlyph, hasDrawing } from '@/core/font/glyph-lookup';
+import { getGlyph, hasAnyDrawing, hasDrawing } from '@/core/font/glyph-lookup';
 import { updateSettings } from '@/core/font/settings-edits';
 import type { Glyph, GlyphId } from '@/core/font/types';
 import { listQuickDrawSections, listQuickDrawSteps } from '@/core/quick-draw/sequence';
@@ -20,6 +21,7 @@ import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { MAX_BAR_FONT_SCALE } from '@/ui/tokens';
 
 import { LetterStrip } from './letter-strip';
 import { OptionsSheet } from './options-sheet';
@@ -68,7 +70,8 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
   const step = steps[stepIndex]!;
   const isLastStep = stepIndex === steps.length - 1;
   const isDrawn = hasDrawing(getGlyph(font, glyphId));
-  const canFinish = Object.values(font.glyphs).some(hasDrawing);
+  const isDrawnInFrame = Boolean(getGuides(font, step.glyph).frame);
+  const canFinish = hasAnyDrawing(font);
 
   function selectGlyph({ id, codePoint }: Glyph) {
     haptics.playFeedback('selection');
@@ -96,12 +99,16 @@ export function DrawingStep({ baseId, onFinish, onClose }: DrawingStepProps) {
         onShowSections={() => setOpenSheet('sections')}
       />
       <Sentence font={font} step={step} glyphId={glyphId} />
-      <BrushCanvas glyphId={glyphId} guideLabels={GUIDE_LABELS} />
+      <BrushCanvas glyphId={glyphId} guideLabels={isDrawnInFrame ? {} : GUIDE_LABELS} />
       <ScreenFooter>
         <View style={styles.tools}>
           <View style={styles.versions}>
             {step.glyph.isMark ? (
-              <Text color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1}>
+              <Text
+                color="textSecondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 Draw only {describeCharacter(step.glyph.codePoint ?? 0)}
               </Text>
             ) : (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { hasDrawing } from '@/core/font/glyph-lookup';
+import { hasAnyDrawing } from '@/core/font/glyph-lookup';
 import { evenOutLetters } from '@/core/quick-draw/edits';
 import { BrushOptions } from '@/screens/editor/options/stroke-options';
 import { TaskProgress } from '@/screens/shared/task-progress';
@@ -33,7 +33,7 @@ function EvenOutButton({ onClose }: OptionsProps) {
     onClose();
   }
 
-  if (!Object.values(font.glyphs).some(hasDrawing)) return null;
+  if (!hasAnyDrawing(font)) return null;
   return runner.progress === null ? (
     <Button
       label="Even out the letters drawn so far"

@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CHARACTER_SETS } from '@/core/characters/character-sets';
 import type { CharacterSetId } from '@/core/characters/types';
 import { RowList } from '@/ui/card';
 import { CheckedRow } from '@/ui/row';
 import { Text } from '@/ui/text';
-
-/** In points at the default text size. Narrower rows leave the width to the set's description. */
-const MIN_WIDTH_FOR_SAMPLES = 360;
+import { useIsNarrow } from '@/ui/use-is-narrow';
 
 interface CharacterSetListProps {
   readonly setIds: readonly CharacterSetId[];
@@ -17,8 +15,7 @@ interface CharacterSetListProps {
 
 /** One checkbox per character set. */
 export function CharacterSetList({ setIds, checkedIds, onChange }: CharacterSetListProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const showsSamples = width / fontScale >= MIN_WIDTH_FOR_SAMPLES;
+  const showsSamples = !useIsNarrow();
   return (
     <RowList>
       {setIds.map((setId) => (

@@ -32,7 +32,8 @@ function describeGlyphDeletion(font: Font, glyphId: GlyphId): string {
     losses.length > 0
       ? `This deletes the glyph with ${formatList(losses)}.`
       : 'This removes the empty glyph from the font.',
-    kerningClassNames.length > 0 && `It leaves the kerning class ${formatList(kerningClassNames)}.`,
+    kerningClassNames.length > 0 &&
+      `It leaves its kerning ${kerningClassNames.length === 1 ? 'class' : 'classes'}.`,
     builtGlyphIds.length > 0 &&
       `It is needed to build ${formatGlyphLabels(font, builtGlyphIds, MAX_NAMED_GLYPH_COUNT)}.`,
     componentUserIds.length > 0 &&

@@ -4,6 +4,9 @@ import { Button } from '@/ui/button';
 import { ProgressBar } from '@/ui/progress';
 import { Text } from '@/ui/text';
 
+/** An empty bar looks as if the work had not started. */
+const MIN_SHOWN_PROGRESS = 0.03;
+
 interface TaskProgressProps {
   /** Such as "Building your font…". */
   readonly label: string;
@@ -17,7 +20,7 @@ export function TaskProgress({ label, progress, onCancel }: TaskProgressProps) {
     <View style={styles.row}>
       <View style={styles.status}>
         <Text variant="label">{label}</Text>
-        <ProgressBar progress={progress} accessibilityLabel={label} />
+        <ProgressBar progress={Math.max(progress, MIN_SHOWN_PROGRESS)} accessibilityLabel={label} />
       </View>
       <Button label="Cancel" variant="neutral" size="medium" onPress={onCancel} />
     </View>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { countKerningPairs } from '@/core/font/kerning-lookup';
 import { updateSettings } from '@/core/font/settings-edits';
 import type { AutoSpacingSettings, Font } from '@/core/font/types';
 import { autoKernFont } from '@/core/spacing/auto-kern';
@@ -35,10 +36,6 @@ const METHOD_OPTIONS = [
   { value: 'classic', label: 'Classic' },
 ] as const;
 
-function countPairs({ kerning }: Font): number {
-  return Object.values(kerning.pairs).reduce((sum, row) => sum + Object.keys(row).length, 0);
-}
-
 const OPERATIONS = {
   space: {
     title: 'Auto space',
@@ -51,7 +48,7 @@ const OPERATIONS = {
     },
     describeResult: (font: Font) => ({
       title: 'Side bearings updated',
-      detail: countPairs(font) > 0 ? 'Run Auto kern again to match them.' : undefined,
+      detail: countKerningPairs(font) > 0 ? 'Run Auto kern again to match them.' : undefined,
     }),
   },
   kern: {
@@ -65,7 +62,7 @@ const OPERATIONS = {
     },
     describeResult: (font: Font) => ({
       title: 'Kerning updated',
-      detail: `Your font has ${formatCount(countPairs(font), 'pair')}.`,
+      detail: `Your font has ${formatCount(countKerningPairs(font), 'pair')}.`,
     }),
   },
 };
@@ -184,7 +181,7 @@ export function AutoSheet({ isOpen, ...form }: AutoFormProps & { readonly isOpen
 const useStyles = createThemedStyles((colors) => ({
   preview: {
     height: 132,
-    marginHorizontal: 16,
+    marginHorizontal: 20,
     marginBottom: 8,
     borderRadius: RADII.card,
     overflow: 'hidden',

@@ -60,7 +60,9 @@ export function FocusLine(props: FocusLineProps) {
   }
 
   function renderGlyphTarget(item: SelectedItem) {
-    const { startX, advance, kerning } = getPreviewed(item.first);
+    const { advance, kerning } = getPreviewed(item.first);
+    const glyphWidth = (advance - kerning) * scale;
+    const targetWidth = Math.max(glyphWidth, MIN_TOUCH_SIZE);
     return (
       <DragTarget
         key={`glyph${item.textIndex}`}
@@ -68,11 +70,8 @@ export function FocusLine(props: FocusLineProps) {
         isSelected={item === selectedItem}
         style={[
           styles.target,
-          {
-            left: toScreenX(startX),
-            width: Math.max((advance - kerning) * scale, 16),
-            height: gapRowY,
-          },
+          { left: getCenterX(item) - targetWidth / 2, width: targetWidth, height: gapRowY },
+          targetWidth > glyphWidth && styles.widenedTarget,
         ]}
         {...getCallbacks(item, 'both')}
       />
@@ -160,6 +159,8 @@ export function FocusLine(props: FocusLineProps) {
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   target: { position: 'absolute', top: 0 },
-  handle: { position: 'absolute', height: MIN_TOUCH_SIZE },
-  selectedHandle: { zIndex: 1 },
+  // The target of a narrow glyph reaches over its neighbors.
+  widenedTarget: { zIndex: 1 },
+  handle: { position: 'absolute', height: MIN_TOUCH_SIZE, zIndex: 2 },
+  selectedHandle: { zIndex: 3 },
 });

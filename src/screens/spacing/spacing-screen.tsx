@@ -8,7 +8,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasDrawing } from '@/core/font/glyph-lookup';
+import { hasAnyDrawing } from '@/core/font/glyph-lookup';
 import { getProjectPath } from '@/screens/shared/navigation';
 import { ProjectHeader } from '@/screens/shared/project-header';
 import { UndoButtons } from '@/screens/shared/undo-buttons';
@@ -128,7 +128,7 @@ function SpacingTools() {
 }
 
 function SpacingContent() {
-  const hasDrawnGlyph = useFontSelector((font) => Object.values(font.glyphs).some(hasDrawing));
+  const hasDrawnGlyph = useFontSelector(hasAnyDrawing);
   return hasDrawnGlyph ? <SpacingTools /> : <EmptySpacing />;
 }
 

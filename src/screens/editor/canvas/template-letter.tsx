@@ -52,7 +52,7 @@ export function TemplateLetter({ viewport, template, unitsPerEm }: TemplateLette
             textAnchor="middle"
             fontFamily="sans-serif"
             fontSize={template.fontSize * pointsPerUnit}
-            fill={colors.fill}
+            fill={colors.template}
           >
             {template.text}
           </SvgText>

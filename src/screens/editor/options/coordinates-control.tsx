@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { roundPoint } from '@/core/font/composition/glyph-geometry';
+import { roundPoint } from '@/core/geometry/point-arithmetic';
 import type { Point } from '@/core/geometry/types';
 import { Button } from '@/ui/button';
 import { formatNumber, parseInteger } from '@/ui/format';

@@ -2,8 +2,8 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
-import { subtractPoints } from '@/core/font/composition/glyph-geometry';
 import type { Shape } from '@/core/font/types';
+import { subtractPoints } from '@/core/geometry/point-arithmetic';
 import { listAllNodes, locateNodes, type NodeAddress } from '@/core/tools/contour-nodes';
 import { deleteNodes, insertNode, simplifyShapes } from '@/core/tools/node-count';
 import { moveNodes, setNodesSmooth } from '@/core/tools/node-movement';
