@@ -1,5 +1,11 @@
 /** Lists the glyphs of the exported font: the project's, then the generated ones. */
-import { NIKHAHIT, SARA_AA, SARA_AM, TAILED_CONSONANTS, WIDE_UPPER_VOWELS } from '../characters/thai';
+import {
+  NIKHAHIT,
+  SARA_AA,
+  SARA_AM,
+  TAILED_CONSONANTS,
+  WIDE_UPPER_VOWELS,
+} from '../characters/thai';
 import { DOTTED_CIRCLE } from '../font/composition/missing-parts';
 import { DOTLESS_CODE_POINTS } from '../font/composition/recipes';
 import { SOFT_DOTTED_LETTERS } from '../font/composition/remove-parts';
@@ -7,6 +13,8 @@ import { listSortedGlyphs } from '../font/glyph-lookup';
 import { findBaseGlyph, resolveCharacter, resolveGlyph } from '../font/resolve-glyph';
 import type { ResolvedGlyph } from '../font/resolved-types';
 import type { Features, Font, GlyphId } from '../font/types';
+import { splitIntoBatches } from '../runtime/batches';
+import type { Task } from '../runtime/task';
 import {
   getBlankSpace,
   getCompositeVariant,
@@ -18,6 +26,8 @@ import {
 import { positionMark } from './position-marks';
 
 export const SPACE = 0x20;
+
+const GLYPHS_PER_STEP = 200;
 
 /** The forms that `ccmp` selects. */
 export type ContextualFormKind = 'dotless' | 'tailless' | 'narrow';
@@ -50,7 +60,8 @@ interface InventoryBuilder {
 function addSaraAmParts({ font, addGlyph }: InventoryBuilder): void {
   if (!resolveCharacter(font, SARA_AM).bounds) return;
   for (const codePoint of [SARA_AA, NIKHAHIT]) {
-    if (resolveCharacter(font, codePoint).bounds) addGlyph((current) => resolveCharacter(current, codePoint));
+    if (resolveCharacter(font, codePoint).bounds)
+      addGlyph((current) => resolveCharacter(current, codePoint));
   }
 }
 
@@ -76,14 +87,18 @@ function resolveDotless(letter: ResolvedGlyph, font: Font): ResolvedGlyph {
 
 function addGlyphsForMarks(builder: InventoryBuilder): void {
   addForms(builder, 'dotless', SOFT_DOTTED_LETTERS, resolveDotless);
-  addForms(builder, 'tailless', TAILED_CONSONANTS, (consonant, font) => getTaillessForm(consonant, font.metrics));
+  addForms(builder, 'tailless', TAILED_CONSONANTS, (consonant, font) =>
+    getTaillessForm(consonant, font.metrics),
+  );
   addForms(builder, 'narrow', WIDE_UPPER_VOWELS, getNarrowForm);
   builder.addGlyph((font) => resolveCharacter(font, DOTTED_CIRCLE));
 }
 
 /** The glyphs that replace each base in `salt` or in a stylistic set. */
 function indexReplacementIds({ alternates, stylisticSets }: Features): Map<GlyphId, Set<GlyphId>> {
-  const index = new Map(alternates.map(({ baseId, alternateIds }) => [baseId, new Set(alternateIds)]));
+  const index = new Map(
+    alternates.map(({ baseId, alternateIds }) => [baseId, new Set(alternateIds)]),
+  );
   for (const { substitutions } of stylisticSets) {
     for (const [baseId, glyphId] of Object.entries(substitutions)) {
       index.set(baseId, (index.get(baseId) ?? new Set<GlyphId>()).add(glyphId));
@@ -114,7 +129,7 @@ export function selectGlyph(font: Font, select: GlyphSelector): ResolvedGlyph {
   return glyph.isMark ? positionMark(font, glyph) : glyph;
 }
 
-export function createGlyphInventory(font: Font): GlyphInventory {
+export function* createGlyphInventory(font: Font): Task<GlyphInventory> {
   const glyphsById = new Map<GlyphId, ResolvedGlyph>();
   const selectors = new Map<GlyphId, GlyphSelector>();
   const addGlyph = (select: GlyphSelector) => {
@@ -129,9 +144,13 @@ export function createGlyphInventory(font: Font): GlyphInventory {
 
   addGlyph((current) => getNotdefGlyph(current.metrics));
   addGlyph((current) => getBlankSpace(resolveCharacter(current, SPACE)));
-  for (const { id } of listSortedGlyphs(font)) addGlyph((current) => resolveGlyph(current, id));
+  for (const batch of splitIntoBatches(listSortedGlyphs(font), GLYPHS_PER_STEP)) {
+    for (const { id } of batch) addGlyph((current) => resolveGlyph(current, id));
+    yield 0;
+  }
   addSaraAmParts(builder);
-  if ([...glyphsById.values()].some(({ isMark, bounds }) => isMark && bounds)) addGlyphsForMarks(builder);
+  if ([...glyphsById.values()].some(({ isMark, bounds }) => isMark && bounds))
+    addGlyphsForMarks(builder);
   addCompositeVariants(builder);
   return { glyphs: [...glyphsById.values()], glyphsById, selectors, forms: builder.forms };
 }

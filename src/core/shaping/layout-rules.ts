@@ -9,7 +9,7 @@ import type { ResolvedGlyph } from '../font/resolved-types';
 import type { Features, Font, FontMetrics, GlyphId } from '../font/types';
 import { computeOnce } from '../runtime/compute-once';
 import { memoizeByIdentity } from '../runtime/memoize';
-import type { Task } from '../runtime/task';
+import { completeTask, scaleProgress, type Task } from '../runtime/task';
 import { buildAttachmentLookups } from './attachment-rules';
 import { selectGlyph } from './glyph-inventory';
 import { getLayoutStructure } from './layout-structure';
@@ -25,14 +25,19 @@ const lastFactories = new WeakMap<
 
 /** Does the work that is independent of kerning. A glyph is resolved when a text first needs it. */
 function createRulesFactory(font: Font): CreateRules {
-  const { selectors, characterMap, scriptTags, substitutions, inheritKerning } = getLayoutStructure(font);
+  const { selectors, characterMap, scriptTags, substitutions, inheritKerning } = completeTask(
+    getLayoutStructure(font),
+  );
   const selectedGlyphs = new Map<GlyphId, ResolvedGlyph>();
   const findGlyph = (glyphId: GlyphId) => {
     const select = selectors.get(glyphId);
-    if (select && !selectedGlyphs.has(glyphId)) selectedGlyphs.set(glyphId, selectGlyph(font, select));
+    if (select && !selectedGlyphs.has(glyphId))
+      selectedGlyphs.set(glyphId, selectGlyph(font, select));
     return selectedGlyphs.get(glyphId);
   };
-  const listGlyphs = computeOnce(() => Array.from(selectors.keys(), (glyphId) => findGlyph(glyphId)!));
+  const listGlyphs = computeOnce(() =>
+    Array.from(selectors.keys(), (glyphId) => findGlyph(glyphId)!),
+  );
   const getAttachmentLookups = computeOnce(() => buildAttachmentLookups(listGlyphs()));
   const getLineMetrics = computeOnce(() => computeLineMetrics(listGlyphs(), font.metrics));
   return memoizeByIdentity((kerning: Font['kerning']) => ({
@@ -76,6 +81,8 @@ export function* buildLayoutRulesInSteps(font: Font): Task<LayoutRules> {
     resolveGlyph(font, id);
     yield (RESOLUTION_PROGRESS * index) / storedGlyphs.length;
   }
+  yield* scaleProgress(getLayoutStructure(font), RESOLUTION_PROGRESS, RESOLUTION_PROGRESS);
+  yield RESOLUTION_PROGRESS;
   const rules = buildLayoutRules(font);
   const hasMarks = rules.glyphs.some(({ isMark, bounds }) => isMark && bounds);
   for (const [index, glyph] of rules.glyphs.entries()) {

@@ -3,6 +3,7 @@ import { SARA_AM } from '../characters/thai';
 import { hasFilledDrawing } from '../font/composition/missing-parts';
 import { resolveGlyph } from '../font/resolve-glyph';
 import type { Features, Font, GlyphId, Kerning } from '../font/types';
+import type { Task } from '../runtime/task';
 import { buildCharacterMap, listScriptTags } from './character-map';
 import { createGlyphInventory, type GlyphInventory } from './glyph-inventory';
 import { createKerningInheritance, type KerningHeir } from './inherit-kerning';
@@ -37,11 +38,16 @@ function listKerningHeirs(features: Features, { forms }: GlyphInventory): Kernin
   return [...variants, ...generated];
 }
 
-function buildStructure(font: Font): LayoutStructure {
- const inventory = createGlyphInventory(font);
+function* buildStructure(font: Font): Task<LayoutStructure> {
+  const inventory = yield* createGlyphInventory(font);
   const characterMap = buildCharacterMap(font, inventory.glyphs);
-  return { selectors: inventory.selectors, characterMap,
-    scriptTags: listScriptTags(characterMap),
+  yield 0;
+  const scriptTags = listScriptTags(characterMap);
+  yield 0;
+  return {
+    selectors: inventory.selectors,
+    characterMap,
+    scriptTags,
     substitutions: buildSubstitutionRules(font.features, inventory, characterMap),
     inheritKerning: createKerningInheritance(listKerningHeirs(font.features, inventory)),
   };
@@ -72,16 +78,22 @@ function hasSameStructure({ font: lastFont, glyphCount }: CacheEntry, font: Font
   return (
     font.metrics === lastFont.metrics &&
     glyphIds.length === glyphCount &&
-    glyphIds.every((id) => font.glyphs[id] === lastFont.glyphs[id] || isShapeEdit(lastFont, font, id))
+    glyphIds.every(
+      (id) => font.glyphs[id] === lastFont.glyphs[id] || isShapeEdit(lastFont, font, id),
+    )
   );
 }
 
-export function getLayoutStructure(font: Font): LayoutStructure {
+export function* getLayoutStructure(font: Font): Task<LayoutStructure> {
   const last = lastStructures.get(font.features);
   const entry =
     last && hasSameStructure(last, font)
       ? { ...last, font }
-      : { font, glyphCount: Object.keys(font.glyphs).length, structure: buildStructure(font) };
+      : {
+          font,
+          glyphCount: Object.keys(font.glyphs).length,
+          structure: yield* buildStructure(font),
+        };
   lastStructures.set(font.features, entry);
   return entry.structure;
 }
