@@ -4,10 +4,9 @@ import { CHARACTER_SET_IDS, type CharacterSet, type CharacterSetId } from './typ
 /** Printable ASCII with typographic punctuation; part of every set that uses Latin letters. */
 const BASIC_LATIN = [...listCodePointRange(0x20, 0x7e), ...listCodePoints('‘’“”–—…€')];
 
-const VIETNAMESE_LETTERS = [
-  ...listBothCases('àáâãèéêìíòóôõùúýăđĩũơư'),
-  ...listCodePointRange(0x1ea0, 0x1ef9),
-];
+/** The lowercase letters that Vietnamese adds to a-z. */
+export const VIETNAMESE_LETTERS =
+  'àáảãạăằắẳẵặâầấẩẫậđèéẻẽẹêềếểễệìíỉĩịòóỏõọôồốổỗộơờớởỡợùúủũụưừứửữựỳýỷỹỵ';
 
 function listBothCases(lowercaseLetters: string): number[] {
   return listCodePoints(lowercaseLetters + lowercaseLetters.toUpperCase());
@@ -47,7 +46,11 @@ export const CHARACTER_SETS: Readonly<Record<CharacterSetId, CharacterSet>> = {
     label: 'Vietnamese',
     description: 'Accents are built for you',
     sample: 'ơ ư ế ặ',
-    codePoints: completeCodePoints([...BASIC_LATIN, ...VIETNAMESE_LETTERS, ...listCodePoints('₫')]),
+    codePoints: completeCodePoints([
+      ...BASIC_LATIN,
+      ...listBothCases(VIETNAMESE_LETTERS),
+      ...listCodePoints('₫'),
+    ]),
   },
   kana: {
     id: 'kana',

@@ -1,3 +1,4 @@
+import { VIETNAMESE_LETTERS } from './character-sets';
 import { listCodePointRange, listCodePoints } from './code-points';
 import { OBSOLETE_THAI } from './thai';
 import type { CharacterSetId } from './types';
@@ -17,7 +18,6 @@ export interface LanguageCoverage {
 }
 
 const ENGLISH_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-const VIETNAMESE_LETTERS = 'àáảãạăằắẳẵặâầấẩẫậđèéẻẽẹêềếểễệìíỉĩịòóỏõọôồốổỗộơờớởỡợùúủũụưừứửữựỳýỷỹỵ';
 const OBSOLETE_CHARACTERS = [...OBSOLETE_THAI, ...listCodePoints('ゎゐゑヮヰヱ')];
 
 function defineLatinLanguage(

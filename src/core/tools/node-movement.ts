@@ -81,7 +81,7 @@ export function moveNodes(
   });
 }
 
-function placeHandle(contour: Contour, index: number, side: HandleSide, target: Point) {
+function moveContourHandle(contour: Contour, index: number, side: HandleSide, target: Point) {
   const nodes = listNodes(contour);
   const node = nodes[index]!;
   if (!node.isSmooth) return { ...node, [side]: target };
@@ -101,7 +101,7 @@ export function moveHandle(
 ): readonly Shape[] {
   return mapSelectedContours(shapes, [address], (contour) => {
     const nodes = listNodes(contour).map((node, index) =>
-      index === address.nodeIndex ? placeHandle(contour, index, side, target) : node,
+      index === address.nodeIndex ? moveContourHandle(contour, index, side, target) : node,
     );
     return joinNodes(nodes, contour.closed);
   });

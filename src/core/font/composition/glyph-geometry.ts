@@ -118,5 +118,3 @@ export function translateGeometry(glyph: ResolvedGlyph, offset: Point): GlyphGeo
     getAnchors: () => mapValues(glyph.anchors, (anchor) => addPoints(anchor, offset)),
   };
 }
-
-export { roundPoint, subtractPoints } from '../../geometry/point-arithmetic';
