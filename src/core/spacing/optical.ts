@@ -5,12 +5,13 @@
 import { KO_KAI } from '../characters/thai';
 import { getThaiConsonantHeight } from '../font/composition/guides';
 import { resolveCharacter } from '../font/resolve-glyph';
-import type { Font, KerningSide } from '../font/types';
+import type { Font, FontMetrics, KerningSide } from '../font/types';
 import { getUnitScale } from '../font/units';
+import type { Outline } from '../geometry/types';
 import { memoizeByIdentity } from '../runtime/memoize';
 import { createKerningProfile, getPolygons, limitSlope, measureBandSpaces } from './bands';
 import { measureSlant } from './slant';
-import type { CharacterTraits, SpacedGlyph, SpacingMethod } from './types';
+import type { CharacterTraits, KerningProfile, SpacedGlyph, SpacingMethod } from './types';
 
 const ZONE_BAND_COUNT = 32;
 /** Units per 1000 em: keeps the zone of a hyphen or a dot from degenerating. */
@@ -41,6 +42,12 @@ interface SideProfile {
   readonly depths: readonly number[];
   readonly bandHeight: number;
 }
+
+/** Outlives an edit, so that kerning one new glyph does not measure all the others again. */
+const lastKerningProfiles = new WeakMap<
+  Outline,
+  { metrics: FontMetrics; shear: number; profile: KerningProfile }
+>();
 
 function computeWhiteDepth({ depths, bandHeight }: SideProfile, maxDepth: number): number {
   if (maxDepth === 0) return 0;
@@ -114,13 +121,21 @@ export function createOpticalMethod(font: Font): SpacingMethod {
       right: computeChange(glyph, 'right', targetGap * unitScale),
     }),
 
-    measureKerningProfile: memoizeByIdentity(({ outline, advanceWidth }: SpacedGlyph) => {
+    measureKerningProfile({ outline, advanceWidth }) {
+      const last = lastKerningProfiles.get(outline);
+      const isCurrent =
+        last?.metrics === font.metrics &&
+        last.shear === slant.shear &&
+        last.profile.advanceWidth === advanceWidth;
+      if (isCurrent) return last.profile;
       const polygons = getPolygons(outline, unitScale);
       const spaces = measureBandSpaces(polygons, advanceWidth, kerningGrid, slant);
       // With the slope limited, one loop over equal bands also finds the diagonal distances.
       const right = limitSlope(spaces.right, kerningGrid.bandHeight);
-      return createKerningProfile({ left: spaces.left, right }, advanceWidth);
-    }),
+      const profile = createKerningProfile({ left: spaces.left, right }, advanceWidth);
+      lastKerningProfiles.set(outline, { metrics: font.metrics, shear: slant.shear, profile });
+      return profile;
+    },
 
     computeKerning(gap, smallerAdvanceWidth, settings) {
       const targetGap = settings.targetGap * unitScale;
