@@ -7,6 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hideMessage } from './message-bar';
 import { ScrollFade } from './scroll-fade';
 import { SheetHeader, SheetHeaderContext } from './sheet-header';
 import { useModalAccessibility } from './sheet-host';
@@ -60,9 +61,12 @@ export function Sheet(props: SheetProps) {
     setShown({ ...shown, isOpen: false });
   }
 
-  // A field behind the sheet would keep the keyboard. The sheet's own fields mount a render later.
   useEffect(() => {
-    if (props.isOpen) Keyboard.dismiss();
+    if (!props.isOpen) return;
+    // A field behind the sheet would keep the keyboard. The sheet's own fields mount a render later.
+    Keyboard.dismiss();
+    // An earlier message would cover the header of a tall sheet.
+    hideMessage();
   }, [props.isOpen]);
 
   const isClosing = shown?.isOpen === false;

@@ -90,6 +90,9 @@ export function ExportScreen() {
           <CheckedRow
             role="switch"
             title="Include colour"
+            subtitle={
+              settings.includesColor ? undefined : 'Off for shared fonts. Install keeps the colour.'
+            }
             isChecked={settings.includesColor}
             onChange={(includesColor) => setSettings({ ...settings, includesColor })}
           />

@@ -8,6 +8,7 @@ import { GlyphTile } from '@/screens/shared/glyph-tile';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useIsNarrow } from '@/ui/use-is-narrow';
 
 interface RuleRowProps {
   readonly font: Font;
@@ -28,6 +29,7 @@ export function RuleRow({
   onPress,
 }: RuleRowProps) {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const isUndrawn = outputIds.some((id) => getGlyphStatus(font, id) === 'empty');
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.row}>
@@ -40,14 +42,16 @@ export function RuleRow({
           <GlyphTile key={id} font={font} glyphId={id} />
         ))}
       </View>
-      <Text
-        variant="caption"
-        color={isUndrawn ? 'warning' : 'textSecondary'}
-        numberOfLines={2}
-        style={styles.detail}
-      >
-        {isUndrawn ? 'Not drawn' : detail}
-      </Text>
+      {(isUndrawn || !isNarrow) && (
+        <Text
+          variant="caption"
+          color={isUndrawn ? 'warning' : 'textSecondary'}
+          numberOfLines={2}
+          style={styles.detail}
+        >
+          {isUndrawn ? 'Not drawn' : detail}
+        </Text>
+      )}
       <ChevronRight size={18} color={colors.textSecondary} />
     </Touchable>
   );

@@ -1,21 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/ui/text';
 import { FieldError } from '@/ui/text-field';
 import { TextInput, type TextInputProps } from '@/ui/text-input';
 import { useColors } from '@/ui/theme';
+import { MAX_BAR_FONT_SCALE } from '@/ui/tokens';
 
 export interface FieldRowProps extends Omit<TextInputProps, 'accessibilityLabel' | 'style'> {
   readonly label: string;
   readonly error?: string | null;
 }
 
-/** A labelled input in a card, with its error below. A multiline input goes below its label. */
+/** A labelled input in a card, with its error below. Long or large text goes below its label. */
 export function FieldRow({ label, error, ...input }: FieldRowProps) {
   const colors = useColors();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const isStacked = input.multiline || hasLargeText;
   return (
     <View>
-      <View style={input.multiline ? styles.stack : styles.row}>
+      <View style={isStacked ? styles.stack : styles.row}>
         <Text aria-hidden style={styles.label}>
           {label}
         </Text>
@@ -23,7 +26,9 @@ export function FieldRow({ label, error, ...input }: FieldRowProps) {
           accessibilityLabel={label}
           returnKeyType={input.multiline ? 'default' : 'done'}
           style={[
-            input.multiline ? styles.multilineInput : styles.input,
+            styles.input,
+            !isStacked && styles.inlineInput,
+            input.multiline && styles.multilineInput,
             error ? { color: colors.negative } : null,
           ]}
           {...input}
@@ -38,21 +43,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   stack: { paddingTop: 14 },
   label: { flexShrink: 1 },
-  input: {
-    flex: 1,
-    minWidth: 96,
-    minHeight: 48,
-    fontSize: 15,
-    fontWeight: '500',
-    textAlign: 'right',
-  },
-  multilineInput: {
-    minHeight: 72,
-    maxHeight: 180,
-    paddingVertical: 8,
-    fontSize: 15,
-    fontWeight: '500',
-    textAlignVertical: 'top',
-  },
+  input: { minHeight: 48, fontSize: 15, fontWeight: '500' },
+  inlineInput: { flex: 1, minWidth: 96, textAlign: 'right' },
+  multilineInput: { minHeight: 72, maxHeight: 180, paddingVertical: 8, textAlignVertical: 'top' },
   error: { marginTop: -4, paddingBottom: 10 },
 });

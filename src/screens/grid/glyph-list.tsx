@@ -9,8 +9,8 @@ import { CELL_GAP, GlyphCell } from './glyph-cell';
 
 const MIN_COLUMN_WIDTH = 70;
 const LIST_PADDING = SCREEN_MARGIN - CELL_GAP / 2;
-/** Lets the last row scroll clear of the Quick draw offer. */
-const BOTTOM_PADDING = 108;
+/** Lets the last row scroll clear of the Quick draw offer, also with large text. */
+const BOTTOM_PADDING = 152;
 
 interface GlyphListProps {
   readonly glyphIds: readonly GlyphId[];

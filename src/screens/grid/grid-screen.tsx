@@ -69,6 +69,8 @@ export function GridScreen() {
     );
   }
 
+  const glyphIds = filterGlyphs(font, filter, query ?? '').map((glyph) => glyph.id);
+
   return (
     <Screen isAboveTabBar>
       {query === null ? (
@@ -85,7 +87,7 @@ export function GridScreen() {
       <GlyphList
         // Each filter starts at the top of its own list.
         key={filter}
-        glyphIds={filterGlyphs(font, filter, query ?? '').map((glyph) => glyph.id)}
+        glyphIds={glyphIds}
         highlightedId={highlightedId}
         emptyState={
           <GridEmptyState
@@ -98,7 +100,7 @@ export function GridScreen() {
         onOpen={openGlyph}
         onShowActions={showGlyphActions}
       />
-      {query === null && <QuickDrawOffer font={font} />}
+      {query === null && glyphIds.length > 0 && <QuickDrawOffer font={font} />}
       <AddCharactersSheet
         isOpen={isAdding}
         font={font}

@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link-2';
 import { View } from 'react-native';
 
 import { PreviewLineView } from '@/screens/family/preview-line';
+import { useServices } from '@/services/services-context';
 import type { ProjectSummary } from '@/store/types';
 import { Card, RowList } from '@/ui/card';
 import { formatCount } from '@/ui/format';
@@ -63,6 +64,7 @@ function ProjectRow({
   onShowActions,
 }: ProjectRowProps) {
   const styles = useStyles();
+  const { haptics } = useServices();
   const showsRing = !useIsNarrow();
   const { preview } = project;
   const label = getProjectLabel(project);
@@ -78,7 +80,10 @@ function ProjectRow({
           styleCount > 1 ? `${details}. One of ${styleCount} linked styles` : details
         }
         onPress={() => onOpen(project)}
-        onLongPress={() => onShowActions(project)}
+        onLongPress={() => {
+          haptics.playFeedback('impact');
+          onShowActions(project);
+        }}
         style={styles.project}
       >
         <View style={styles.preview}>

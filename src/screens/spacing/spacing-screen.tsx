@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Group from 'lucide-react-native/icons/group';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -12,12 +12,12 @@ import { hasAnyDrawing } from '@/core/font/glyph-lookup';
 import { getProjectPath } from '@/screens/shared/navigation';
 import { ProjectHeader } from '@/screens/shared/project-header';
 import { UndoButtons } from '@/screens/shared/undo-buttons';
+import { useScreenBackButton } from '@/screens/shared/use-screen-back-button';
 import { useFont, useFontSelector } from '@/store/session-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Screen, ScreenBody, ScreenFooter } from '@/ui/screen';
-import { useBackButton } from '@/ui/use-back-button';
 
 import { AutoSheet } from './auto-sheet';
 import { ClassesSheet } from './classes-sheet';
@@ -57,7 +57,7 @@ function SpacingTools() {
   const [isEditingText, setIsEditingText] = useState(false);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  useBackButton(isEditingText, () => setIsEditingText(false));
+  useScreenBackButton(isEditingText, () => setIsEditingText(false));
 
   function renderSheetButton(sheet: SheetName, label: string, icon: typeof List) {
     const isAutomatic = icon === WandSparkles;
@@ -127,18 +127,9 @@ function SpacingTools() {
   );
 }
 
-function SpacingContent() {
-  const hasDrawnGlyph = useFontSelector(hasAnyDrawing);
-  return hasDrawnGlyph ? <SpacingTools /> : <EmptySpacing />;
-}
-
-/**
- * A tab stays mounted while hidden. Its content does not: it would reshape the sample after every
- * stroke in the editor, and an unlocked "This pair only" must end when the user leaves.
- */
 export function SpacingScreen() {
-  const isFocused = useIsFocused();
-  return <Screen isAboveTabBar>{isFocused && <SpacingContent />}</Screen>;
+  const hasDrawnGlyph = useFontSelector(hasAnyDrawing);
+  return <Screen isAboveTabBar>{hasDrawnGlyph ? <SpacingTools /> : <EmptySpacing />}</Screen>;
 }
 
 const styles = StyleSheet.create({

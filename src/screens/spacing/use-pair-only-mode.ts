@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { updateSettings } from '@/core/font/settings-edits';
@@ -11,11 +12,14 @@ export interface PairOnlyMode {
   readonly toggleLock: () => void;
 }
 
-/** The lock is saved with the project. Without it, the mode ends when the caller unmounts. */
+/** The lock is saved with the project. Without it, the mode ends when the user leaves the screen. */
 export function usePairOnlyMode(): PairOnlyMode {
   const session = useProjectSession();
   const isLocked = useFontSelector((font) => font.settings.isPairOnlyLocked);
   const [isSwitchedOn, setIsSwitchedOn] = useState(false);
+  const isFocused = useIsFocused();
+  if (isSwitchedOn && !isFocused) setIsSwitchedOn(false);
+
   return {
     isOn: isLocked || isSwitchedOn,
     isLocked,
