@@ -30,6 +30,8 @@ import { getSampleText } from './sample-text';
 
 /** Units per 1000 em. */
 const MAX_TARGET_GAP = 200;
+/** Three lines of text and the padding around them. */
+const PREVIEW_LINE_COUNT = 3.4;
 
 const METHOD_OPTIONS = [
   { value: 'optical', label: 'Optical' },
@@ -112,7 +114,10 @@ function AutoForm({ operationName, onClose }: AutoFormProps) {
         role="img"
         aria-label="Preview"
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={styles.preview}
+        style={[
+          styles.preview,
+          layout && { minHeight: PREVIEW_LINE_COUNT * layout.lineHeight * layout.scale },
+        ]}
       >
         <ScrollView contentContainerStyle={styles.previewContent}>
           {layout && (
