@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ProjectSessionProvider, useProjectSession } from '@/store/session-context';
 
@@ -18,7 +19,9 @@ export function FocusedSession({ children }: { readonly children: ReactNode }) {
     <ProjectSessionProvider
       session={isFocused ? session : { ...session, subscribe: ignoreSubscription }}
     >
-      {children}
+      <View aria-hidden={!isFocused} style={{ flex: 1 }}>
+        {children}
+      </View>
     </ProjectSessionProvider>
   );
 }
