@@ -15,8 +15,6 @@ import { createThemedStyles } from './theme';
 import { MAX_CONTENT_WIDTH, RADII } from './tokens';
 import { useBackButton } from './use-back-button';
 
-export { SheetHost } from './sheet-host';
-
 const SLIDE_ANIMATION = { duration: 240 };
 const TOP_GAP = 12;
 const BACKDROP_OPACITY = 0.45;

@@ -35,7 +35,7 @@ test('every control of every screen has a label, a role and a size of 44 points'
   }
   for (const projectPage of ['install', 'share-image', 'weight'])
     await auditPage(projectPage, 'Back');
-  await auditPage('quick-draw', 'Close');
+  await auditPage('quick-draw', 'Close Quick draw');
   await auditPage(`glyph/${getGlyphId(font, 'g')}`, 'Layers');
   for (const name of TOOL_NAMES) {
     await page.getByRole('radio', { name, exact: true }).tap();

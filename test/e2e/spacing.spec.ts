@@ -180,3 +180,13 @@ test('a font without a drawing offers Quick draw', async ({ page, app }) => {
   await app.tapButton('Draw letters');
   await expect(page).toHaveURL(/quick-draw$/);
 });
+
+test('a typed kerning value goes to its own pair when the selection changes', async ({ app }) => {
+  await app.openProject(createLetterFont(), 'spacing');
+  await app.getField('Kerning').fill('-33');
+  // A dispatched click leaves the field focused, as a tap does on a phone.
+  await app.getButton('Gap between V and A').dispatchEvent('click');
+  await expect(app.getField('Kerning')).toHaveValue('0');
+  await app.tapButton('Gap between A and V');
+  await expect(app.getField('Kerning')).toHaveValue('−33');
+});

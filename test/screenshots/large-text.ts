@@ -1,3 +1,16 @@
+import type { Page } from '@playwright/test';
+
+/** Makes `useWindowDimensions` report 200%; react-native-web has the scale as a literal 1. */
+export async function reportLargeFontScale(page: Page): Promise<void> {
+  await page.route(/\.bundle\?/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replaceAll('fontScale: 1,', 'fontScale: 2,'),
+    });
+  });
+}
+
 /**
  * Imitates a system text size of 200%, which a browser does not apply to react-native-web. Runs in
  * the page, and reads each text's scaling props from its React component.

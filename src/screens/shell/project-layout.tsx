@@ -11,7 +11,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { hideActionMessage } from '@/ui/message-bar';
 import { LoadingState } from '@/ui/progress';
 import { Screen, ScreenBody } from '@/ui/screen';
-import { SheetHost } from '@/ui/sheet';
+import { SheetHost } from '@/ui/sheet-host';
 
 import { STACK_SCREEN_OPTIONS } from './stack-options';
 

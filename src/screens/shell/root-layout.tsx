@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { MessageBarHost } from '@/ui/message-bar';
-import { SheetHost } from '@/ui/sheet';
+import { SheetHost } from '@/ui/sheet-host';
 import { useColors } from '@/ui/theme';
 
 import { SaveFailureBanner } from './save-failure-banner';
