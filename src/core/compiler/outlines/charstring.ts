@@ -4,6 +4,8 @@ import type { ContourPoint, Outline } from '../../geometry/types';
 const MAX_OPERAND_COUNT = 48;
 /** Two operands of three bytes, and an operator. */
 const MAX_POINT_BYTE_COUNT = 7;
+const MAX_ONE_BYTE_MAGNITUDE = 107;
+const ONE_BYTE_BIAS = 139;
 
 const NO_OPERATOR = 0;
 const VMOVETO = 4;
@@ -36,8 +38,8 @@ interface CharstringWriter {
  */
 export function writeInteger(bytes: Uint8Array | number[], offset: number, value: number): number {
   const magnitude = value < 0 ? -value : value;
-  if (magnitude <= 107) {
-    bytes[offset] = value + 139;
+  if (magnitude <= MAX_ONE_BYTE_MAGNITUDE) {
+    bytes[offset] = value + ONE_BYTE_BIAS;
     return offset + 1;
   }
   if (magnitude <= 1131) {
@@ -67,7 +69,11 @@ function writeSegment(
     writer.operandCount = 0;
   }
   for (let index = 0; index < operandCount; index++) {
-    offset = writeInteger(bytes, offset, operands[index]!);
+    const value = operands[index]!;
+    // Most operands take one byte, and a call costs more than writing it.
+    const isOneByte = value >= -MAX_ONE_BYTE_MAGNITUDE && value <= MAX_ONE_BYTE_MAGNITUDE;
+    if (isOneByte) bytes[offset++] = value + ONE_BYTE_BIAS;
+    else offset = writeInteger(bytes, offset, value);
   }
   writer.byteCount = offset;
   writer.operandCount += operandCount;
