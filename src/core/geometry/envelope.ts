@@ -1,4 +1,5 @@
 /** The polygon around a sequence of discs. It may cross itself; its nonzero fill is the stroke. */
+import { clamp } from '../runtime/clamp';
 import type { Disc } from './decimate';
 import { getDistance } from './points';
 import type { Point } from './types';
@@ -26,7 +27,7 @@ interface Flank {
 function createFlank(start: Disc, end: Disc): Flank {
   const distance = getDistance(start, end);
   const radiusSlope = (start.radius - end.radius) / distance;
-  const tilt = Math.asin(Math.max(-1, Math.min(1, radiusSlope)));
+  const tilt = Math.asin(clamp(radiusSlope, -1, 1));
   const heading = Math.atan2(end.y - start.y, end.x - start.x);
   return { heading, tilt, length: distance * Math.cos(tilt) };
 }

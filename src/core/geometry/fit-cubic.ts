@@ -1,4 +1,5 @@
 /** Fits one cubic with given ends and tangents to a polyline. The unknowns are the handle lengths. */
+import { clamp } from '../runtime/clamp';
 import { getDistance, getDistanceToLine, movePointAlong } from './points';
 import { createCubic, evaluateSegment, type CubicSegment } from './segments';
 import type { Point } from './types';
@@ -126,7 +127,7 @@ export function fitCubic(
   const end = points[points.length - 1]!;
   const { length, parameters } = parameterizeByArcLength(points);
   const clampHandle = (handleLength: number) =>
-    Math.min(Math.max(handleLength, MIN_HANDLE_RATIO * length), MAX_HANDLE_RATIO * length);
+    clamp(handleLength, MIN_HANDLE_RATIO * length, MAX_HANDLE_RATIO * length);
   // Close to the best handle length for a circular arc of up to a half turn.
   let startLength = length / 3 + (length - getDistance(start, end)) / 5;
   let endLength = startLength;

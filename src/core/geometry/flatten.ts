@@ -1,3 +1,4 @@
+import { clamp } from '../runtime/clamp';
 import { evaluateSegment, listSegments, type Segment } from './segments';
 import type { Contour, Point } from './types';
 
@@ -5,7 +6,7 @@ import type { Contour, Point } from './types';
 const MAX_STEP_COUNT = 1024;
 
 /** The number of equal parameter steps whose chords stay within `tolerance` (Wang's formula). */
-export function countFlatteningSteps(segment: Segment, tolerance: number): number {
+function countFlatteningSteps(segment: Segment, tolerance: number): number {
   if (segment.kind === 'line') return 1;
   const { start, control1, control2, end } = segment;
   const x1 = start.x - 2 * control1.x + control2.x;
@@ -14,7 +15,7 @@ export function countFlatteningSteps(segment: Segment, tolerance: number): numbe
   const y2 = control1.y - 2 * control2.y + end.y;
   const secondDifference = Math.sqrt(Math.max(x1 * x1 + y1 * y1, x2 * x2 + y2 * y2));
   const stepCount = Math.ceil(Math.sqrt((0.75 * secondDifference) / tolerance));
-  return Math.min(Math.max(stepCount, 1), MAX_STEP_COUNT);
+  return clamp(stepCount, 1, MAX_STEP_COUNT);
 }
 
 /** A polyline within `tolerance` of the connected `segments`, including both of its ends. */

@@ -3,10 +3,12 @@ import { hasDrawing, isSpaceGlyph } from '../font/glyph-lookup';
 import { updateSettings } from '../font/settings-edits';
 import type { Font, Glyph } from '../font/types';
 import { getUnitScale } from '../font/units';
+import { clamp } from '../runtime/clamp';
 import { scaleProgress, type Task } from '../runtime/task';
 import { UserError } from '../runtime/user-error';
 import { autoKernFont } from '../spacing/auto-kern';
 import { autoSpaceFont } from '../spacing/auto-space';
+import { hasAutomaticKerning, KEEP_MANUAL_VALUES } from '../spacing/kept-kerning';
 import { measureStemWidth } from './stem-width';
 import { offsetGlyph } from './weight';
 
@@ -14,7 +16,6 @@ import { offsetGlyph } from './weight';
 const MAX_STEM_GROWTH = 80;
 const MIN_BRUSH_SIZE = 1;
 const MAX_BRUSH_SIZE = 200;
-const KEEP_MANUAL_VALUES = { keepsManualValues: true };
 
 export const MIN_WEIGHT_RATIO = 0.5;
 const MAX_WEIGHT_RATIO = 2;
@@ -67,12 +68,6 @@ export function* restyleGlyphs(
   return putGlyphs(font, restyledGlyphs);
 }
 
-function hasAutomaticKerning({ kerning }: Font): boolean {
-  return Object.values(kerning.pairs).some((row) =>
-    Object.values(row).some((pair) => pair.origin === 'automatic'),
-  );
-}
-
 /** Restyles every glyph, then renews the automatic side bearings and kerning. Manual ones stay. */
 export function* restyleFont(font: Font, restyle: GlyphRestyling): Task<Font> {
   const settings = font.settings.autoSpacing;
@@ -92,6 +87,6 @@ export function* changeWeight(font: Font, weightRatio: number): Task<Font> {
   const { brush } = font.settings;
   const size = Math.round(brush.size + (2 * distance) / getUnitScale(font.metrics));
   return updateSettings(changedFont, {
-    brush: { ...brush, size: Math.min(MAX_BRUSH_SIZE, Math.max(MIN_BRUSH_SIZE, size)) },
+    brush: { ...brush, size: clamp(size, MIN_BRUSH_SIZE, MAX_BRUSH_SIZE) },
   });
 }

@@ -1,18 +1,20 @@
 /** Thickens or thins one glyph. */
 import { getCategory, getScript } from '../characters/properties';
 import { findBaseCodePoint } from '../font/composition/base-character';
-import { createShapes } from '../font/composition/decompose';
 import { getKanaFrame, getThaiConsonantHeight } from '../font/composition/guides';
 import { isSpaceGlyph } from '../font/glyph-lookup';
 import { uniteShapes } from '../font/layer-resolution';
 import { resolveGlyph } from '../font/resolve-glyph';
+import { createShapes, listOpenContours } from '../font/shapes';
 import type { Font, Glyph, Layer } from '../font/types';
 import { getUnitScale } from '../font/units';
 import { splitIntoShapes } from '../geometry/booleans';
 import { getOutlineBounds } from '../geometry/bounds';
 import { measureStrokeWidth } from '../geometry/stroke-width';
-import { createScaling, transformContour, transformPoint } from '../geometry/transform';
-import type { Contour, Outline, Point, Transform } from '../geometry/types';
+import { createScaling, transformOutline, transformPoint } from '../geometry/transform';
+import type { Outline, Point, Transform } from '../geometry/types';
+import { clamp } from '../runtime/clamp';
+import { mapValues } from '../runtime/records';
 import type { Task } from '../runtime/task';
 import { offsetShapes, type ShapeOffset } from './offset-shape';
 import { applyCuttingLayers, transformAttachments } from './reshape';
@@ -82,7 +84,7 @@ function createBodyShift(font: Font, glyph: Glyph): ShiftSelector {
     // An accent rises, which keeps its gap to the letter.
     if (hasAccents && getOutlineBounds(shape)!.yMin > ACCENT_HEIGHT_RATIO * top) return () => 1;
     // The offset takes this shift back at both guides.
-    return (y) => 1 - 2 * Math.min(1, Math.max(0, (y - bottom) / (top - bottom)));
+    return (y) => 1 - 2 * clamp((y - bottom) / (top - bottom), 0, 1);
   };
 }
 
@@ -104,18 +106,9 @@ function planShapeOffset(
   return { contours, warpPoint, distance };
 }
 
-function listOpenContours(layer: Layer): Contour[] {
-  return layer.shapes.flatMap((shape) => shape.contours).filter((contour) => !contour.closed);
-}
-
 /** Moves the anchors that further marks stack on. A name with `_` attaches the mark itself. */
 function shiftStackingAnchors(anchors: Glyph['anchors'], deltaY: number): Glyph['anchors'] {
-  return Object.fromEntries(
-    Object.entries(anchors).map(([name, { x, y }]) => [
-      name,
-      { x, y: name.startsWith('_') ? y : y + deltaY },
-    ]),
-  );
+  return mapValues(anchors, ({ x, y }, name) => ({ x, y: name.startsWith('_') ? y : y + deltaY }));
 }
 
 function widenAdvance(font: Font, glyph: Glyph, distance: number): number {
@@ -146,16 +139,15 @@ export function* offsetGlyph(
     const shapeOffsets = splitIntoShapes(uniteShapes(layer.shapes, unitScale)).map((shape) =>
       planShapeOffset(shape, horizontal, selectShift(shape), shapeDistance, unitScale),
     );
-    const openShapes = listOpenContours(layer).map((contour) => ({
-      contours: [transformContour(contour, horizontal)],
-    }));
+    const openContours = transformOutline(listOpenContours(layer.shapes), horizontal);
     const outline = yield* offsetShapes(shapeOffsets, unitScale * toleranceScale);
-    return { ...layer, shapes: [...createShapes(outline), ...openShapes] };
+    return { ...layer, shapes: createShapes([...outline, ...openContours]) };
   }
 
   const layers: Layer[] = [];
-  for (const layer of applyCuttingLayers(glyph, unitScale).layers)
+  for (const layer of applyCuttingLayers(glyph, unitScale).layers) {
     layers.push(yield* offsetLayer(layer));
+  }
   const movedGlyph = transformAttachments(font, glyph, (part) =>
     getHorizontalTransform(font, part, distance),
   );

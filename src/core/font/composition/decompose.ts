@@ -71,5 +71,3 @@ export function decomposeGlyph(font: Font, glyphId: GlyphId): Font {
     markOffsets: {},
   }));
 }
-
-export { createShapes };
