@@ -26,7 +26,7 @@ const MIN_DRAWN_AREA = 100;
 const SEEDS = [...Array(SEQUENCE_COUNT).keys()];
 
 /** As JSON stores it: without -0, `undefined` and `smooth: false`. */
-function normalize(value) {
+function normalizeValue(value) {
   return JSON.parse(
     JSON.stringify(value, (key, field) => (key === 'smooth' && !field ? undefined : field)),
   );
@@ -96,7 +96,7 @@ async function runSequence(seed) {
 
   await library.flush();
   const storedFont = await createTestLibrary(connection).readFont('test-project');
-  expect(normalize(storedFont)).toEqual(normalize(session.getFont()));
+  expect(normalizeValue(storedFont)).toEqual(normalizeValue(session.getFont()));
   return storedFont;
 }
 
@@ -107,7 +107,7 @@ it.each(SEEDS)(
     const [importedFont] = completeTask(
       readProjectFile(completeTask(writeProjectFile([storedFont]))),
     );
-    expect(normalize(importedFont)).toEqual(normalize(storedFont));
+    expect(normalizeValue(importedFont)).toEqual(normalizeValue(storedFont));
 
     const font = drawCharacter(storedFont, 'Z', [createRectangle(0, 0, 100, 100)]);
     for (const format of ['otf', 'ttf']) {

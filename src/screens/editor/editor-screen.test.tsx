@@ -17,7 +17,7 @@ async function openEditor(font) {
   });
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -38,48 +38,48 @@ it('changes the width with a screen reader', async () => {
 
 it('keeps the undo history of a glyph while another is open', async () => {
   await openEditor(FONT);
-  await press('Select', 'radio');
-  await press('Select all');
-  await press('Flip horizontally');
-  await press('Next glyph');
+  await pressControl('Select', 'radio');
+  await pressControl('Select all');
+  await pressControl('Flip horizontally');
+  await pressControl('Next glyph');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
-  await press('Previous glyph');
+  await pressControl('Previous glyph');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
 });
 
 it('spaces a glyph that is left with a changed drawing', async () => {
   await openEditor(FONT);
-  await press('Select', 'radio');
-  await press('Select all');
-  await press('Nudge right');
-  await press('Next glyph');
-  await press('Previous glyph');
+  await pressControl('Select', 'radio');
+  await pressControl('Select all');
+  await pressControl('Nudge right');
+  await pressControl('Next glyph');
+  await pressControl('Previous glyph');
   expect(screen.getByText(/^Width 4\d\d$/)).toBeOnTheScreen();
 });
 
 it('does not space a glyph that was only looked at', async () => {
   await openEditor(FONT);
-  await press('Next glyph');
-  await press('Previous glyph');
+  await pressControl('Next glyph');
+  await pressControl('Previous glyph');
   expect(screen.getByText('Width 680')).toBeOnTheScreen();
 });
 
 it('offers to show the active layer when it is hidden', async () => {
   await openEditor(createLayeredFont({}, { isVisible: false }));
-  await press('Show Layer 2 to edit it');
+  await pressControl('Show Layer 2 to edit it');
   expect(screen.queryByText('Show Layer 2 to edit it')).toBeNull();
 });
 
 it('offers a way back from a glyph that does not exist', async () => {
   await renderProject(FONT, 'glyph/g0');
-  await press('Back to the glyphs');
+  await pressControl('Back to the glyphs');
   expect(screen).toHavePathname(`/project/${FONT.id}`);
 });
 
 it('refuses a code point that another glyph has', async () => {
   await openEditor(FONT);
-  await press('More');
-  await press('Name and code point');
+  await pressControl('More');
+  await pressControl('Name and code point');
   await fireEvent.changeText(screen.getByLabelText('Code point'), 'U+0042');
   expect(screen.getByText('U+0042 already belongs to “B”.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -87,16 +87,16 @@ it('refuses a code point that another glyph has', async () => {
 
 it('changes the code point', async () => {
   await openEditor(FONT);
-  await press('More');
-  await press('Name and code point');
+  await pressControl('More');
+  await pressControl('Name and code point');
   await fireEvent.changeText(screen.getByLabelText('Code point'), '391');
-  await press('Save');
+  await pressControl('Save');
   expect(screen.getByText('U+0391')).toBeOnTheScreen();
 });
 
 it('opens a new alternate for "Draw another version"', async () => {
   await openEditor(FONT);
-  await press('More');
-  await press('Draw another version');
+  await pressControl('More');
+  await pressControl('Draw another version');
   expect(await screen.findByRole('heading', { name: 'A.alt1' })).toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ export interface GlyphEditor {
   readonly undoScope: UndoScope;
   getState(): EditorState;
   subscribe(listener: () => void): () => void;
-  update(changes: Partial<EditorState>): void;
+  updateState(changes: Partial<EditorState>): void;
   updateToolStates(changes: Partial<ToolStates>): void;
   /** Drops selections and gestures, which belong to one tool and one layer. */
   resetTools(): void;
@@ -78,14 +78,14 @@ export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): Gl
   let state: EditorState = { layerId: null, needsTemplate, ...CLEARED_TOOLS };
   let isFramePending = false;
 
-  function update(changes: Partial<EditorState>): void {
+  function updateState(changes: Partial<EditorState>): void {
     state = { ...state, ...changes };
     listeners.notify();
   }
 
   /** Moves can arrive faster than frames, and one render per frame keeps them from queuing up. */
   function updateForEvent(event: ToolEvent, changes: Partial<EditorState>): void {
-    if (event.type !== 'move') return update(changes);
+    if (event.type !== 'move') return updateState(changes);
     state = { ...state, ...changes };
     if (isFramePending) return;
     isFramePending = true;
@@ -100,9 +100,9 @@ export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): Gl
   }
 
   function applyEdit(edit: FontEdit): void {
-    if (!hasDrawing(getGlyph(session.getFont(), glyphId))) update({ needsTemplate: true });
+    if (!hasDrawing(getGlyph(session.getFont(), glyphId))) updateState({ needsTemplate: true });
     session.applyEdit(edit, undoScope);
-    update({ previewFont: null });
+    updateState({ previewFont: null });
   }
 
   function editGlyph(edit: (glyph: Glyph) => Glyph): void {
@@ -149,11 +149,11 @@ export function createGlyphEditor(session: ProjectSession, glyphId: GlyphId): Gl
     undoScope,
     getState: () => state,
     subscribe: listeners.subscribe,
-    update,
-    updateToolStates: (changes) => update({ toolStates: { ...state.toolStates, ...changes } }),
-    resetTools: () => update(CLEARED_TOOLS),
-    activateLayer: (layerId) => update({ ...CLEARED_TOOLS, layerId }),
-    previewEdit: (edit) => update({ previewFont: edit(session.getFont()) }),
+    updateState,
+    updateToolStates: (changes) => updateState({ toolStates: { ...state.toolStates, ...changes } }),
+    resetTools: () => updateState(CLEARED_TOOLS),
+    activateLayer: (layerId) => updateState({ ...CLEARED_TOOLS, layerId }),
+    previewEdit: (edit) => updateState({ previewFont: edit(session.getFont()) }),
     applyEdit,
     editGlyph,
     setShapes,

@@ -31,7 +31,7 @@ function IdentityForm({ editor, onClose }: IdentityFormProps) {
     codePoint === null ? syntaxError : validateCodePoint(font, glyph.id, codePoint);
   const isValid = nameError === null && codePointError === null;
 
-  function save() {
+  function saveIdentity() {
     if (!isValid) return;
     editor.applyEdit((current) =>
       setGlyphCodePoint(renameGlyph(current, glyph.id, name), glyph.id, codePoint),
@@ -47,7 +47,7 @@ function IdentityForm({ editor, onClose }: IdentityFormProps) {
           value={nameText}
           error={nameError}
           onChangeText={setNameText}
-          onSubmitEditing={save}
+          onSubmitEditing={saveIdentity}
           autoCapitalize="none"
           autoCorrect={false}
         />
@@ -61,13 +61,13 @@ function IdentityForm({ editor, onClose }: IdentityFormProps) {
               : `Typing “${getDisplayCharacter(codePoint)}” shows this glyph.`
           }
           onChangeText={setCodePointText}
-          onSubmitEditing={save}
+          onSubmitEditing={saveIdentity}
           autoCapitalize="characters"
           autoCorrect={false}
         />
       </SheetBody>
       <SheetFooter>
-        <Button label="Save" isDisabled={!isValid} onPress={save} />
+        <Button label="Save" isDisabled={!isValid} onPress={saveIdentity} />
       </SheetFooter>
     </>
   );

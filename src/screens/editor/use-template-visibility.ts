@@ -13,7 +13,7 @@ export function useTemplateVisibility(
 
   function setVisibility(isVisible: boolean) {
     setSettings({ isTemplateVisible: isVisible });
-    editor.update({ needsTemplate: isVisible });
+    editor.updateState({ needsTemplate: isVisible });
   }
 
   return [isTemplateVisible && (needsTemplate || !hasDrawing(glyph)), setVisibility];

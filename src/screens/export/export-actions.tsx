@@ -37,7 +37,7 @@ export function ExportActions({ font, settings, onShared }: ExportActionsProps) 
   const services = useServices();
   const { progress, run, cancel } = useTaskRunner();
 
-  async function share() {
+  async function shareSelectedFormat() {
     const compiledFont = await run(
       (options) => shareFont(services, font, settings, options),
       'Couldn’t share the font',
@@ -69,7 +69,7 @@ export function ExportActions({ font, settings, onShared }: ExportActionsProps) 
           size="medium"
           icon={Share}
           isDisabled={progress !== null}
-          onPress={() => void share()}
+          onPress={() => void shareSelectedFormat()}
           style={styles.shareButton}
         />
         <ShareProjectButton style={styles.shareButton} />

@@ -59,7 +59,7 @@ function AddStyleForm({ source, onClose, onAdded }: AddStyleFormProps) {
     setNameError(null);
   }
 
-  function add() {
+  function submitStyle() {
     const error = validateLinkedStyleName(styleName, usedNames);
     setNameError(error);
     if (error) return;
@@ -127,7 +127,7 @@ function AddStyleForm({ source, onClose, onAdded }: AddStyleFormProps) {
         </View>
       </SheetBody>
       <SheetFooter>
-        <Button label="Add style" isBusy={isBusy} onPress={add} />
+        <Button label="Add style" isBusy={isBusy} onPress={submitStyle} />
       </SheetFooter>
     </>
   );

@@ -19,7 +19,7 @@ export function ShareFamilyFontsRow({ format, includesColor }: Omit<FamilyExport
   const styleNames = useFamilyStyles(familyId).map(({ styleName }) => styleName);
   const { progress, run, cancel } = useTaskRunner();
 
-  function share() {
+  function startSharing() {
     void run(
       (options) =>
         shareFamilyFonts(library, services, { familyId, format, includesColor }, options),
@@ -35,7 +35,7 @@ export function ShareFamilyFontsRow({ format, includesColor }: Omit<FamilyExport
       title="Share all fonts"
       subtitle={`${formatList(styleNames)} as ${format.toUpperCase()}, in one zip`}
       hasChevron
-      onPress={share}
+      onPress={startSharing}
     />
   );
 }

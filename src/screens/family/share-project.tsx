@@ -43,7 +43,7 @@ function ShareChoices({
   const { progress, run, cancel } = useTaskRunner();
   const styleIds = useFamilyStyles(project.familyId).map(({ id }) => id);
 
-  function share(projectIds: readonly ProjectId[]) {
+  function shareStyles(projectIds: readonly ProjectId[]) {
     void run(async (options) => {
       await shareProjectFile(library, services, projectIds, options);
       onClose();
@@ -64,16 +64,24 @@ function ShareChoices({
         )}
         {progress === null && styleIds.length > 1 && (
           <>
-            <Button label="Share the whole family" icon={Package} onPress={() => share(styleIds)} />
+            <Button
+              label="Share the whole family"
+              icon={Package}
+              onPress={() => shareStyles(styleIds)}
+            />
             <Button
               label={`Share ${project.styleName} only`}
               variant="secondary"
-              onPress={() => share([project.id])}
+              onPress={() => shareStyles([project.id])}
             />
           </>
         )}
         {progress === null && styleIds.length <= 1 && (
-          <Button label="Share project file" icon={Package} onPress={() => share([project.id])} />
+          <Button
+            label="Share project file"
+            icon={Package}
+            onPress={() => shareStyles([project.id])}
+          />
         )}
       </SheetFooter>
     </>

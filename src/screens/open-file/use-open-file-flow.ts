@@ -55,7 +55,7 @@ export function useOpenFileFlow(file: PickedFile) {
   const isSavingRef = useRef(false);
 
   /** Shows the progress of `work`, then passes on its result, unless it was cancelled. */
-  function read<Result>(
+  function runReadStep<Result>(
     label: string,
     work: (options: RunTaskOptions) => Promise<Result>,
     onResult: (result: Result) => void,
@@ -76,7 +76,7 @@ export function useOpenFileFlow(file: PickedFile) {
     );
   }
 
-  function save(fonts: readonly Font[]): void {
+  function saveFonts(fonts: readonly Font[]): void {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     setStep({ type: 'saving' });
@@ -99,7 +99,7 @@ export function useOpenFileFlow(file: PickedFile) {
   function readMasters(selection: MasterSelection): void {
     const label = 'Reading the glyphs…';
     setStep({ type: 'reading', label, progress: 0 });
-    read(
+    runReadStep(
       label,
       (options) => readChosenMasters(services, selection.source, selection.masters, options),
       (result) => setStep({ type: 'summary', selection, result }),
@@ -111,11 +111,11 @@ export function useOpenFileFlow(file: PickedFile) {
   }
 
   const openFile = useEffectEvent(() =>
-    read(
+    runReadStep(
       READING_FILE_LABEL,
       (options) => openPickedFile(services, file, options),
       (opened) => {
-        if (opened.type === 'project') return save(opened.fonts);
+        if (opened.type === 'project') return saveFonts(opened.fonts);
         if (opened.type === 'drawing') return setStep(opened);
         const selection = { source: opened.source, masters: opened.source.masters };
         if (selection.masters.length > MAX_UNASKED_MASTER_COUNT) chooseMasters(selection);
@@ -128,5 +128,5 @@ export function useOpenFileFlow(file: PickedFile) {
     return () => controllerRef.current?.abort();
   }, []);
 
-  return { step, chooseMasters, readMasters, save };
+  return { step, chooseMasters, readMasters, save: saveFonts };
 }

@@ -37,7 +37,7 @@ function NewProjectForm({ onCreated }: Pick<NewProjectSheetProps, 'onCreated'>) 
   const form = useNameForm({ familyName: '', styleName: DEFAULT_STYLE_NAME }, []);
   const [characterSets, setCharacterSets] = useState<readonly CharacterSetId[]>(['latin']);
 
-  function create() {
+  function submitProject() {
     const names = form.validate();
     if (!names || characterSets.length === 0) return;
     submit(
@@ -62,7 +62,7 @@ function NewProjectForm({ onCreated }: Pick<NewProjectSheetProps, 'onCreated'>) 
         {characterSets.length === 0 && (
           <FieldError message="Choose at least one character set." style={styles.setError} />
         )}
-        <Button label="Create" isBusy={isBusy} onPress={create} />
+        <Button label="Create" isBusy={isBusy} onPress={submitProject} />
       </SheetFooter>
     </>
   );

@@ -42,7 +42,7 @@ export function ProjectActionSheets({
   const getTarget = (kind: ActionKind) => (action?.kind === kind ? action.project : null);
   const closeAction = () => setAction(null);
 
-  function duplicate(project: ProjectSummary) {
+  function startDuplication(project: ProjectSummary) {
     duplicateProject(library, services, project.id).then(
       (copy) => showMessage({ tone: 'success', title: `Duplicated as “${copy.familyName}”` }),
       (error: unknown) => showError(error, 'Couldn’t duplicate the font'),
@@ -53,7 +53,7 @@ export function ProjectActionSheets({
     const start = (kind: ActionKind) => () => setAction({ kind, project });
     return [
       { label: 'Rename', icon: Pencil, onPress: start('rename') },
-      { label: 'Duplicate', icon: Copy, onPress: () => duplicate(project) },
+      { label: 'Duplicate', icon: Copy, onPress: () => startDuplication(project) },
       {
         label: 'Add a style',
         description: 'Bold, Italic or your own',

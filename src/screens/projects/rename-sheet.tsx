@@ -37,7 +37,7 @@ function RenameForm({
     siblings.map(({ styleName }) => styleName),
   );
 
-  function save() {
+  function saveNames() {
     const names = form.validate();
     if (names)
       submit(
@@ -55,7 +55,7 @@ function RenameForm({
         />
       </SheetBody>
       <SheetFooter>
-        <Button label="Save" isBusy={isBusy} onPress={save} />
+        <Button label="Save" isBusy={isBusy} onPress={saveNames} />
       </SheetFooter>
     </>
   );

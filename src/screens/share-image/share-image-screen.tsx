@@ -68,7 +68,7 @@ export function ShareImageScreen() {
   const image = layoutMessage(useDeferredValue(message));
   const { missingCharacters } = image;
 
-  function share() {
+  function shareCurrentImage() {
     void run(
       (options) => shareTextImage(services, font, layoutMessage(message), colors, format, options),
       'Couldn’t share the image',
@@ -136,7 +136,7 @@ export function ShareImageScreen() {
             label={`Share ${format.toUpperCase()}`}
             icon={Share}
             isDisabled={image.frame === null || progress !== null}
-            onPress={share}
+            onPress={shareCurrentImage}
           />
         )}
       </ScreenFooter>

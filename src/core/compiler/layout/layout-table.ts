@@ -66,7 +66,7 @@ function concatenateWords(parts: readonly Words[]): Words {
   return ([] as Words).concat(...parts);
 }
 
-function sum(values: readonly number[]): number {
+function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -76,8 +76,9 @@ function sum(values: readonly number[]): number {
  */
 function packLookupList(lookups: readonly Lookup[], extensionType: number): Words {
   const subtables = lookups.flatMap((lookup) => lookup.subtables);
-  const headersEnd = 1 + lookups.length + sum(lookups.map(countHeaderWords));
-  const usesExtensions = 2 * (headersEnd + sum(subtables.map(({ length }) => length))) > MAX_UINT16;
+  const headersEnd = 1 + lookups.length + sumValues(lookups.map(countHeaderWords));
+  const usesExtensions =
+    2 * (headersEnd + sumValues(subtables.map(({ length }) => length))) > MAX_UINT16;
   const lookupOffsets: number[] = [];
   const headers: number[] = [];
   const extensions: number[] = [];

@@ -15,7 +15,7 @@ const STROKE_GLYPH = {
 };
 const PATH_GLYPH = { character: 'I', path: 'M80 0H180V700H80Z', advanceWidth: 260 };
 
-function replay(fields) {
+function replayFields(fields) {
   const recording = { familyName: 'Recorded', characterSets: ['latin'], glyphs: [], ...fields };
   return replayRecording(parseRecording(JSON.stringify(recording)), 'recorded', 0);
 }
@@ -25,17 +25,20 @@ function resolveCharacter(font, character) {
 }
 
 it('outlines a stroke with the recorded brush size', () => {
-  const { bounds } = resolveCharacter(replay({ brush: { size: 40 }, glyphs: [STROKE_GLYPH] }), 'l');
+  const { bounds } = resolveCharacter(
+    replayFields({ brush: { size: 40 }, glyphs: [STROKE_GLYPH] }),
+    'l',
+  );
   expect(bounds.xMax - bounds.xMin).toBeCloseTo(40, 0);
 });
 
 it('spaces a drawn glyph', () => {
-  const { bounds } = resolveCharacter(replay({ glyphs: [STROKE_GLYPH] }), 'l');
+  const { bounds } = resolveCharacter(replayFields({ glyphs: [STROKE_GLYPH] }), 'l');
   expect(bounds.xMin).toBeLessThan(100);
 });
 
 it('keeps the position and advance of a path', () => {
-  expect(resolveCharacter(replay({ glyphs: [PATH_GLYPH] }), 'I')).toMatchObject({
+  expect(resolveCharacter(replayFields({ glyphs: [PATH_GLYPH] }), 'I')).toMatchObject({
     advanceWidth: 260,
     bounds: { xMin: 80, xMax: 180 },
   });
@@ -43,18 +46,18 @@ it('keeps the position and advance of a path', () => {
 
 it('adds a character outside the sets', () => {
   expect(
-    resolveCharacter(replay({ glyphs: [{ ...PATH_GLYPH, character: '😀' }] }), '😀').status,
+    resolveCharacter(replayFields({ glyphs: [{ ...PATH_GLYPH, character: '😀' }] }), '😀').status,
   ).toBe('drawn');
 });
 
 it('cycles a repeated character as an alternate', () => {
-  const { features, glyphs } = replay({ glyphs: [STROKE_GLYPH, STROKE_GLYPH] });
+  const { features, glyphs } = replayFields({ glyphs: [STROKE_GLYPH, STROKE_GLYPH] });
   expect(features.cyclesAlternates).toBe(true);
   expect(features.alternates[0].alternateIds.map((id) => glyphs[id].name)).toEqual(['l.alt1']);
 });
 
 it('keeps recorded kerning', () => {
-  const font = replay({ glyphs: [PATH_GLYPH, STROKE_GLYPH], kerning: [['I', 'l', -20]] });
+  const font = replayFields({ glyphs: [PATH_GLYPH, STROKE_GLYPH], kerning: [['I', 'l', -20]] });
   expect(
     getKerningValue(font.kerning, resolveCharacter(font, 'I').id, resolveCharacter(font, 'l').id),
   ).toBe(-20);
@@ -67,7 +70,7 @@ it.each([
   [{ characterSets: ['greek'] }, 'characterSets.0'],
   [{ metrics: { descender: 50 } }, 'Descender'],
 ])('refuses %j, naming the cause', (fields, cause) => {
-  expect(() => replay(fields)).toThrow(
+  expect(() => replayFields(fields)).toThrow(
     expect.objectContaining({ name: 'UserError', advice: expect.stringContaining(cause) }),
   );
 });

@@ -4,7 +4,7 @@ import { convertFeatures } from './convert-features';
 const NAMES = 'a b c f i f_f f_i f_f_i a.alt b.alt c.alt a.alt2 a-cy'.split(' ');
 
 /** Each glyph's ID is its name. */
-function convert(code) {
+function convertCode(code) {
   const notes = new Map();
   const glyphs = new Map(NAMES.map((name) => [name, { id: name }]));
   const features = completeTask(convertFeatures(code, glyphs, notes));
@@ -12,7 +12,7 @@ function convert(code) {
 }
 
 const listLigatures = (code) =>
-  convert(code).ligatures.map((one) => `${one.componentIds.join(' ')} > ${one.glyphId}`);
+  convertCode(code).ligatures.map((one) => `${one.componentIds.join(' ')} > ${one.glyphId}`);
 
 it.each([
   ['a plain rule', 'feature liga { sub f i by f_i; } liga;'],
@@ -32,7 +32,7 @@ it.each([
     'feature liga { sub f i by f_i; } liga; feature clig { sub f i by f_i; } clig;',
   ],
 ])('reads a ligature from %s', (_, code) => {
-  expect([listLigatures(code), convert(code).omitted]).toEqual([['f i > f_i'], []]);
+  expect([listLigatures(code), convertCode(code).omitted]).toEqual([['f i > f_i'], []]);
 });
 
 it('expands the classes of a ligature', () => {
@@ -51,7 +51,7 @@ it('spells out a ligature that builds on another', () => {
 
 it('merges the single and alternate substitutions of salt', () => {
   expect(
-    convert('feature salt { sub a by a.alt; sub a from [a.alt a.alt2]; } salt;').alternates,
+    convertCode('feature salt { sub a by a.alt; sub a from [a.alt a.alt2]; } salt;').alternates,
   ).toEqual([{ baseId: 'a', alternateIds: ['a.alt', 'a.alt2'] }]);
 });
 
@@ -60,7 +60,7 @@ it('reads a stylistic set with ranges and its name', () => {
     featureNames { name 1 "Mac"; name 3 1 0x409 "Caf\\00e9; #1"; };
     sub [a-c] by [a.alt - c.alt];
   } ss03;`;
-  expect(convert(code).stylisticSets).toEqual([
+  expect(convertCode(code).stylisticSets).toEqual([
     { number: 3, label: 'Café; #1', substitutions: { a: 'a.alt', b: 'b.alt', c: 'c.alt' } },
   ]);
 });
@@ -73,16 +73,16 @@ it.each([
   ['a one-to-many rule', 'sub f_i by f i;'],
   ['nine components', 'sub a a a a a a a a a by f_i;'],
 ])('reports %s as a part of liga that is left out', (_, rule) => {
-  const { ligatures, omitted } = convert(`feature liga { sub f f by f_f; ${rule} } liga;`);
+  const { ligatures, omitted } = convertCode(`feature liga { sub f f by f_f; ${rule} } liga;`);
   expect([ligatures.length, omitted]).toEqual([1, ['part of liga']]);
 });
 
 it('reports features that the model cannot express', () => {
   const code = 'feature dlig { sub f i by f_i; } dlig; feature kern { pos a b -5; } kern;';
-  expect(convert(code)).toMatchObject({ ligatures: [], omitted: ['dlig', 'kern'] });
+  expect(convertCode(code)).toMatchObject({ ligatures: [], omitted: ['dlig', 'kern'] });
 });
 
 it('refuses classes that double each other', () => {
   const classes = Array.from({ length: 40 }, () => '@x = [@x @x];');
-  expect(() => convert(`@x = [a]; ${classes.join('')}`)).toThrow('too many rules');
+  expect(() => convertCode(`@x = [a]; ${classes.join('')}`)).toThrow('too many rules');
 });

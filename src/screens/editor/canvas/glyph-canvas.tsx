@@ -81,7 +81,7 @@ function MeasuredCanvas({
   const verticalMargin = Math.min(MAX_VERTICAL_MARGIN, (size.height - coveredHeight) / 10);
   const bottomInset =
     showsAdvance && !isCovered ? CONTROLS_HEIGHT : coveredHeight + verticalMargin / 2;
-  const { viewport, settledZoom, isFitted, settleZoom, refit } = useViewport({
+  const { viewport, settledZoom, isFitted, settleZoom, refitView } = useViewport({
     glyphId: glyph.id,
     advanceWidth: glyph.advanceWidth,
     bounds: getViewBounds(font, glyph),
@@ -131,7 +131,7 @@ function MeasuredCanvas({
           icon={Scan}
           ground="fill"
           accessibilityLabel="Fit to screen"
-          onPress={refit}
+          onPress={refitView}
           style={styles.fitButton}
         />
       )}

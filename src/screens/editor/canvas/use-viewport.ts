@@ -28,13 +28,13 @@ export function useViewport({ glyphId, advanceWidth, bounds, size, insets }: Vie
   const currentFit = { fitKey, advanceWidth, viewport: fittedViewport };
   const [fit, setFit] = useState(currentFit);
 
-  function refit() {
+  function refitView() {
     setFit(currentFit);
     setPinchedZoom(null);
   }
   // A new width could put an edge out of reach, but a user who has zoomed keeps their view.
   const hasNewWidth = pinchedZoom === null && fit.advanceWidth !== advanceWidth;
-  if (fit.fitKey !== fitKey || hasNewWidth) refit();
+  if (fit.fitKey !== fitKey || hasNewWidth) refitView();
 
   const shownGlyphId = useRef(glyphId);
   const showViewport = useEffectEvent((target: Viewport) => {
@@ -50,6 +50,6 @@ export function useViewport({ glyphId, advanceWidth, bounds, size, insets }: Vie
     settledZoom: pinchedZoom ?? fit.viewport.zoom,
     isFitted: pinchedZoom === null,
     settleZoom: setPinchedZoom,
-    refit,
+    refitView,
   };
 }

@@ -33,7 +33,7 @@ function CoordinatesForm({ position, onChange }: CoordinatesProps) {
   const [texts, setTexts] = useState({ x: String(rounded.x), y: String(rounded.y) });
   const isValid = AXES.every((axis) => validateCoordinate(texts[axis]) === null);
 
-  function submit() {
+  function submitPosition() {
     if (isValid) onChange({ x: parseInteger(texts.x)!, y: parseInteger(texts.y)! });
   }
 
@@ -48,7 +48,7 @@ function CoordinatesForm({ position, onChange }: CoordinatesProps) {
               value={texts[axis]}
               error={validateCoordinate(texts[axis])}
               onChangeText={(text) => setTexts({ ...texts, [axis]: text })}
-              onSubmitEditing={submit}
+              onSubmitEditing={submitPosition}
               keyboardType={SIGNED_NUMBER_KEYBOARD}
               selectTextOnFocus
               style={styles.field}
@@ -57,7 +57,7 @@ function CoordinatesForm({ position, onChange }: CoordinatesProps) {
         </View>
       </SheetBody>
       <SheetFooter>
-        <Button label="Move" isDisabled={!isValid} onPress={submit} />
+        <Button label="Move" isDisabled={!isValid} onPress={submitPosition} />
       </SheetFooter>
     </>
   );

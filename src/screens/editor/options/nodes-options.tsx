@@ -25,21 +25,21 @@ function useNodeSelection(editor: GlyphEditor) {
   const selectedNodes = locateNodes(shapes, storedSelection);
   const selection = selectedNodes.map(({ address }) => address);
 
-  function commit(editedShapes: readonly Shape[], newSelection: readonly NodeAddress[]) {
+  function commitShapes(editedShapes: readonly Shape[], newSelection: readonly NodeAddress[]) {
     editor.setShapes(editedShapes);
     editor.updateToolStates({ nodes: { selection: newSelection, gesture: null } });
   }
 
-  function simplify() {
+  function simplifySelection() {
     const simplified = simplifyShapes(shapes, selection, unitScale);
     if (simplified === shapes)
       return showMessage({ title: 'No node can go without changing the shape' });
     const removedCount = listAllNodes(shapes).length - listAllNodes(simplified).length;
-    commit(simplified, []);
+    commitShapes(simplified, []);
     showMessage({ tone: 'success', title: `Removed ${formatCount(removedCount, 'node')}` });
   }
 
-  return { shapes, selectedNodes, selection, commit, simplify };
+  return { shapes, selectedNodes, selection, commit: commitShapes, simplify: simplifySelection };
 }
 
 /** Follows the drag, so that the numbers change as the node moves. */

@@ -33,7 +33,7 @@ export function SelectOptions({ editor }: EditorProps) {
   const selectedShapes = listSelectedShapes(shapes, selection);
   const clipboard = useShapeClipboard();
 
-  function commit(result: ShapeEditResult) {
+  function commitResult(result: ShapeEditResult) {
     editor.setShapes(result.shapes);
     editor.updateToolStates({ select: { selection: result.selection, gesture: null } });
   }
@@ -43,7 +43,7 @@ export function SelectOptions({ editor }: EditorProps) {
       icon={ClipboardPaste}
       accessibilityLabel="Paste"
       isDisabled={!clipboard || !layer.isVisible}
-      onPress={() => clipboard && commit(pasteShapes(shapes, clipboard, unitScale))}
+      onPress={() => clipboard && commitResult(pasteShapes(shapes, clipboard, unitScale))}
     />
   );
   if (selectedShapes.length === 0) {
@@ -53,7 +53,7 @@ export function SelectOptions({ editor }: EditorProps) {
         <OptionPill
           accessibilityLabel="Select all"
           isDisabled={shapes.length === 0}
-          onPress={() => commit({ shapes, selection: shapes.map((_, index) => index) })}
+          onPress={() => commitResult({ shapes, selection: shapes.map((_, index) => index) })}
         />
         {pasteButton}
       </OptionBar>
@@ -91,14 +91,14 @@ export function SelectOptions({ editor }: EditorProps) {
       <IconButton
         icon={CopyPlus}
         accessibilityLabel="Duplicate"
-        onPress={() => commit(duplicateShapes(shapes, selection, unitScale))}
+        onPress={() => commitResult(duplicateShapes(shapes, selection, unitScale))}
       />
       <IconButton icon={Copy} accessibilityLabel="Copy" onPress={copySelection} />
       {pasteButton}
       <IconButton
         icon={Trash}
         accessibilityLabel="Delete"
-        onPress={() => commit({ shapes: deleteShapes(shapes, selection), selection: [] })}
+        onPress={() => commitResult({ shapes: deleteShapes(shapes, selection), selection: [] })}
       />
     </ScrollingOptionBar>
   );

@@ -25,7 +25,7 @@ export function AdditiveSelectionToggle({ editor }: EditorProps) {
       icon={SquareDashedMousePointer}
       accessibilityLabel="Select several"
       isOn={isSelectionAdditive}
-      onPress={() => editor.update({ isSelectionAdditive: !isSelectionAdditive })}
+      onPress={() => editor.updateState({ isSelectionAdditive: !isSelectionAdditive })}
     />
   );
 }
