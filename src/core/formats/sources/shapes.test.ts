@@ -19,6 +19,53 @@ it('keeps the contour order when a contour lies between an outer contour and its
   expect(groupIntoShapes([outer, bar, counter])).toEqual([{ contours: [outer, bar, counter] }]);
 });
 
+function createPolygon(coordinates) {
+  return { closed: true, points: coordinates.map(([x, y]) => ({ x, y, type: 'on' })) };
+}
+
+it('keeps the two self-intersecting contours of a figure 8 in one shape', () => {
+  const contours = [
+    createPolygon([
+      [0, 0],
+      [100, 0],
+      [30, 180],
+      [70, 180],
+    ]),
+    createPolygon([
+      [100, 200],
+      [0, 200],
+      [70, 20],
+      [30, 20],
+    ]),
+  ];
+  expect(groupIntoShapes(contours)).toEqual([{ contours }]);
+});
+
+it('separates overlapping contours that repeat a point', () => {
+  const triangle = createPolygon([
+    [0, 0],
+    [100, 0],
+    [100, 0],
+    [100, 100],
+  ]);
+  expect(groupIntoShapes([triangle, bar])).toEqual([{ contours: [triangle] }, { contours: [bar] }]);
+});
+
+it('fills the same points as the nonzero rule when contours intersect themselves', () => {
+  const random = createRandom(3);
+  const pickCoordinate = () => 10 * pickInteger(random, 0, 10);
+  for (let index = 0; index < 500; index++) {
+    const contours = [4, 5].map((length) =>
+      createPolygon(Array.from({ length }, () => [pickCoordinate(), pickCoordinate()])),
+    );
+    const shapes = groupIntoShapes(contours);
+    const points = Array.from({ length: 20 }, () => ({ x: random() * 100, y: random() * 100 }));
+    expect(
+      points.map((point) => shapes.some((shape) => isPointInOutline(shape.contours, point, 1))),
+    ).toEqual(points.map((point) => isPointInOutline(contours, point, 1)));
+  }
+});
+
 it('fills the same points as the nonzero rule over all contours', () => {
   const random = createRandom(2);
   for (let index = 0; index < 200; index++) {

@@ -5,6 +5,7 @@
 import type { Shape } from '../../font/types';
 import { doBoundsOverlap, getPointBounds } from '../../geometry/bounds';
 import type { Bounds, Contour } from '../../geometry/types';
+import { canSelfIntersect } from './self-intersection';
 
 export interface ContourExtent {
   /** Of the control points. */
@@ -33,7 +34,7 @@ export function getOuterExtent(contours: readonly Contour[]): ContourExtent | un
   return outer;
 }
 
-/** Whether the contours could cancel each other under the nonzero rule. */
+/** Whether two contours that do not intersect themselves could cancel under the nonzero rule. */
 export function canCancel(first: ContourExtent, second: ContourExtent): boolean {
   return first.area * second.area < 0 && doBoundsOverlap(first.bounds, second.bounds);
 }
@@ -45,13 +46,26 @@ export function canCancel(first: ContourExtent, second: ContourExtent): boolean 
 export function groupIntoShapes(contours: readonly Contour[]): Shape[] {
   if (contours.length < 2) return contours.length === 0 ? [] : [{ contours }];
   const extents = contours.map(getContourExtent);
+  const selfIntersections: boolean[] = [];
+  const isSelfIntersecting = (index: number) =>
+    (selfIntersections[index] ??= canSelfIntersect(contours[index]!));
+
+  /** The sign of the area says nothing about a contour that winds in both directions. */
+  function mustShareShape(firstIndex: number, secondIndex: number): boolean {
+    const first = extents[firstIndex]!;
+    const second = extents[secondIndex]!;
+    if (!doBoundsOverlap(first.bounds, second.bounds)) return false;
+    if (canCancel(first, second)) return true;
+    return isSelfIntersecting(firstIndex) || isSelfIntersecting(secondIndex);
+  }
+
   const shapes: Shape[] = [];
   let startIndex = 0;
   let endIndex = 0;
-  extents.forEach((extent, index) => {
+  contours.forEach((_, index) => {
     endIndex = Math.max(endIndex, index);
     for (let otherIndex = endIndex + 1; otherIndex < extents.length; otherIndex++) {
-      if (canCancel(extent, extents[otherIndex]!)) endIndex = otherIndex;
+      if (mustShareShape(index, otherIndex)) endIndex = otherIndex;
     }
     if (index < endIndex) return;
     shapes.push({ contours: contours.slice(startIndex, index + 1) });
