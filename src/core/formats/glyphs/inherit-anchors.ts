@@ -10,15 +10,31 @@ function isAttaching(anchors: readonly SourceAnchor[]): boolean {
   return anchors.some(({ name }) => name.startsWith('_'));
 }
 
+/** An attached mark replaces the anchor that it occupies, so that the next mark stacks on it. */
+function stackMark(
+  anchorsByName: Map<string, SourceAnchor>,
+  markAnchors: readonly SourceAnchor[],
+  chosenName: string | undefined,
+): void {
+  for (const anchor of markAnchors) {
+    const isStacking = markAnchors.some(({ name }) => name === `_${anchor.name}`);
+    const name = chosenName ?? anchor.name;
+    const isOccupied = name === anchor.name || name.startsWith(`${anchor.name}_`);
+    if (isStacking && isOccupied && anchorsByName.has(name))
+      anchorsByName.set(name, { ...anchor, name });
+  }
+}
+
 /**
  * `parts` holds the anchors of each component, in the composite's coordinates. A name that several
- * bases have is numbered, as in a ligature. A mark moves the anchor that it is attached to.
+ * bases have is numbered, as in a ligature. A mark without an attaching anchor of its own takes
+ * the anchors of its first component.
  */
 function combineAnchors(glyph: SourceGlyph, parts: SourceAnchor[][]): SourceAnchor[] {
   const own = glyph.anchors;
   const bases = parts.filter((part) => !isAttaching(part));
   const marks = parts.filter(isAttaching);
-  if (glyph.isMark && bases.length === 0) bases.push(...marks.splice(0, 1));
+  if (glyph.isMark && bases.length === 0 && !isAttaching(own)) bases.push(...marks.splice(0, 1));
 
   const candidates = bases.flat().slice(0, MAX_ANCHOR_COUNT);
   const inherited = new Map<string, SourceAnchor>();
@@ -29,10 +45,7 @@ function combineAnchors(glyph: SourceGlyph, parts: SourceAnchor[][]): SourceAnch
     inherited.set(anchor.name + suffix, { ...anchor, name: anchor.name + suffix });
   }
   for (const mark of marks) {
-    for (const anchor of mark) {
-      const isStacking = mark.some(({ name }) => name === `_${anchor.name}`);
-      if (isStacking && inherited.has(anchor.name)) inherited.set(anchor.name, anchor);
-    }
+    stackMark(inherited, mark, glyph.components[parts.indexOf(mark)]!.anchorName);
   }
   return [...own, ...inherited.values()];
 }

@@ -145,6 +145,21 @@ describe('format 3', () => {
   });
 });
 
+it('takes advances from the master that metrics are linked to', () => {
+  const { fonts } = importSource(
+    `{
+    familyName = Quay;
+    fontMaster = (
+      { id = m1; },
+      { id = m2; weight = Bold; customParameters = ({ name = "Link Metrics With First Master"; value = 1; }); }
+    );
+    glyphs = ({ glyphname = A; layers = ({ layerId = m1; width = 500; }, { layerId = m2; width = 640; }); });
+  }`,
+    'Quay.glyphs',
+  );
+  expect(fonts.map(({ glyphs }) => glyphs.g1.advanceWidth)).toEqual([500, 500]);
+});
+
 it('reads a path without `closed` as open', () => {
   const { font } = importSource(GLYPHS_2_SOURCE.replace('closed = 1;', ''));
   expect(listContours(font.glyphs.g1)[0].closed).toBe(false);

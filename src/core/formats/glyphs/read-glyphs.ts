@@ -9,6 +9,7 @@ import {
   getString,
   listDictionaries,
   listStrings,
+  requireNumber,
   SAVE_AGAIN_ADVICE,
   type Dictionary,
 } from '../sources/plist-values';
@@ -16,6 +17,12 @@ import type { SourceGlyph } from '../sources/types';
 import type { GlyphsDocument } from './document';
 import { createAnchorResolver } from './inherit-anchors';
 import { readLayer } from './read-layer';
+
+/** The two differ when a master links its metrics to another one. */
+interface MasterIds {
+  readonly outlines: unknown;
+  readonly metrics: unknown;
+}
 
 const EDITOR_DATA_KEY = /^(color|note|tags|userData|metric[A-Z]\w*|\w+MetricsKey)$/;
 
@@ -50,7 +57,7 @@ function readIsMark({ category, subCategory }: Dictionary): boolean | undefined 
 
 function* readStoredGlyphs(
   { glyphs, formatVersion }: GlyphsDocument,
-  masterId: unknown,
+  masterIds: MasterIds,
   notes: ImportNotes,
 ): Task<Map<string, SourceGlyph>> {
   const glyphsByName = new Map<string, SourceGlyph>();
@@ -61,10 +68,11 @@ function* readStoredGlyphs(
       throw new UserError(message, SAVE_AGAIN_ADVICE);
     }
     const layers = listDictionaries(glyph.layers);
-    const masterLayer = layers.find(({ layerId }) => layerId === masterId);
+    const masterLayer = layers.find(({ layerId }) => layerId === masterIds.outlines);
+    const metricsLayer = layers.find(({ layerId }) => layerId === masterIds.metrics) ?? masterLayer;
     if (!masterLayer) addNote(notes, 'missingLayers', name);
     for (const layer of layers) {
-      const isExtra = layer !== masterLayer && layer.associatedMasterId === masterId;
+      const isExtra = layer !== masterLayer && layer.associatedMasterId === masterIds.outlines;
       if (isExtra) noteExtraLayer(layer, name, notes);
     }
     if (Object.keys(glyph).some((key) => EDITOR_DATA_KEY.test(key))) addNote(notes, 'editorData');
@@ -74,6 +82,7 @@ function* readStoredGlyphs(
       codePoints: readCodePoints(glyph, name, formatVersion),
       isExported: glyph.export !== '0',
       isMark: readIsMark(glyph),
+      advanceWidth: requireNumber(metricsLayer?.width ?? 0, `Glyph “${name}”`),
       ...readLayer(masterLayer ?? createDictionary(), name, notes),
     });
     yield glyphsByName.size / glyphs.length;
@@ -84,10 +93,10 @@ function* readStoredGlyphs(
 /** Also does what Glyphs does on export: composites inherit anchors, and marks lose their width. */
 export function* readMasterGlyphs(
   document: GlyphsDocument,
-  masterId: unknown,
+  masterIds: MasterIds,
   notes: ImportNotes,
 ): Task<SourceGlyph[]> {
-  const glyphsByName = yield* scaleProgress(readStoredGlyphs(document, masterId, notes), 0, 0.9);
+  const glyphsByName = yield* scaleProgress(readStoredGlyphs(document, masterIds, notes), 0, 0.9);
   for (const glyph of glyphsByName.values()) {
     const isMark = glyph.isMark ?? isCombiningGlyph(glyph, glyphsByName);
     glyphsByName.set(glyph.name, {

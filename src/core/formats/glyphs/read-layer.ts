@@ -94,15 +94,16 @@ export function readLayer(
   layer: Dictionary,
   glyphName: string,
   notes: ImportNotes,
-): Pick<SourceGlyph, 'advanceWidth' | 'contours' | 'components' | 'anchors'> {
+): Pick<SourceGlyph, 'contours' | 'components' | 'anchors'> {
   const label = `Glyph “${glyphName}”`;
   noteLayerContent(layer, glyphName, notes);
   const contours: SourceContour[] = [];
   const components: SourceComponent[] = [];
   for (const shape of [layer.shapes, layer.paths, layer.components].flatMap(listDictionaries)) {
     const baseName = getString(shape.ref) ?? getString(shape.name);
+    const anchorName = getString(shape.anchor);
     if (baseName === undefined) contours.push(readPath(shape, label));
-    else components.push({ baseName, transform: readTransform(shape, label) });
+    else components.push({ baseName, transform: readTransform(shape, label), anchorName });
 
     if (shape.piece !== undefined) addNote(notes, 'smartComponents', glyphName);
     for (const key of Object.keys(getDictionary(shape.attr))) {
@@ -113,5 +114,5 @@ export function readLayer(
     const [x, y] = readVector(anchor.pos ?? anchor.position, [0, 0], label);
     return { name: getString(anchor.name) ?? '', x: x!, y: y! };
   });
-  return { advanceWidth: requireNumber(layer.width ?? 0, label), contours, components, anchors };
+  return { contours, components, anchors };
 }

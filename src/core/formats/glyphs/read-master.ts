@@ -52,8 +52,8 @@ export function readItalicAngle(document: GlyphsDocument, master: Dictionary): n
   return 0 - (readMetric(document, master, 'italicAngle', 'italic angle') ?? 0);
 }
 
-/** A master can take its kerning from another one. */
-function findKerningMasterId({ root }: GlyphsDocument, master: Dictionary): string {
+/** A master can take its advances and kerning from another one. */
+function findMetricsMasterId({ root }: GlyphsDocument, master: Dictionary): string {
   const masters = listDictionaries(root.fontMaster);
   const link = findParameter(master, 'Link Metrics With Master');
   const linkedMaster =
@@ -85,7 +85,7 @@ function* readKerningPairs(
 ): Task<SourceKerningPair[]> {
   const { root, fileName } = document;
   const kerningByMaster = getDictionary(root.kerningLTR ?? root.kerning);
-  const rows = getDictionary(kerningByMaster[findKerningMasterId(document, master)]);
+  const rows = getDictionary(kerningByMaster[findMetricsMasterId(document, master)]);
   const pairs: SourceKerningPair[] = [];
   for (const leftName in rows) {
     const left = leftName.replace('@MMK_L_', LEFT_GROUP_PREFIX);
@@ -140,6 +140,7 @@ export function* readMaster(
   const readNumber = (value: unknown) => getNumber(value, fileName);
   const readParameter = (name: string) =>
     readNumber(findParameter(master, name) ?? findParameter(root, name));
+  const masterIds = { outlines: master.id, metrics: findMetricsMasterId(document, master) };
   noteOtherContent(document, master, notes);
   return {
     info: {
@@ -159,7 +160,7 @@ export function* readMaster(
     },
     weightClass: undefined,
     italicAngle: readItalicAngle(document, master),
-    glyphs: yield* scaleProgress(readMasterGlyphs(document, master.id, notes), 0, 0.98),
+    glyphs: yield* scaleProgress(readMasterGlyphs(document, masterIds, notes), 0, 0.98),
     kerningGroups: readKerningGroups(document),
     kerningPairs: yield* readKerningPairs(document, master),
     featureCode: expandIncludes(assembleFeatureCode(document), files, [directory], notes),

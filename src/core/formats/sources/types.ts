@@ -14,6 +14,8 @@ export type SourceContour = readonly SourcePoint[];
 export interface SourceComponent {
   readonly baseName: string;
   readonly transform: Transform;
+  /** In a Glyphs file, the anchor that the user chose to attach the component to, such as `top_2`. */
+  readonly anchorName?: string;
 }
 
 export interface SourceAnchor extends Point {
