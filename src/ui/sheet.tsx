@@ -109,15 +109,10 @@ function SheetOverlay({
     opacity: interpolate(openingIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
   }));
 
-  function handleBackdropTap() {
-    if (isDismissible && keyboardHeight === 0) onClose();
-    else Keyboard.dismiss();
-  }
-
   // On Android, a transparent view without a gesture passes touches to the canvas behind it.
   const backdropTap = useTapGesture({
     runOnJS: true,
-    onActivate: handleBackdropTap,
+    onActivate: isDismissible && keyboardHeight === 0 ? onClose : Keyboard.dismiss,
   });
 
   useModalAccessibility(isOpen);

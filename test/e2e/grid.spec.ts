@@ -98,3 +98,11 @@ test('names the rules that go with a deleted glyph', async ({ app, page, touch }
   await app.tapButton('Delete glyph');
   await expect(app.getButton('f, drawn')).toHaveCount(0);
 });
+
+test('a tap beside a sheet closes it', async ({ app, page, touch }) => {
+  await app.openProject(createTestFont());
+  await app.tapButton('Styles');
+  await expect(app.getButton('Close')).toBeInViewport();
+  await touch.tap({ x: 30, y: 75 });
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
