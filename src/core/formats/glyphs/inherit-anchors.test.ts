@@ -47,3 +47,9 @@ it('does not give a mark below the `_top` anchor of its component', () => {
   const layer = 'anchors = ({ name = _bottom; }); shapes = ({ ref = acutecomb; pos = (0,-800); });';
   expect(importAnchors('acutebelowcomb', layer)).toEqual({ _bottom: { x: 0, y: 0 } });
 });
+
+it('gives a ligature of marks with its own `_top` the `top` of its last component', () => {
+  const layer = `anchors = ({ name = _top; pos = (0,500); });
+    shapes = ({ ref = acutecomb; }, { ref = acutecomb; pos = (0,200); });`;
+  expect(importAnchors('acutecomb_acutecomb', layer).top).toEqual({ x: 0, y: 900 });
+});

@@ -10,6 +10,16 @@ function isAttaching(anchors: readonly SourceAnchor[]): boolean {
   return anchors.some(({ name }) => name.startsWith('_'));
 }
 
+/** Whether `componentAnchors` has every attaching anchor of `ownAnchors`. */
+function doesAttachLike(
+  ownAnchors: readonly SourceAnchor[],
+  componentAnchors: readonly SourceAnchor[],
+): boolean {
+  return ownAnchors.every(
+    ({ name }) => !name.startsWith('_') || componentAnchors.some((anchor) => anchor.name === name),
+  );
+}
+
 /** An attached mark replaces the anchor that it occupies, so that the next mark stacks on it. */
 function stackMark(
   anchorsByName: Map<string, SourceAnchor>,
@@ -27,14 +37,16 @@ function stackMark(
 
 /**
  * `parts` holds the anchors of each component, in the composite's coordinates. A name that several
- * bases have is numbered, as in a ligature. A mark without an attaching anchor of its own takes
- * the anchors of its first component.
+ * bases have is numbered, as in a ligature. A mark that is built from marks takes the anchors
+ * of the first, unless it attaches elsewhere, as a dieresis that was moved below the letter does.
  */
 function combineAnchors(glyph: SourceGlyph, parts: SourceAnchor[][]): SourceAnchor[] {
   const own = glyph.anchors;
   const bases = parts.filter((part) => !isAttaching(part));
   const marks = parts.filter(isAttaching);
-  if (glyph.isMark && bases.length === 0 && !isAttaching(own)) bases.push(...marks.splice(0, 1));
+  if (glyph.isMark && bases.length === 0 && marks[0] && doesAttachLike(own, marks[0])) {
+    bases.push(marks.shift()!);
+  }
 
   const candidates = bases.flat().slice(0, MAX_ANCHOR_COUNT);
   const inherited = new Map<string, SourceAnchor>();
