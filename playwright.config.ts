@@ -23,6 +23,8 @@ export default defineConfig({
   globalSetup: require.resolve('./test/e2e/support/build-bundle'),
   fullyParallel: true,
   forbidOnly: true,
+  // A stalled CI machine distorts the timing of gestures. A retried test is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 120_000,
   expect: { timeout: 15_000 },
