@@ -9,7 +9,10 @@ const ALPHABET = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
 function listMissingByLanguage(setIds, text) {
   const characterMap = new Map(listCodePoints(text).map((codePoint) => [codePoint, 'g1']));
   return Object.fromEntries(
-    computeLanguageCoverage(setIds, characterMap).map(({ language, missingCodePoints }) => [language.name, String.fromCodePoint(...missingCodePoints)]),
+    computeLanguageCoverage(setIds, characterMap).map(({ language, missingCodePoints }) => [
+      language.name,
+      String.fromCodePoint(...missingCodePoints),
+    ]),
   );
 }
 
@@ -18,11 +21,17 @@ function listForeignCodePoints(setId, codePoints) {
 }
 
 it('lists the characters that each language lacks', () => {
-  expect(listMissingByLanguage(['latin'], `${ALPHABET}äöÄÖ`)).toMatchObject({ English: '', German: 'üÜß' });
+  expect(listMissingByLanguage(['latin'], `${ALPHABET}äöÄÖ`)).toMatchObject({
+    English: '',
+    German: 'üÜß',
+  });
 });
 
 it('reports a language of another set only when it is ready', () => {
-  expect(Object.keys(listMissingByLanguage(['vietnamese'], ALPHABET))).toEqual(['English', 'Vietnamese']);
+  expect(Object.keys(listMissingByLanguage(['vietnamese'], ALPHABET))).toEqual([
+    'English',
+    'Vietnamese',
+  ]);
 });
 
 it.each(LANGUAGES)('has every character of $name in its set', ({ characterSet, codePoints }) => {
@@ -30,6 +39,8 @@ it.each(LANGUAGES)('has every character of $name in its set', ({ characterSet, c
 });
 
 it.each(CHARACTER_SET_IDS)('writes the proof texts of %s with that set alone', (setId) => {
-  const text = listProofTexts([setId]).map((proof) => proof.text).join('');
+  const text = listProofTexts([setId])
+    .map((proof) => proof.text)
+    .join('');
   expect(listForeignCodePoints(setId, listCodePoints(text))).toEqual([]);
 });

@@ -13,7 +13,10 @@ describe('decomposeCharacter', () => {
 });
 
 it('composes only the pair that a character decomposes into', () => {
-  expect([composeCharacters(0x1ea1, 0x302), composeCharacters(0xe2, 0x323)]).toEqual([0x1ead, null]);
+  expect([composeCharacters(0x1ea1, 0x302), composeCharacters(0xe2, 0x323)]).toEqual([
+    0x1ead,
+    null,
+  ]);
 });
 
 it.each([

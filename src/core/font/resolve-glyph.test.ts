@@ -1,4 +1,8 @@
-import { createRectangleFont, drawRectangles, resolveText } from '../../../test/support/composition';
+import {
+  createRectangleFont,
+  drawRectangles,
+  resolveText,
+} from '../../../test/support/composition';
 import { getGlyphId } from '../../../test/support/fonts';
 import { getSampleFont } from '../../../test/support/sample-font';
 import { getSignedArea } from '../geometry/area';
@@ -6,17 +10,27 @@ import { getGlyphStatus, listMissingParts } from './composition/missing-parts';
 import { clearGlyph, updateGlyph } from './glyph-edits';
 import { findBaseGlyphId, resolveGlyph } from './resolve-glyph';
 
-const LETTERS = { e: [[50, 0, 450, 500]], x: [[50, 0, 450, 500]], '\u0301': [[230, 570, 330, 700]] };
+const LETTERS = {
+  e: [[50, 0, 450, 500]],
+  x: [[50, 0, 450, 500]],
+  '\u0301': [[230, 570, 330, 700]],
+};
 
 function setComponents(font, character, components) {
   return updateGlyph(font, getGlyphId(font, character), (glyph) => ({
     ...glyph,
-    components: components.map(([part, transform]) => ({ glyphId: getGlyphId(font, part), transform })),
+    components: components.map(([part, transform]) => ({
+      glyphId: getGlyphId(font, part),
+      transform,
+    })),
   }));
 }
 
 function setColor(font, character, color) {
-  return updateGlyph(font, getGlyphId(font, character), (glyph) => ({ ...glyph, layers: [{ ...glyph.layers[0], color }] }));
+  return updateGlyph(font, getGlyphId(font, character), (glyph) => ({
+    ...glyph,
+    layers: [{ ...glyph.layers[0], color }],
+  }));
 }
 
 describe('identity', () => {
@@ -55,7 +69,10 @@ describe('components', () => {
 describe('status', () => {
   it('is empty until every part is drawn', () => {
     const font = createRectangleFont({ e: LETTERS.e });
-    expect([resolveText(font, 'é').status, resolveText(drawRectangles(font, LETTERS), 'é').status]).toEqual(['empty', 'built']);
+    expect([
+      resolveText(font, 'é').status,
+      resolveText(drawRectangles(font, LETTERS), 'é').status,
+    ]).toEqual(['empty', 'built']);
   });
 
   it("prefers the user's drawing to the parts", () => {
@@ -66,7 +83,9 @@ describe('status', () => {
   it('equals getGlyphStatus for every glyph', () => {
     const font = clearGlyph(getSampleFont(), getGlyphId(getSampleFont(), '\u0302'));
     const glyphIds = Object.keys(font.glyphs);
-    expect(glyphIds.map((id) => getGlyphStatus(font, id))).toEqual(glyphIds.map((id) => resolveGlyph(font, id).status));
+    expect(glyphIds.map((id) => getGlyphStatus(font, id))).toEqual(
+      glyphIds.map((id) => resolveGlyph(font, id).status),
+    );
   });
 
   it('lists the undrawn parts of a glyph with two marks', () => {

@@ -34,7 +34,9 @@ export function buildCharacterMap(
 
 /** `DFLT`, then the tag of each script that has a visible mapped character, in tag order. */
 export function listScriptTags(characterMap: ReadonlyMap<number, GlyphId>): string[] {
-  const visibleCodePoints = [...characterMap.keys()].filter((codePoint) => !isSpaceGlyph({ codePoint }));
+  const visibleCodePoints = [...characterMap.keys()].filter(
+    (codePoint) => !isSpaceGlyph({ codePoint }),
+  );
   const scripts = new Set<string>(visibleCodePoints.map(getScript));
   const usedEntries = Object.entries(SCRIPT_TAGS).filter(([script]) => scripts.has(script));
   return ['DFLT', ...usedEntries.map(([, tag]) => tag)];

@@ -1,4 +1,8 @@
-import { createRectangleFont, listShapedBounds, listShapedNames } from '../../../test/support/composition';
+import {
+  createRectangleFont,
+  listShapedBounds,
+  listShapedNames,
+} from '../../../test/support/composition';
 import { createRectangle, getGlyphId } from '../../../test/support/fonts';
 import { addAlternate, updateFeatures } from '../font/feature-edits';
 import { updateGlyph } from '../font/glyph-edits';
@@ -11,7 +15,9 @@ const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Adds one alternate per character of `variedLetters`, 100 units right of its base and 50 taller. */
 function createVariedFont(variedLetters) {
-  const rectangles = Object.fromEntries([...ALPHABET].map((letter) => [letter, [[50, 0, 450, 500]]]));
+  const rectangles = Object.fromEntries(
+    [...ALPHABET].map((letter) => [letter, [[50, 0, 450, 500]]]),
+  );
   let font = createRectangleFont({ ...rectangles, '\u0301': [[230, 570, 330, 700]] });
   for (const letter of variedLetters) {
     const addition = addAlternate(font, getGlyphId(font, letter));
@@ -48,15 +54,23 @@ it.each([
 });
 
 it('varies nothing while cyclesAlternates is off', () => {
-  expect(listShapedNames(updateFeatures(createVariedFont('l'), { cyclesAlternates: false }), 'll')).toEqual(['l', 'l']);
+  expect(
+    listShapedNames(updateFeatures(createVariedFont('l'), { cyclesAlternates: false }), 'll'),
+  ).toEqual(['l', 'l']);
 });
 
 it("attaches a combining mark to the variant's own anchor", () => {
-  expect(listShapedBounds(createVariedFont('x'), 'xx\u0301')[2]).toMatchObject({ xMin: 560 + 300, yMin: 620 });
+  expect(listShapedBounds(createVariedFont('x'), 'xx\u0301')[2]).toMatchObject({
+    xMin: 560 + 300,
+    yMin: 620,
+  });
 });
 
 it('builds an accented letter on the variant', () => {
-  expect(listShapedBounds(createVariedFont('e'), 'éé')[1]).toMatchObject({ xMin: 560 + 150, yMax: 750 });
+  expect(listShapedBounds(createVariedFont('e'), 'éé')[1]).toMatchObject({
+    xMin: 560 + 150,
+    yMax: 750,
+  });
 });
 
 describe('kerning', () => {
@@ -64,11 +78,18 @@ describe('kerning', () => {
   const [l, o, eacute] = [...'loé'].map((character) => getGlyphId(font, character));
 
   it("gives a variant its base's manual pairs on both sides", () => {
-    expect(listKerning(setKerningValue(setKerningValue(font, l, l, -10), l, o, -30), 'llo')).toEqual([-10, -30, 0]);
+    expect(
+      listKerning(setKerningValue(setKerningValue(font, l, l, -10), l, o, -30), 'llo'),
+    ).toEqual([-10, -30, 0]);
   });
 
   it("prefers the variant's own pair", () => {
-    const kerned = setKerningValue(setKerningValue(font, l, o, -30), findGlyphByName(font, 'l.alt1').id, o, 5);
+    const kerned = setKerningValue(
+      setKerningValue(font, l, o, -30),
+      findGlyphByName(font, 'l.alt1').id,
+      o,
+      5,
+    );
     expect(listKerning(kerned, 'llo')).toEqual([0, 5, 0]);
   });
 

@@ -6,7 +6,9 @@ import { buildLayoutRules } from './layout-rules';
 const rules = buildLayoutRules(createRectangleFont({ a: [[50, 0, 450, 500]] }));
 
 function wrapText(text, maxWidth) {
-  return layoutParagraph(rules, text, maxWidth).map(({ glyphs }) => glyphs.map((glyph) => glyph.text).join(''));
+  return layoutParagraph(rules, text, maxWidth).map(({ glyphs }) =>
+    glyphs.map((glyph) => glyph.text).join(''),
+  );
 }
 
 it.each([
@@ -26,10 +28,19 @@ it('leaves trailing spaces out of the width', () => {
 });
 
 it('starts each line at x = 0 and indexes clusters in the whole text', () => {
-  const starts = layoutParagraph(rules, 'a\naa aa', 1200).map(({ glyphs }) => [glyphs[0].x, glyphs[0].cluster]);
-  expect(starts).toEqual([[0, 0], [0, 2], [0, 5]]);
+  const starts = layoutParagraph(rules, 'a\naa aa', 1200).map(({ glyphs }) => [
+    glyphs[0].x,
+    glyphs[0].cluster,
+  ]);
+  expect(starts).toEqual([
+    [0, 0],
+    [0, 2],
+    [0, 5],
+  ]);
 });
 
 it('gives an undrawn character a placeholder with an advance', () => {
-  expect(layoutParagraph(rules, 'b', Infinity)[0].glyphs).toMatchObject([{ glyph: null, text: 'b', advance: 560 }]);
+  expect(layoutParagraph(rules, 'b', Infinity)[0].glyphs).toMatchObject([
+    { glyph: null, text: 'b', advance: 560 },
+  ]);
 });

@@ -1,7 +1,16 @@
-import { createRectangleFont, drawRectangles, listShapedNames, resolveText } from '../../../test/support/composition';
+import {
+  createRectangleFont,
+  drawRectangles,
+  listShapedNames,
+  resolveText,
+} from '../../../test/support/composition';
 import { getGlyphId } from '../../../test/support/fonts';
 import { createRandom, pickItem } from '../../../test/support/random';
-import { ALPHABETS, createRandomLayoutFont, drawRandomly } from '../../../test/support/random-layout';
+import {
+  ALPHABETS,
+  createRandomLayoutFont,
+  drawRandomly,
+} from '../../../test/support/random-layout';
 import { getSampleFont, getSampleFontWithFeatures } from '../../../test/support/sample-font';
 import { addLigature } from '../font/feature-edits';
 import { clearGlyph, updateGlyph } from '../font/glyph-edits';
@@ -15,7 +24,10 @@ describe('glyphs and characters', () => {
   const rules = buildLayoutRules(createRectangleFont({ a: BOX, ' ': BOX }));
 
   it('start with a drawn .notdef and an empty space', () => {
-    expect(rules.glyphs.slice(0, 2).map(({ name, outline }) => [name, outline.length])).toEqual([['.notdef', 2], ['space', 0]]);
+    expect(rules.glyphs.slice(0, 2).map(({ name, outline }) => [name, outline.length])).toEqual([
+      ['.notdef', 2],
+      ['space', 0],
+    ]);
   });
 
   it('map both spaces and no undrawn character', () => {
@@ -23,23 +35,37 @@ describe('glyphs and characters', () => {
   });
 
   it('include a space that the font lacks', () => {
-    expect(listShapedNames(createRectangleFont({ a: BOX }, []), ' \u00A0')).toEqual(['space', 'space']);
+    expect(listShapedNames(createRectangleFont({ a: BOX }, []), ' \u00A0')).toEqual([
+      'space',
+      'space',
+    ]);
   });
 
   it('map the extra code points of an imported glyph, except those that are drawn', () => {
     const drawn = createRectangleFont({ A: BOX, b: BOX });
-    const font = updateGlyph(drawn, getGlyphId(drawn, 'A'), (glyph) => ({ ...glyph, source: { name: 'A', extraCodePoints: [0x61, 0x62] } }));
+    const font = updateGlyph(drawn, getGlyphId(drawn, 'A'), (glyph) => ({
+      ...glyph,
+      source: { name: 'A', extraCodePoints: [0x61, 0x62] },
+    }));
     expect(listShapedNames(font, 'ab')).toEqual(['A', 'b']);
   });
 
   it('have the script tags in use', () => {
-    expect(buildLayoutRules(createRectangleFont({ a: BOX, ก: BOX }, ['kana'])).scriptTags).toEqual(['DFLT', 'latn', 'thai']);
+    expect(buildLayoutRules(createRectangleFont({ a: BOX, ก: BOX }, ['kana'])).scriptTags).toEqual([
+      'DFLT',
+      'latn',
+      'thai',
+    ]);
   });
 });
 
 describe('features', () => {
   it('prefer the longest ligature', () => {
-    expect(listShapedNames(getSampleFontWithFeatures(), 'ffi fi')).toEqual(['f_f_i', 'space', 'f_i']);
+    expect(listShapedNames(getSampleFontWithFeatures(), 'ffi fi')).toEqual([
+      'f_f_i',
+      'space',
+      'f_i',
+    ]);
   });
 
   it('drop a rule whose glyph is empty', () => {
@@ -54,7 +80,10 @@ describe('features', () => {
   });
 
   it('apply an alternate to the accented letters too', () => {
-    expect(listShapedNames(getSampleFontWithFeatures(), 'aá', { salt: true })).toEqual(['a.alt1', 'aacute.alt1']);
+    expect(listShapedNames(getSampleFontWithFeatures(), 'aá', { salt: true })).toEqual([
+      'a.alt1',
+      'aacute.alt1',
+    ]);
   });
 
   it('form no ligature across a zero-width non-joiner', () => {
@@ -71,12 +100,20 @@ describe('features', () => {
 describe('line metrics', () => {
   it("are the font's own without marks", () => {
     const { lineMetrics } = buildLayoutRules(createRectangleFont({ l: [[0, -250, 80, 830]] }));
-    expect(lineMetrics).toEqual({ ascender: 800, descender: -200, lineGap: 0, yMax: 830, yMin: -250 });
+    expect(lineMetrics).toEqual({
+      ascender: 800,
+      descender: -200,
+      lineGap: 0,
+      yMax: 830,
+      yMin: -250,
+    });
   });
 
   it('leave room for two marks on a capital', () => {
     const font = getSampleFont();
-    expect(buildLayoutRules(font).lineMetrics.ascender).toBeGreaterThanOrEqual(resolveText(font, 'Ẳ').bounds.yMax);
+    expect(buildLayoutRules(font).lineMetrics.ascender).toBeGreaterThanOrEqual(
+      resolveText(font, 'Ẳ').bounds.yMax,
+    );
   });
 });
 
@@ -85,22 +122,40 @@ describe('caching', () => {
 
   it('keeps the glyphs after a kerning edit', () => {
     const { glyphs } = buildLayoutRules(font);
-    expect(buildLayoutRules(setKerningValue(font, getGlyphId(font, 'a'), getGlyphId(font, 'b'), -10)).glyphs).toBe(glyphs);
+    expect(
+      buildLayoutRules(setKerningValue(font, getGlyphId(font, 'a'), getGlyphId(font, 'b'), -10))
+        .glyphs,
+    ).toBe(glyphs);
   });
 
   it('keeps the character map after a drawing edit', () => {
     const { characterMap } = buildLayoutRules(font);
-    expect(buildLayoutRules(drawRectangles(font, { a: [[0, 0, 90, 90]] })).characterMap).toBe(characterMap);
+    expect(buildLayoutRules(drawRectangles(font, { a: [[0, 0, 90, 90]] })).characterMap).toBe(
+      characterMap,
+    );
   });
 
-  it.each(Object.keys(ALPHABETS))('gives the rules of a cold build after random %s edits', (script) => {
-    const describeRules = (rules) => JSON.stringify(rules, (key, value) => (key === 'construction' ? undefined : value instanceof Map || value instanceof Set ? [...value] : value));
-    const random = createRandom(7);
-    let edited = createRandomLayoutFont(random, ALPHABETS[script]);
-    for (let step = 0; step < 25; step++) {
-      const glyphId = pickItem(random, Object.keys(edited.glyphs));
-      edited = random() < 0.3 ? clearGlyph(edited, glyphId) : drawRandomly(random, edited, glyphId);
-      expect(describeRules(buildLayoutRules(edited))).toBe(describeRules(buildLayoutRules(JSON.parse(JSON.stringify(edited)))));
-    }
-  });
+  it.each(Object.keys(ALPHABETS))(
+    'gives the rules of a cold build after random %s edits',
+    (script) => {
+      const describeRules = (rules) =>
+        JSON.stringify(rules, (key, value) =>
+          key === 'construction'
+            ? undefined
+            : value instanceof Map || value instanceof Set
+              ? [...value]
+              : value,
+        );
+      const random = createRandom(7);
+      let edited = createRandomLayoutFont(random, ALPHABETS[script]);
+      for (let step = 0; step < 25; step++) {
+        const glyphId = pickItem(random, Object.keys(edited.glyphs));
+        edited =
+          random() < 0.3 ? clearGlyph(edited, glyphId) : drawRandomly(random, edited, glyphId);
+        expect(describeRules(buildLayoutRules(edited))).toBe(
+          describeRules(buildLayoutRules(JSON.parse(JSON.stringify(edited)))),
+        );
+      }
+    },
+  );
 });

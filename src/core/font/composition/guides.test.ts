@@ -17,10 +17,17 @@ it('gives a Thai letter the zones of its marks', () => {
 });
 
 it('gives a kana the em square', () => {
-  expect(getCharacterGuides('あ').frame.outer).toEqual({ xMin: 0, yMin: -120, xMax: 1000, yMax: 880 });
+  expect(getCharacterGuides('あ').frame.outer).toEqual({
+    xMin: 0,
+    yMin: -120,
+    xMax: 1000,
+    yMax: 880,
+  });
 });
 
 it('gives an alternate the guides of its base', () => {
   const addition = addAlternate(font, getGlyphId(font, 'ก'));
-  expect(getGuides(addition.font, addition.font.glyphs[addition.glyphId])).toEqual(getCharacterGuides('ก'));
+  expect(getGuides(addition.font, addition.font.glyphs[addition.glyphId])).toEqual(
+    getCharacterGuides('ก'),
+  );
 });

@@ -12,7 +12,9 @@ function startCharacter(character) {
 }
 
 it.each([...'øØđĐÐħłŁæÆœŒþ€¥¢$'])('joins the parts of %s into one shape', (character) => {
-  expect(splitIntoShapes(resolveText(startCharacter(character), character).outline)).toHaveLength(1);
+  expect(splitIntoShapes(resolveText(startCharacter(character), character).outline)).toHaveLength(
+    1,
+  );
 });
 
 it('keeps the letter and its stroke separately selectable', () => {
@@ -23,7 +25,9 @@ it('keeps the letter and its stroke separately selectable', () => {
 it('ends œ with the right side bearing of e', () => {
   const font = startCharacter('œ');
   const [joined, letter] = [...'œe'].map((character) => resolveText(font, character));
-  expect(joined.advanceWidth - joined.bounds.xMax).toBeCloseTo(letter.advanceWidth - letter.bounds.xMax);
+  expect(joined.advanceWidth - joined.bounds.xMax).toBeCloseTo(
+    letter.advanceWidth - letter.bounds.xMax,
+  );
 });
 
 it('throws when a part is not drawn', () => {
