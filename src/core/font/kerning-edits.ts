@@ -56,16 +56,18 @@ export function setKerningPairLock(
   return putKerningPair(font, left, right, { ...pair, isLocked });
 }
 
-/** Keeps the pairs for which `isKept` returns true, and drops rows that become empty. */
+/** Keeps the pairs for which `isRetained` returns true, and drops rows that become empty. */
 export function filterKerningPairs(
   pairs: Kerning['pairs'],
-  isKept: (left: KerningKey, right: KerningKey, pair: KerningPair) => boolean,
+  isRetained: (left: KerningKey, right: KerningKey, pair: KerningPair) => boolean,
 ): Kerning['pairs'] {
   const rows = Object.entries(pairs).flatMap(([left, row]) => {
     const entries = Object.entries(row);
-    const keptEntries = entries.filter(([right, pair]) => isKept(left, right, pair));
-    if (keptEntries.length === 0) return [];
-    return [[left, keptEntries.length === entries.length ? row : Object.fromEntries(keptEntries)]];
+    const retainedEntries = entries.filter(([right, pair]) => isRetained(left, right, pair));
+    if (retainedEntries.length === 0) return [];
+    return [
+      [left, retainedEntries.length === entries.length ? row : Object.fromEntries(retainedEntries)],
+    ];
   });
   return Object.fromEntries(rows);
 }
@@ -73,6 +75,6 @@ export function filterKerningPairs(
 export function removeKerningPair(font: Font, left: KerningKey, right: KerningKey): Font {
   const { [left]: row, ...otherRows } = font.kerning.pairs;
   if (!row?.[right]) return font;
-  const keptRow = filterKerningPairs({ [left]: row }, (_, rightKey) => rightKey !== right);
-  return { ...font, kerning: { ...font.kerning, pairs: { ...otherRows, ...keptRow } } };
+  const retainedRow = filterKerningPairs({ [left]: row }, (_, rightKey) => rightKey !== right);
+  return { ...font, kerning: { ...font.kerning, pairs: { ...otherRows, ...retainedRow } } };
 }

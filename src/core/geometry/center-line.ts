@@ -35,17 +35,21 @@ interface Channels {
 
 function dropClosePoints(points: readonly StrokePoint[], minDistance: number): StrokePoint[] {
   'worklet';
-  const kept = points.slice(0, 1);
+  const retainedPoints = points.slice(0, 1);
   for (let index = 1; index < points.length; index++) {
     const point = points[index]!;
-    if (getDistance(kept[kept.length - 1]!, point) >= minDistance) kept.push(point);
+    if (getDistance(retainedPoints[retainedPoints.length - 1]!, point) >= minDistance)
+      retainedPoints.push(point);
   }
   // The stroke ends where the finger lifted.
   const lastPoint = points[points.length - 1]!;
-  if (kept.length > 1 && getDistance(kept[kept.length - 2]!, lastPoint) >= minDistance) {
-    kept[kept.length - 1] = lastPoint;
+  if (
+    retainedPoints.length > 1 &&
+    getDistance(retainedPoints[retainedPoints.length - 2]!, lastPoint) >= minDistance
+  ) {
+    retainedPoints[retainedPoints.length - 1] = lastPoint;
   }
-  return kept;
+  return retainedPoints;
 }
 
 /** The derivative at `middle` of a non-uniform Catmull-Rom spline, per knot interval. */
@@ -203,13 +207,21 @@ function dropContainedDiscs(discs: readonly Disc[]): Disc[] {
   'worklet';
   const containsDisc = (outer: Disc, inner: Disc) =>
     getDistance(outer, inner) + inner.radius <= outer.radius;
-  const kept: Disc[] = [];
+  const retainedPoints: Disc[] = [];
   for (let index = 0; index < discs.length; index++) {
     const disc = discs[index]!;
-    while (kept.length > 0 && containsDisc(disc, kept[kept.length - 1]!)) kept.pop();
-    if (kept.length === 0 || !containsDisc(kept[kept.length - 1]!, disc)) kept.push(disc);
+    while (
+      retainedPoints.length > 0 &&
+      containsDisc(disc, retainedPoints[retainedPoints.length - 1]!)
+    )
+      retainedPoints.pop();
+    if (
+      retainedPoints.length === 0 ||
+      !containsDisc(retainedPoints[retainedPoints.length - 1]!, disc)
+    )
+      retainedPoints.push(disc);
   }
-  return kept;
+  return retainedPoints;
 }
 
 /**

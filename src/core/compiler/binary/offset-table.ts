@@ -21,7 +21,7 @@ export function packTables(tables: readonly (readonly Field[])[]): Words[] {
   const children: Words[] = [];
   const positions = new Map<Words | string, number>();
   let nextPosition = tables.reduce((sum, fields) => sum + fields.length, 0);
-  const placeChild = (child: Words): number => {
+  const allocateChild = (child: Words): number => {
     const key = child.length > MAX_SHARED_WORD_COUNT ? child : child.join();
     const position = positions.get(key) ?? nextPosition;
     if (position === nextPosition) {
@@ -36,7 +36,7 @@ export function packTables(tables: readonly (readonly Field[])[]): Words[] {
   const packedTables = tables.map((fields) => {
     const words = fields.map((field) => {
       if (typeof field === 'number') return field;
-      const offset = 2 * ((positions.get(field) ?? placeChild(field)) - tableStart);
+      const offset = 2 * ((positions.get(field) ?? allocateChild(field)) - tableStart);
       if (offset <= MAX_UINT16) return offset;
       throw new RangeError(`A child's offset must fit in 16 bits, received ${offset}`);
     });

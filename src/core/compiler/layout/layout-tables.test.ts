@@ -216,8 +216,8 @@ describe('legacy kern table', () => {
       const allValues = characters.flatMap((_, left) =>
         characters.map((_, right) => getValue(left, right)),
       );
-      const keptValues = readSubtables()[0].subtable.pairs.map(({ value }) => value);
-      expect(sortValues(keptValues)).toEqual([
+      const retainedValues = readSubtables()[0].subtable.pairs.map(({ value }) => value);
+      expect(sortValues(retainedValues)).toEqual([
         ...sortValues(allValues).slice(0, 10916),
         -1,
         -1,

@@ -12,12 +12,12 @@ export interface ResolvedComponent {
   readonly transform: Transform;
 }
 
-function placeComponent({ glyph, transform }: ResolvedComponent): GlyphGeometry {
-  const place = (outline: Outline) =>
+function transformComponent({ glyph, transform }: ResolvedComponent): GlyphGeometry {
+  const applyTransform = (outline: Outline) =>
     getDeterminant(transform) === 0 ? [] : transformOutline(outline, transform);
   return {
-    ...createOutlineGeometry(place(glyph.outline), glyph.advanceWidth),
-    getColorLayers: () => mapColorLayers(glyph, place),
+    ...createOutlineGeometry(applyTransform(glyph.outline), glyph.advanceWidth),
+    getColorLayers: () => mapColorLayers(glyph, applyTransform),
   };
 }
 
@@ -35,5 +35,9 @@ export function createDrawnGeometry(
     getColorLayers: () => resolveColorLayers(glyph.layers, unitScale),
   };
   if (components.length === 0) return layers;
-  return mergeGeometry([layers, ...components.map(placeComponent)], glyph.advanceWidth, unitScale);
+  return mergeGeometry(
+    [layers, ...components.map(transformComponent)],
+    glyph.advanceWidth,
+    unitScale,
+  );
 }

@@ -47,7 +47,7 @@ export function listConflicts(font: Font, artworks: readonly Artwork[]): Conflic
   });
 }
 
-function placeLayers(font: Font, artwork: Artwork, placement: Placement) {
+function positionLayers(font: Font, artwork: Artwork, placement: Placement) {
   const transform = getArtworkTransform(artwork, placement, font.metrics);
   const width = getWidth(artwork.bounds) * transform[0];
   const createLayers = (centerX: number, firstLayerId: number) => {
@@ -58,7 +58,7 @@ function placeLayers(font: Font, artwork: Artwork, placement: Placement) {
 }
 
 function replaceDrawing(font: Font, glyph: Glyph, artwork: Artwork, placement: Placement): Glyph {
-  const { width, createLayers } = placeLayers(font, artwork, placement);
+  const { width, createLayers } = positionLayers(font, artwork, placement);
   const codePoint = getArtworkCodePoint(artwork);
   const advanceWidth =
     codePoint !== null && getScript(codePoint) === 'kana'
@@ -74,7 +74,7 @@ function addLayers(font: Font, glyph: Glyph, artwork: Artwork, placement: Placem
   const { bounds } = resolveGlyph(font, glyph.id);
   const centerX = bounds ? getBoundsCenter(bounds).x : glyph.advanceWidth / 2;
   const firstLayerId = Math.max(...glyph.layers.map((layer) => layer.id)) + 1;
-  const layers = placeLayers(font, artwork, placement).createLayers(centerX, firstLayerId);
+  const layers = positionLayers(font, artwork, placement).createLayers(centerX, firstLayerId);
   return { ...glyph, layers: [...glyph.layers, ...layers] };
 }
 

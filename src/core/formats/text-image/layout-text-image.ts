@@ -33,7 +33,7 @@ export interface TextImage {
   readonly missingCharacters: readonly string[];
 }
 
-function placeLine(line: ShapedLine, originX: number, originY: number): PlacedGlyph[] {
+function positionLine(line: ShapedLine, originX: number, originY: number): PlacedGlyph[] {
   return line.glyphs.flatMap(({ glyph, ...position }) => {
     if (!glyph?.bounds) return [];
     const x = originX + position.x;
@@ -89,7 +89,7 @@ export function layoutTextImage(
     MIN_WRAP_WIDTH_EM * unitsPerEm,
   );
   const glyphs = layoutParagraph(rules, text, wrapWidth).flatMap((line, index) =>
-    placeLine(line, -line.width * ALIGNMENT_RATIOS[alignment], -index * lineHeight),
+    positionLine(line, -line.width * ALIGNMENT_RATIOS[alignment], -index * lineHeight),
   );
   return { glyphs, frame: getFrame(glyphs, MARGIN_EM * unitsPerEm), missingCharacters };
 }

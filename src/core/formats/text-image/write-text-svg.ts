@@ -50,16 +50,16 @@ function listGroupLayers(
   frame: Bounds,
   unitScale: number,
 ): ColorLayer[] {
-  const placeOutline = (outline: Outline, { x, y }: PlacedGlyph) =>
+  const positionOutline = (outline: Outline, { x, y }: PlacedGlyph) =>
     transformOutline(outline, [1, 0, 0, -1, x - frame.xMin, frame.yMax - y]);
   const first = group[0]!;
   if (hasColor(first)) {
     return first.glyph.colorLayers.map(({ color, outline }) => ({
       color,
-      outline: placeOutline(outline, first),
+      outline: positionOutline(outline, first),
     }));
   }
-  const outlines = group.map((placed) => placeOutline(placed.glyph.outline, placed));
+  const outlines = group.map((placed) => positionOutline(placed.glyph.outline, placed));
   return [
     { color: null, outline: group.length > 1 ? uniteOutlines(outlines, unitScale) : outlines[0]! },
   ];

@@ -73,7 +73,7 @@ function* readPlacements(
   return placements;
 }
 
-function placeMaster(master: SourceMaster, { document, source }: Placement): SourceMaster {
+function locateMaster(master: SourceMaster, { document, source }: Placement): SourceMaster {
   const { designspace, skippedGlyphNames } = document;
   return {
     ...master,
@@ -106,7 +106,7 @@ export function* listUfoMasters(
     const progress = 0.1 + (0.9 * masters.length) / directories.length;
     const master = yield* scaleProgress(openUfo(files, directory, archiveName), progress, progress);
     const placement = placements.get(directory);
-    masters.push(placement ? placeMaster(master, placement) : master);
+    masters.push(placement ? locateMaster(master, placement) : master);
   }
   return masters;
 }
